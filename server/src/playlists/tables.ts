@@ -1,0 +1,36 @@
+import type { PlaylistItem } from '@signage/core/playlists/items';
+import { index, integer, json, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import { owned, users } from '../accounts/tables';
+import { folded, instant } from '../platform/database/columns';
+
+export const playlists = pgTable(
+  'playlists',
+  {
+    ...owned,
+    name: text().notNull(),
+    folded_name: folded().notNull(),
+    /** Names the current row of `playlist_versions`. */
+    version: integer().notNull(),
+    /** Rises when the playlist or anything in it changes; keys its compiled programme. */
+    revision: integer().notNull().default(1),
+    updated_at: instant().notNull(),
+  },
+  (t) => [index().on(t.org_id, t.folded_name, t.id)],
+);
+
+// Items are always read and saved together, so one row holds them: a save is one insert.
+export const playlistVersions = pgTable(
+  'playlist_versions',
+  {
+    playlist_id: uuid()
+      .notNull()
+      .references(() => playlists.id, { onDelete: 'cascade' }),
+    version: integer().notNull(),
+    name: text().notNull(),
+    transition: text({ enum: ['cut', 'fade'] }).notNull(),
+    items: json().$type<PlaylistItem[]>().notNull(),
+    saved_by: uuid().references(() => users.id, { onDelete: 'set null' }),
+    saved_at: instant().notNull(),
+  },
+  (t) => [primaryKey({ columns: [t.playlist_id, t.version] })],
+);
