@@ -49,6 +49,7 @@ export type AppSource<Config, Data> = {
 };
 
 export type ViewProps<Config, Data = null> = {
+  /** As the schema returned it, with defaults filled in. */
   config: Config;
   /** The last good data, or null before any has arrived. */
   data: Data | null;
@@ -60,7 +61,7 @@ export type ViewProps<Config, Data = null> = {
   /** The location's zone. */
   timeZone: string;
   online: boolean;
-  /** The zone's size in CSS pixels. It is also a size container, so `cqw` and `cqh` work. */
+  /** The zone's size in CSS pixels. Size from these: older TV browsers lack container units. */
   width: number;
   height: number;
 };
