@@ -25,7 +25,10 @@ export function describeIncident({ status, location_name, screens }: Incident): 
   const [title, subject] =
     screens.length === 1
       ? [`${names[0]} ${STATE[status][0]}`, location_name]
-      : [`${screens.length} screens at ${location_name} ${STATE[status][1]}`, names.join(', ') + more];
+      : [
+          `${screens.length} screens at ${location_name} ${STATE[status][1]}`,
+          names.join(', ') + more,
+        ];
   const body = [...(reasons ? `${subject}: ${reasons}` : subject)];
   return {
     title,

@@ -1,15 +1,13 @@
 // When a location is open. Outside these hours its pushes wait.
 import { z } from 'zod';
-
-const TIME = 'Use a time such as 09:00';
+import { dayOf, minuteOf } from '../schedules/calendar';
+import { endTime, startTime, weekdays } from '../schedules/rule';
+import { wallTime } from '../schedules/wallClock';
+import { opensOn, windowsOf } from '../schedules/windows';
 
 /** As in a schedule rule, an end before the start crosses midnight. All day is 00:00–24:00. */
 const openingWindow = z
-  .strictObject({
-    weekdays: z.array(z.int().min(1).max(7)).min(1, 'Choose at least one day').max(7),
-    start_time: z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/, TIME),
-    end_time: z.string().regex(/^(([01]\d|2[0-3]):[0-5]\d|24:00)$/, TIME),
-  })
+  .strictObject({ weekdays, start_time: startTime, end_time: endTime })
   .refine((window) => window.start_time !== window.end_time, {
     path: ['end_time'],
     message: 'Choose a closing time that differs from the opening time',
@@ -20,3 +18,14 @@ export const openingHours = z
   .min(1, 'Add opening hours, or choose always open')
   .max(21, 'Use at most 21 sets of hours');
 export type OpeningHours = z.infer<typeof openingHours>;
+
+export function isOpen(hours: OpeningHours | null, ms: number, zone: string): boolean {
+  if (!hours) return true;
+  const { date, time } = wallTime(ms, zone);
+  const minute = minuteOf(time);
+  return hours
+    .flatMap((window) => windowsOf({ ...window, start_date: '1970-01-01', end_date: null }))
+    .some(
+      (window) => opensOn(window, dayOf(date)) && window.start <= minute && minute < window.end,
+    );
+}

@@ -50,7 +50,7 @@ export const screenChanges = z
   });
 export type ScreenChanges = z.infer<typeof screenChanges>;
 
-const selection = z.strictObject({
+export const screenSelection = z.strictObject({
   screen_ids: z
     .array(id)
     .min(1, 'Select at least one screen')
@@ -59,20 +59,20 @@ const selection = z.strictObject({
   /** `{}` is every screen. */
   filter: screenFilter.optional(),
 });
-export type ScreenSelection = z.infer<typeof selection>;
+export type ScreenSelection = z.infer<typeof screenSelection>;
 
 const exactlyOne = (...values: unknown[]): boolean => values.filter(Boolean).length === 1;
 
-const bulkRequest = selection
+const bulkRequest = screenSelection
   .extend({ set: screenChanges.optional(), command: commandKind.optional() })
   .refine((body) => exactlyOne(body.screen_ids, body.filter), 'Send either screen_ids or filter')
   .refine((body) => exactlyOne(body.set, body.command), 'Send either set or command');
 
-const deliveryRequest = selection
-  .extend({ content: contentRef.optional(), ...pageQuery.shape })
+const deliveryRequest = screenSelection
+  .extend({ content: contentRef.optional(), takeover_id: id.optional(), ...pageQuery.shape })
   .refine(
-    (body) => exactlyOne(body.screen_ids, body.filter, body.content),
-    'Send one of screen_ids, filter and content',
+    (body) => exactlyOne(body.screen_ids, body.filter, body.content, body.takeover_id),
+    'Send one of screen_ids, filter, content and takeover_id',
   );
 export type DeliveryRequest = z.infer<typeof deliveryRequest>;
 

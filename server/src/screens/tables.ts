@@ -1,9 +1,14 @@
+import type { CommandKind } from '@signage/core/device/api';
 import type { Rotation } from '@signage/core/device/manifest';
-import { index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import type { CommandState } from '@signage/core/screens/api';
+import type { AssignedType, RecentError, ScreenStatus } from '@signage/core/screens/screen';
+import { sql } from 'drizzle-orm';
+import { bigint, index, integer, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { owned } from '../accounts/tables';
 import { locations } from '../locations/tables';
 import { folded, instant } from '../platform/database/columns';
 
+// What each heartbeat rewrites is in `devices`, so that these rows stay compact and quick to scan.
 export const screens = pgTable(
   'screens',
   {
@@ -11,18 +16,50 @@ export const screens = pgTable(
     location_id: uuid()
       .notNull()
       .references(() => locations.id),
+    /** A copy of the location's folded name, so that one index orders and searches the list. */
+    folded_location: folded().notNull(),
     name: text().notNull(),
     folded_name: folded().notNull(),
     tag_ids: uuid().array().notNull().default([]),
-    status: text({ enum: ['online', 'offline', 'attention', 'unpaired'] }).notNull(),
+    status: text().$type<ScreenStatus>().notNull(),
+    status_since: instant().notNull(),
+    attention_reason: text(),
+    recent_errors: jsonb().$type<RecentError[]>().notNull().default([]),
     orientation: text({ enum: ['landscape', 'portrait'] }).notNull(),
     rotation: integer().$type<Rotation>().notNull().default(0),
-    assigned_type: text({ enum: ['playlist', 'layout', 'schedule', 'none'] })
-      .notNull()
-      .default('none'),
+    assigned_type: text().$type<AssignedType>().notNull().default('none'),
     assigned_id: uuid(),
     manifest_version: integer().notNull().default(1),
     created_at: instant().notNull(),
   },
-  (t) => [index().on(t.org_id), index().on(t.location_id, t.folded_name, t.id)],
+  (t) => [
+    index('screens_in_order').on(t.org_id, t.folded_location, t.location_id, t.folded_name, t.id),
+    index().on(t.org_id, t.status),
+    index().on(t.location_id, t.status),
+  ],
+);
+
+/** The column of every row that belongs to a screen. */
+export const ofScreen = {
+  screen_id: uuid()
+    .notNull()
+    .references(() => screens.id, { onDelete: 'cascade' }),
+};
+
+export const commands = pgTable(
+  'commands',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    ...ofScreen,
+    sequence: bigint({ mode: 'number' }).generatedByDefaultAsIdentity(),
+    kind: text().$type<CommandKind>().notNull(),
+    state: text().$type<CommandState>().notNull(),
+    created_at: instant().notNull(),
+  },
+  (t) => [
+    index().on(t.screen_id, t.sequence),
+    index('commands_queued')
+      .on(t.screen_id)
+      .where(sql`state = 'queued'`),
+  ],
 );

@@ -53,7 +53,10 @@ it('never waits longer than a round of heartbeats', () => {
 });
 
 it('names one screen, or counts several', () => {
-  const screens = ['Till', 'Door', 'Menu 1', 'Menu 2', 'Menu 3'].map((name) => ({ name, reason: null }));
+  const screens = ['Till', 'Door', 'Menu 1', 'Menu 2', 'Menu 3'].map((name) => ({
+    name,
+    reason: null,
+  }));
   expect(describeIncident({ status: 'offline', location_name: 'Soho', screens })).toEqual({
     title: '5 screens at Soho are offline',
     body: 'Till, Door, Menu 1 and 2 more',

@@ -16,7 +16,12 @@ describe('judgeHeartbeat', () => {
   });
 
   it('lists every reason, each once', () => {
-    const health = { cache_ok: false, storage_free_mb: 200, errors: ['A', 'A', 'B'], behind_ms: 9e5 };
+    const health = {
+      cache_ok: false,
+      storage_free_mb: 200,
+      errors: ['A', 'A', 'B'],
+      behind_ms: 9e5,
+    };
     expect(judgeHeartbeat(health).attention_reason).toBe(
       'Content is not fully cached; Low storage: 200 MB free; Still playing content that was replaced; A; B',
     );
