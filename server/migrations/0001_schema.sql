@@ -176,6 +176,11 @@ CREATE TABLE "assets" (
 	"state" text NOT NULL,
 	"playable" jsonb,
 	"thumbnail_hash" text,
+	"original_hash" text,
+	"upload_id" uuid,
+	"look" jsonb,
+	"warning" text,
+	"duplicate_of_id" uuid,
 	"created_at" timestamp(3) with time zone NOT NULL
 );
 --> statement-breakpoint
@@ -185,6 +190,31 @@ CREATE TABLE "folders" (
 	"parent_id" uuid,
 	"name" text NOT NULL,
 	"folded_name" text collate "C" NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "media_files" (
+	"upload_id" uuid NOT NULL,
+	"role" text NOT NULL,
+	"hash" text NOT NULL,
+	"bytes" bigint NOT NULL,
+	"mime" text NOT NULL,
+	CONSTRAINT "media_files_upload_id_role_hash_pk" PRIMARY KEY("upload_id","role","hash")
+);
+--> statement-breakpoint
+CREATE TABLE "uploads" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"org_id" uuid NOT NULL,
+	"asset_id" uuid,
+	"kind" text NOT NULL,
+	"bytes" bigint NOT NULL,
+	"received_bytes" bigint DEFAULT 0 NOT NULL,
+	"state" text NOT NULL,
+	"progress" real DEFAULT 0 NOT NULL,
+	"failure_reason" text,
+	"retryable" boolean DEFAULT true NOT NULL,
+	"run_id" uuid,
+	"runs" integer DEFAULT 0 NOT NULL,
+	"active_at" timestamp(3) with time zone NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "playlist_versions" (
@@ -295,8 +325,11 @@ ALTER TABLE "layouts" ADD CONSTRAINT "layouts_org_id_organizations_id_fk" FOREIG
 ALTER TABLE "locations" ADD CONSTRAINT "locations_org_id_organizations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organizations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "assets" ADD CONSTRAINT "assets_org_id_organizations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organizations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "assets" ADD CONSTRAINT "assets_folder_id_folders_id_fk" FOREIGN KEY ("folder_id") REFERENCES "public"."folders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "assets" ADD CONSTRAINT "assets_duplicate_of_id_assets_id_fk" FOREIGN KEY ("duplicate_of_id") REFERENCES "public"."assets"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "folders" ADD CONSTRAINT "folders_org_id_organizations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organizations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "folders" ADD CONSTRAINT "folders_parent_id_folders_id_fk" FOREIGN KEY ("parent_id") REFERENCES "public"."folders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "media_files" ADD CONSTRAINT "media_files_upload_id_uploads_id_fk" FOREIGN KEY ("upload_id") REFERENCES "public"."uploads"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "uploads" ADD CONSTRAINT "uploads_asset_id_assets_id_fk" FOREIGN KEY ("asset_id") REFERENCES "public"."assets"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "playlist_versions" ADD CONSTRAINT "playlist_versions_playlist_id_playlists_id_fk" FOREIGN KEY ("playlist_id") REFERENCES "public"."playlists"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "playlist_versions" ADD CONSTRAINT "playlist_versions_saved_by_users_id_fk" FOREIGN KEY ("saved_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "playlists" ADD CONSTRAINT "playlists_org_id_organizations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organizations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -317,8 +350,20 @@ CREATE INDEX "app_instances_org_id_folded_name_id_index" ON "app_instances" USIN
 CREATE INDEX "content_uses_item_id_index" ON "content_uses" USING btree ("item_id");--> statement-breakpoint
 CREATE INDEX "layouts_org_id_folded_name_id_index" ON "layouts" USING btree ("org_id","folded_name","id");--> statement-breakpoint
 CREATE INDEX "locations_org_id_folded_name_id_index" ON "locations" USING btree ("org_id","folded_name","id");--> statement-breakpoint
-CREATE INDEX "assets_org_id_folder_id_created_at_id_index" ON "assets" USING btree ("org_id","folder_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "assets_org_id_created_at_id_index" ON "assets" USING btree ("org_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "assets_org_id_folded_name_id_index" ON "assets" USING btree ("org_id","folded_name","id");--> statement-breakpoint
+CREATE INDEX "assets_org_id_bytes_id_index" ON "assets" USING btree ("org_id","bytes","id");--> statement-breakpoint
+CREATE INDEX "assets_folder_id_org_id_created_at_id_index" ON "assets" USING btree ("folder_id","org_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "assets_org_id_kind_created_at_id_index" ON "assets" USING btree ("org_id","kind","created_at","id");--> statement-breakpoint
+CREATE INDEX "assets_org_id_original_hash_index" ON "assets" USING btree ("org_id","original_hash");--> statement-breakpoint
+CREATE INDEX "assets_duplicate_of_id_index" ON "assets" USING btree ("duplicate_of_id") WHERE duplicate_of_id is not null;--> statement-breakpoint
 CREATE INDEX "assets_folded_name_index" ON "assets" USING gin ("folded_name" gin_trgm_ops);--> statement-breakpoint
+CREATE INDEX "folders_org_id_folded_name_id_index" ON "folders" USING btree ("org_id","folded_name","id");--> statement-breakpoint
+CREATE INDEX "folders_parent_id_index" ON "folders" USING btree ("parent_id");--> statement-breakpoint
+CREATE INDEX "media_files_hash_index" ON "media_files" USING btree ("hash");--> statement-breakpoint
+CREATE INDEX "uploads_asset_id_index" ON "uploads" USING btree ("asset_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "uploads_one_pending" ON "uploads" USING btree ("asset_id") WHERE state <> 'ready';--> statement-breakpoint
+CREATE INDEX "uploads_state_active_at_index" ON "uploads" USING btree ("state","active_at") WHERE state <> 'ready';--> statement-breakpoint
 CREATE INDEX "playlists_org_id_folded_name_id_index" ON "playlists" USING btree ("org_id","folded_name","id");--> statement-breakpoint
 CREATE INDEX "schedule_rules_org_id_sequence_index" ON "schedule_rules" USING btree ("org_id","sequence");--> statement-breakpoint
 CREATE INDEX "schedule_rules_screen_id_index" ON "schedule_rules" USING btree ("screen_id");--> statement-breakpoint

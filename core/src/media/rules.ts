@@ -7,7 +7,7 @@ const MIB = 1024 * 1024;
 export const MAX_VIDEO_BYTES = 2048 * MIB;
 export const MAX_OTHER_BYTES = 50 * MIB;
 /** Of one picture; for an animation, of all its frames together. */
-export const MAX_MEGAPIXELS = 250;
+export const MAX_MEGAPIXELS = 200;
 export const MAX_PAGES = 200;
 export const MAX_FOLDER_DEPTH = 20;
 /** The most assets or folders that one request moves or deletes. */

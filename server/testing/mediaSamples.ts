@@ -1,0 +1,81 @@
+// Makes the kinds of file that cameras, scanners and design tools do, and reads what became of them.
+import { execFileSync, spawnSync } from 'node:child_process';
+import { mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import sharp from 'sharp';
+import type { Sharp } from 'sharp';
+
+export const FIXTURES = join(import.meta.dirname, 'fixtures');
+export const hasFfmpeg = spawnSync('ffmpeg', ['-version']).status === 0;
+
+export const fixture = (name: string) => readFileSync(join(FIXTURES, 'everyday', name));
+
+/** The test card: a red top-left quarter on blue. */
+export function card(width = 640, height = 480): Sharp {
+  const corner = { width: width / 2, height: height / 2, channels: 3, background: 'red' } as const;
+  return sharp({ create: corner, limitInputPixels: false }).extend({
+    right: width / 2,
+    bottom: height / 2,
+    background: 'blue',
+  });
+}
+
+/** The colours of a picture's quarters as stored, heeding no rotation tag. */
+export async function quartersOf(picture: Buffer): Promise<string[]> {
+  const rgb = await sharp(picture)
+    .flatten({ background: 'blue' })
+    .resize(8, 8, { fit: 'fill' })
+    .toColourspace('srgb')
+    .raw()
+    .toBuffer();
+  return [9, 14, 41, 45].map((pixel) => {
+    const lead = rgb[pixel * 3]! - rgb[pixel * 3 + 2]!;
+    return lead > 60 ? 'red' : lead < -60 ? 'blue' : 'other';
+  });
+}
+export const CARD = ['red', 'blue', 'blue', 'blue'];
+
+/** Runs ffmpeg on some bytes. `args` end just before the output's name. */
+export function ffmpeg(input: Buffer, args: string, output = 'out.mp4'): Buffer {
+  const cwd = mkdtempSync(join(tmpdir(), 'signage-sample-'));
+  try {
+    writeFileSync(join(cwd, 'in'), input);
+    execFileSync('ffmpeg', ['-v', 'error', ...args.split(' '), output], { cwd, stdio: 'pipe' });
+    return readFileSync(join(cwd, output));
+  } finally {
+    rmSync(cwd, { recursive: true });
+  }
+}
+
+export const firstFrame = (video: Buffer) => ffmpeg(video, '-i in -frames:v 1', 'out.png');
+
+const CARD_PAGE = '0 0 1 rg 0 0 640 480 re f 1 0 0 rg 0 240 320 240 re f';
+
+/** A PDF of test cards. `text` is drawn on each in `font`, a font's dictionary, named /F. */
+export function pdf({ pages = 1, font = '<<>>', text = '', box = '640 480', glyph = '' } = {}) {
+  const stream = (content: string) => `<</Length ${content.length}>>stream\n${content}\nendstream`;
+  const kids = Array.from({ length: pages }, (_, page) => `${page + 5} 0 R`);
+  const objects = [
+    '<</Type/Catalog/Pages 2 0 R>>',
+    `<</Type/Pages/Count ${pages}/Kids[${kids.join(' ')}]/MediaBox[0 0 ${box}]/Resources<</Font<</F ${font}>>>>>>`,
+    stream(`${CARD_PAGE} BT /F 20 Tf 1 g 340 20 Td ${text} ET`),
+    stream(glyph),
+    ...kids.map(() => '<</Type/Page/Parent 2 0 R/Contents 3 0 R>>'),
+  ];
+  let file = '%PDF-1.4\n';
+  let xref = `xref\n0 ${objects.length + 1}\n0000000000 65535 f \n`;
+  objects.forEach((object, index) => {
+    xref += `${String(file.length).padStart(10, '0')} 00000 n \n`;
+    file += `${index + 1} 0 obj\n${object}\nendobj\n`;
+  });
+  const trailer = `trailer<</Size ${objects.length + 1}/Root 1 0 R>>\nstartxref\n${file.length}\n%%EOF\n`;
+  return Buffer.from(file + xref + trailer, 'latin1');
+}
+
+/** The header of a box that players skip, with which a small MP4 is padded to any size. */
+export function paddingHeader(bytes: number): Buffer {
+  const header = Buffer.from('....free');
+  header.writeUInt32BE(bytes);
+  return header;
+}
