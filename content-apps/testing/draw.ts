@@ -1,6 +1,8 @@
 // Draws an app's view without a browser, from its sample settings and any changes to them.
+import jsQR from 'jsqr';
 import { h } from 'preact';
 import { renderToString } from 'preact-render-to-string';
+import sharp from 'sharp';
 
 /** `at` is the time on screen, and `after` the seconds for which the view has been showing. */
 export function markupOf(app, View, settings = {}, options = {}) {
@@ -37,4 +39,11 @@ export function textOf(app, View, settings = {}, options = {}) {
 export function refusalsOf(app, settings) {
   const result = app.schema.safeParse({ ...app.sample_config, ...settings });
   return result.error?.issues.map((issue) => issue.message) ?? [];
+}
+
+/** What a phone's camera reads from the QR code in some markup. */
+export async function scan(markup) {
+  const svg = markup.match(/<svg.*<\/svg>/)[0].replace(/style="[^"]*"/, 'width="600" height="600"');
+  const pixels = await sharp(Buffer.from(svg)).ensureAlpha().raw().toBuffer();
+  return jsQR(new Uint8ClampedArray(pixels), 600, 600)?.data;
 }

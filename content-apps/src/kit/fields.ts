@@ -3,6 +3,7 @@ import { date, text } from '@signage/core/api/fields';
 import { z } from 'zod';
 import type { FieldMeta } from '../contract';
 import type { ThemeName } from './themes';
+import type { Weekday } from './time';
 
 type More = Omit<FieldMeta, 'title'>;
 
@@ -26,6 +27,12 @@ export function optionalText(title: string, max: number, more?: More): z.ZodDefa
 export function wholeNumber(title: string, min: number, max: number, more?: More): z.ZodNumber {
   const range = `Use a whole number from ${min} to ${max}`;
   return field(z.number(range).int(range).min(min, range).max(max, range), title, more);
+}
+
+/** A sum or a price. */
+export function amount(title: string, more?: More): z.ZodNumber {
+  const range = 'Use a number from 0 to 1,000,000,000,000';
+  return field(z.number(range).min(0, range).max(1e12, range), title, more);
 }
 
 export function toggle(title: string, initial: boolean, more?: More): z.ZodDefault<z.ZodBoolean> {
@@ -122,3 +129,15 @@ export const tickerSpeedField = choice('Speed', {
 }).default('normal');
 
 export const headingField = optionalText('Heading', 60);
+
+const WEEKDAY_LABELS: Record<Weekday, string> = {
+  mon: 'Monday',
+  tue: 'Tuesday',
+  wed: 'Wednesday',
+  thu: 'Thursday',
+  fri: 'Friday',
+  sat: 'Saturday',
+  sun: 'Sunday',
+};
+
+export const weekdaysField = list('Days', choice('Day', WEEKDAY_LABELS), 1, 7);

@@ -1,9 +1,16 @@
 // Times and dates as a location's wall clock shows them, whatever zone the TV is set to.
-import { twoDigits } from './numbers';
+import {
+  addDays,
+  DAY_MS,
+  dayOf,
+  weekdayOf as weekdayNumber,
+} from '@signage/core/schedules/calendar';
+import { wallTime, type WallTime } from '@signage/core/schedules/wallClock';
+
+export { addDays, DAY_MS };
 
 export type HourFormat = '24' | '12';
 
-export const DAY_MS = 86_400_000;
 export const WEEKDAYS = ['mon', 'tue', 'wed', 'thu', 'fri', 'sat', 'sun'] as const;
 export type Weekday = (typeof WEEKDAYS)[number];
 
@@ -18,42 +25,18 @@ function formatter(options: Intl.DateTimeFormatOptions): Intl.DateTimeFormat {
 }
 
 /** `date` is `2027-02-14` and `time` is `09:30`, so both compare as text. */
-export type WallClock = {
-  date: string;
-  time: string;
-  hour: number;
-  minute: number;
-  second: number;
-};
+export type WallClock = WallTime & { hour: number; minute: number; second: number };
 
 export function wallClock(ms: number, timeZone: string): WallClock {
-  const parts = formatter({
-    timeZone,
-    hour12: false,
-    year: 'numeric',
-    month: '2-digit',
-    day: '2-digit',
-    hour: '2-digit',
-    minute: '2-digit',
-    second: '2-digit',
-  }).formatToParts(ms);
-  const part = (type: string) => Number(parts.find((each) => each.type === type)?.value);
-  const [hour, minute, second] = [part('hour') % 24, part('minute'), part('second')];
-  const date = `${part('year')}-${twoDigits(part('month'))}-${twoDigits(part('day'))}`;
-  return { date, time: `${twoDigits(hour)}:${twoDigits(minute)}`, hour, minute, second };
+  const wall = wallTime(ms, timeZone);
+  const [hour = 0, minute = 0] = wall.time.split(':').map(Number);
+  return { ...wall, hour, minute, second: new Date(ms).getUTCSeconds() };
 }
 
-export function addDays(date: string, days: number): string {
-  return new Date(Date.parse(date) + days * DAY_MS).toISOString().slice(0, 10);
-}
+export const daysBetween = (from: string, to: string): number => dayOf(to) - dayOf(from);
 
-export function daysBetween(from: string, to: string): number {
-  return Math.round((Date.parse(to) - Date.parse(from)) / DAY_MS);
-}
-
-export function weekdayOf(date: string): Weekday {
-  return WEEKDAYS[(new Date(date).getUTCDay() + 6) % 7] as Weekday;
-}
+export const weekdayOf = (date: string): Weekday =>
+  WEEKDAYS[weekdayNumber(dayOf(date)) - 1] as Weekday;
 
 /** A time of day such as `17:30`, as "17:30" or "5:30 pm". */
 export function formatTimeOfDay(time: string, format: HourFormat): string {
