@@ -146,6 +146,7 @@ CREATE TABLE "layouts" (
 	"height" integer NOT NULL,
 	"background" text NOT NULL,
 	"zones" jsonb NOT NULL,
+	"version" integer DEFAULT 1 NOT NULL,
 	"revision" integer DEFAULT 1 NOT NULL,
 	"updated_at" timestamp(3) with time zone NOT NULL
 );

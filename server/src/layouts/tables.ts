@@ -13,6 +13,7 @@ export const layouts = pgTable(
     height: integer().notNull(),
     background: text().notNull(),
     zones: jsonb().$type<Zone[]>().notNull(),
+    version: integer().notNull().default(1),
     /** Rises when the layout or anything in it changes; keys its compiled programme. */
     revision: integer().notNull().default(1),
     updated_at: instant().notNull(),

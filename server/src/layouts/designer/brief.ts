@@ -1,0 +1,117 @@
+// Reads a prompt. Every word of a draft's text comes from the prompt, so none is invented.
+import { fold } from '@signage/core/api/search';
+
+export type Purpose = keyof typeof PURPOSES | 'general';
+
+export type Brief = {
+  purpose: Purpose;
+  headline: string;
+  /** Further lines, or empty. */
+  detail: string;
+  /** Folded words to look for in the names of media and apps. */
+  keywords: string[];
+  appKeys: string[];
+  colour: string | null;
+};
+
+const PURPOSES = {
+  notice: /\b(notice|warning|closed|closure|caution|important|safety)\b/,
+  offer: /\b(sale|offer|promo\w*|deal|discount|happy hour)\b|%/,
+  menu: /\b(menu|breakfast|brunch|lunch|dinner|coffee|drinks?|specials?)\b/,
+  welcome: /\b(welcome|lobby|reception|guests?|visitors?|waiting room)\b/,
+  event: /\b(event|party|concert|conference|workshop|night|opening)\b/,
+};
+
+const COLOURS: Record<string, string> = {
+  red: '#b3261e',
+  orange: '#e8710a',
+  yellow: '#f6c445',
+  gold: '#d4a72c',
+  green: '#1e6b45',
+  teal: '#00696d',
+  blue: '#0b57a4',
+  purple: '#5b3a9e',
+  pink: '#f2a7c3',
+  brown: '#5d4030',
+  black: '#111111',
+  dark: '#14181d',
+  white: '#ffffff',
+  light: '#f5f1e8',
+};
+
+/** What people call an app besides its name. */
+const APP_NICKNAMES: Record<string, string[]> = {
+  clock: ['the time'],
+  weather: ['forecast'],
+  news: ['headlines'],
+  qr_code: ['qr'],
+  guest_wifi: ['wifi', 'wi-fi'],
+  menu_board: ['menu'],
+};
+
+const FILLER = new Set(
+  `a an the and or of for with in on at to our my your this that some please make create design show
+  layout screen sign display poster picture pictures photo photos image images background plus`.split(
+    /\s+/,
+  ),
+);
+
+// An apostrophe inside a word, as in "today's", is not a quotation mark.
+const QUOTED = /["“„«]([^"“”„«»]+)["”“»]|(?<![\p{L}\d])['‘](.+?)['’](?![\p{L}\d])/gu;
+const REQUEST =
+  /^(?:please\s+)?(?:(?:make|create|design|build|give me|i (?:want|need))\s+)?(?:(?:an?|the)\s+(?:\S+\s+){0,2}?(?:layout|screen|sign|display|poster)\s+(?:for|about|saying|that says)\s+(?:(?:our|my)\s+)?|an?\s+)?/i;
+const EXTRAS = /,?\s+(?:with|showing|using|including|plus|in)\s+/gi;
+
+const wordsOf = (text: string): string[] => fold(text).match(/[\p{L}\d]+/gu) ?? [];
+
+function mentions(text: string, phrase: string): boolean {
+  return ` ${wordsOf(text).join(' ')} `.includes(` ${wordsOf(phrase).join(' ')} `);
+}
+
+export function readBrief(prompt: string, apps: { key: string; name: string }[]): Brief {
+  const quotes = [...prompt.matchAll(QUOTED)]
+    .map((match) => (match[1] ?? match[2] ?? '').trim())
+    .filter(Boolean);
+  const instructions = prompt.replace(QUOTED, ' ');
+  const appsIn = (text: string): string[] =>
+    apps
+      .filter(({ key, name }) =>
+        [name, ...(APP_NICKNAMES[key] ?? [])].some((it) => mentions(text, it)),
+      )
+      .map(({ key }) => key);
+  const colourIn = (text: string): string | undefined =>
+    Object.entries(COLOURS).find(([word]) => mentions(text, word))?.[1];
+  const isInstruction = (text: string): boolean =>
+    appsIn(text).length > 0 ||
+    colourIn(text) !== undefined ||
+    /\b(photo|picture|image|video|logo)s?\b/i.test(text);
+
+  // Unquoted, the subject is the request less its lead-in and a tail such as "with the weather".
+  const request = prompt.replace(REQUEST, '');
+  const tail = [...request.matchAll(EXTRAS)].find(({ index }) =>
+    isInstruction(request.slice(index).split(EXTRAS)[1] ?? ''),
+  );
+  const subject = request
+    .slice(0, tail?.index)
+    .replace(/\s+(layout|screen|sign|display|poster)$/i, '');
+  const sentences = subject
+    .split(/(?<=[!?])\s+|[.:;]\s+|\s[-–—]\s|\n+/)
+    .filter((part) => part.trim());
+  const [headline = prompt, ...details] = quotes.length > 0 ? quotes : sentences.map(capitalise);
+
+  const purpose = Object.entries(PURPOSES).find(([, pattern]) => pattern.test(fold(prompt)))?.[0];
+  return {
+    purpose: (purpose ?? 'general') as Purpose,
+    headline,
+    detail: details.join('\n'),
+    keywords: [...new Set(wordsOf(prompt))]
+      .filter((word) => word.length > 2 && !FILLER.has(word))
+      .slice(0, 12),
+    appKeys: appsIn(instructions),
+    colour: colourIn(instructions) ?? null,
+  };
+}
+
+function capitalise(text: string): string {
+  return text.trim().replace(/^\p{Ll}/u, (letter) => letter.toUpperCase());
+}
