@@ -12,7 +12,10 @@ const nextTurns = new WeakMap<object, number>();
 export function useTurn({ config, now, shownAt }: Showing, seconds = PAGE_SECONDS): number {
   const start = useMemo(() => ({ shownAt, turn: nextTurns.get(config) ?? 0 }), [config, shownAt]);
   const turns = Math.max(0, now - start.shownAt) / (seconds * 1000);
-  useLayoutEffect(() => void nextTurns.set(config, start.turn + Math.max(1, Math.round(turns))));
+  useLayoutEffect(() => {
+    // A view that waits off screen has no time on it, and must not use up turns.
+    if (turns > 0) nextTurns.set(config, start.turn + Math.max(1, Math.round(turns)));
+  });
   return start.turn + Math.floor(turns);
 }
 
