@@ -12,14 +12,19 @@ export default function AnnouncementView(view: ViewProps<Config>): VNode {
       {(box) => {
         const strip = box.shape === 'strip';
         return (
-          <Stack box={box} style={{ padding: strip ? 0 : box.unit * 2 }}>
+          <Stack box={box} style={{ margin: 0, padding: strip ? 0 : box.unit * 2 }}>
             {heading && (
-              <FitText max={box.unit * 8} bold tone="accent" align={align}>
+              <FitText
+                max={box.unit * 8}
+                bold
+                tone="accent"
+                align={align}
+                anchor={box.shape === 'portrait' ? 'bottom' : 'middle'}>
                 {heading}
               </FitText>
             )}
             <FitText
-              grow={5}
+              grow={box.shape === 'portrait' ? 4 : 5}
               max={box.unit * 40}
               bold
               align={align}

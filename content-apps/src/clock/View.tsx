@@ -18,7 +18,12 @@ export default function ClockView(view: ViewProps<Config>): VNode {
   return (
     <Frame view={view}>
       {(box) => (
-        <Stack box={box}>
+        <Stack
+          box={box}
+          style={{
+            paddingTop:
+              digital && config.show_date && box.shape === 'landscape' ? box.height * 0.08 : 0,
+          }}>
           {digital ? (
             <FitText
               grow={2}
@@ -36,6 +41,7 @@ export default function ClockView(view: ViewProps<Config>): VNode {
             <FitText
               grow={box.shape === 'strip' ? 4 : 1}
               max={box.unit * 11}
+              line
               tone="accent"
               align="center"
               anchor={digital && box.shape !== 'strip' ? 'top' : 'middle'}>

@@ -32,7 +32,7 @@ export default function DaysSinceView(view: ViewProps<Config>): VNode {
               grow={1.5}
               gap={box.unit}
               style={{ padding: box.shape === 'strip' ? 0 : '0 10%' }}>
-              <Meter size={box.unit * 1.6} fraction={days / record} />
+              {box.shape !== 'strip' && <Meter size={box.unit * 1.6} fraction={days / record} />}
               <FitText max={box.unit * 5.5} tone="muted" align="center">
                 {recordLine(days, record)}
               </FitText>

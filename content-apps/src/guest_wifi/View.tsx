@@ -33,7 +33,7 @@ export default function GuestWifiView(view: ViewProps<Config>): VNode {
                 </FitText>
               )}
               {details.map(([label, value]) => (
-                <Column style={panel(box, box.height > box.unit * 60 ? 2.5 : 1)}>
+                <Column style={panel(box, box.height > box.unit * 60 ? 2.5 : 1.5)}>
                   <FitText max={box.unit * 4.5} tone="muted">
                     {label}
                   </FitText>

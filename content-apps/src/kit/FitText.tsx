@@ -59,27 +59,30 @@ export function FitText(props: FitTextProps): VNode {
   });
 
   return (
-    <div style={{ ...shareOf(props), lineHeight: 1.15, ...props.style }}>
-      <div
-        ref={room}
-        style={{
-          position: 'absolute',
-          width: '100%',
-          height: '100%',
-          display: 'flex',
-          alignItems: ANCHORS[anchor],
-        }}>
+    <div style={{ ...shareOf(props), display: 'flex', lineHeight: 1.15, ...props.style }}>
+      {/* Inside any padding, which a positioned child would ignore. */}
+      <div style={shareOf({})}>
         <div
-          ref={text}
-          dir="auto"
+          ref={room}
           style={{
+            position: 'absolute',
             width: '100%',
-            textAlign: align,
-            whiteSpace: line ? 'pre' : 'pre-line',
-            fontWeight: bold ? 700 : 400,
-            color: tone && paint(tone),
+            height: '100%',
+            display: 'flex',
+            alignItems: ANCHORS[anchor],
           }}>
-          {props.children}
+          <div
+            ref={text}
+            dir="auto"
+            style={{
+              width: '100%',
+              textAlign: align,
+              whiteSpace: line ? 'pre' : 'pre-line',
+              fontWeight: bold ? 700 : 400,
+              color: tone && paint(tone),
+            }}>
+            {props.children}
+          </div>
         </div>
       </div>
     </div>

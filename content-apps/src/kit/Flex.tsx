@@ -9,7 +9,8 @@ export type Share = { grow?: number; size?: number; style?: CSSProperties };
 type FlexProps = Share & { gap?: number; children?: ComponentChildren };
 
 export function shareOf({ grow = 1, size }: Share): CSSProperties {
-  const flex = size === undefined ? `${grow} 1 0px` : `0 0 ${size}px`;
+  // CSS leaves room unshared when the weights add up to less than one.
+  const flex = size === undefined ? `${grow * 100} 1 0px` : `0 0 ${size}px`;
   return { flex, position: 'relative', minWidth: 0, minHeight: 0, boxSizing: 'border-box' };
 }
 

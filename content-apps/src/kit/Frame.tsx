@@ -33,7 +33,9 @@ export function Frame({
   const { width, height, unit } = zone;
   const margin = bleed ? 0 : Math.min(width, height) * 0.06;
   const heading = title && height > unit * 45 ? Math.min(unit * 14, height * 0.17) : 0;
-  const footnote = footer ? Math.min(unit * 6, height * 0.22) : 0;
+  const footnote = footer
+    ? Math.min(unit * (zone.shape === 'portrait' ? 11 : 7), height * 0.24)
+    : 0;
   const side = zone.shape === 'strip' && !bleed ? Math.max(margin, unit * 5) : margin;
   const body = {
     ...zone,
@@ -68,7 +70,12 @@ export function Frame({
       )}
       <Column>{children(body)}</Column>
       {footer && (
-        <FitText size={footnote} max={unit * 3.2} tone="muted" anchor="bottom">
+        <FitText
+          size={footnote}
+          max={unit * 3.6}
+          tone="muted"
+          anchor="bottom"
+          style={{ paddingTop: unit * 2 }}>
           {footer}
         </FitText>
       )}

@@ -13,7 +13,7 @@ type RowListProps<Item> = {
   view: Showing;
   box: Box;
   items: readonly Item[];
-  /** The least height of a row, in units. Rows grow to 1.6 times this. */
+  /** The least height of a row, in units. Rows grow to about twice this. */
   rowUnits?: number;
   /** The least width of a column, in units. Without it there is one column. */
   columnUnits?: number;
@@ -36,7 +36,7 @@ export function RowList<Item>(props: RowListProps<Item>): VNode {
     children,
   } = props;
   const turn = useTurn(view, seconds);
-  const gap = box.unit * 6;
+  const gap = box.unit * (box.shape === 'strip' ? 12 : 7);
   const mostRows = Math.max(1, Math.floor(box.height / (box.unit * rowUnits)));
   const mostColumns = Math.max(1, Math.floor(box.width / (box.unit * columnUnits)));
   const pages = paginate(
@@ -49,7 +49,10 @@ export function RowList<Item>(props: RowListProps<Item>): VNode {
   const columns = Math.ceil(fullest / mostRows);
   const rows = Math.ceil(fullest / columns);
   const width = (box.width - gap * (columns - 1)) / columns;
-  const height = Math.min(box.height / rows, box.unit * rowUnits * 1.6);
+  const height = Math.min(
+    box.height / rows,
+    box.unit * rowUnits * (box.shape === 'portrait' ? 2.2 : 1.6),
+  );
   const text = Math.min(height * 0.48, box.unit * 7, width / 12);
   const shown = chunk(itemAt(pages, turn) ?? [], rows);
   const rule = `${Math.ceil(box.unit / 4)}px solid ${paint('panel')}`;

@@ -13,7 +13,7 @@ type Item = Config['sections'][number]['items'][number];
 
 function MenuItem({ item, height, text }: { item: Item; height: number; text: number }): VNode {
   return (
-    <Row size={height} gap={text / 2}>
+    <Row size={height} gap={text / 2} style={{ padding: `${height * 0.05}px 0` }}>
       <FitText max={text} tone={item.sold_out ? 'muted' : 'ink'}>
         <span style={{ textDecoration: item.sold_out ? 'line-through' : 'none' }}>{item.name}</span>
         {item.description && (
@@ -35,12 +35,13 @@ function MenuItem({ item, height, text }: { item: Item; height: number; text: nu
 
 export default function MenuBoardView(view: ViewProps<Config>): VNode {
   const { heading, sections, footnote } = view.config;
+  const described = sections.some(({ items }) => items.some((item) => item.description));
   const turn = useTurn(view, 12);
   return (
     <Frame view={view} title={heading} footer={footnote}>
       {(box) => {
         const { unit } = box;
-        const mostLines = Math.max(2, Math.floor(box.height / (unit * 7)));
+        const mostLines = Math.max(2, Math.floor(box.height / (unit * (described ? 9 : 7))));
         const pages = setMenu(
           sections,
           mostLines,
@@ -56,13 +57,14 @@ export default function MenuBoardView(view: ViewProps<Config>): VNode {
                 <Column>
                   {column.map(({ name, items }) => [
                     <FitText
-                      size={height}
+                      size={height * 0.85}
                       max={text}
                       bold
                       tone="accent"
                       anchor="bottom"
                       style={{
-                        paddingBottom: height * 0.1,
+                        marginBottom: height * 0.15,
+                        paddingBottom: height * 0.06,
                         borderBottom: `${unit / 4}px solid ${paint('accent')}`,
                       }}>
                       {name}

@@ -52,7 +52,12 @@ export default function NowServingView(view: ViewProps<Config>): VNode {
                     <FitText max={box.unit * 10} bold line>
                       {ticket}
                     </FitText>
-                    <FitText max={box.unit * 5.5} tone="muted" align="right">
+                    <FitText
+                      grow={1.1}
+                      max={box.unit * 5.5}
+                      line={counter.length < 12}
+                      tone="muted"
+                      align="right">
                       {counter}
                     </FitText>
                   </Row>

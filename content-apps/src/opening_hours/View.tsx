@@ -61,7 +61,7 @@ export default function OpeningHoursView(view: ViewProps<Config>): VNode {
               </FitText>
               {changesAt !== null && (
                 <FitText
-                  max={box.unit * 8}
+                  max={box.unit * (roomy ? 8 : 12)}
                   align="center"
                   anchor={Status === Row ? 'middle' : 'top'}>
                   {nextChange(config, minute, open, changesAt)}

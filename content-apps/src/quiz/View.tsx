@@ -23,7 +23,7 @@ export default function QuizView(view: ViewProps<Config>): VNode {
     <Frame view={view}>
       {(box) => (
         <Column gap={box.unit * (box.shape === 'strip' ? 1 : 4)}>
-          <Stack box={box} gap={box.unit * 3}>
+          <Stack box={box} gap={box.unit * 3} style={{ margin: 0 }}>
             <FitText max={box.unit * 12} bold align="center">
               {current?.question}
             </FitText>

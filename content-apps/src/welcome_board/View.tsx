@@ -42,7 +42,8 @@ export default function WelcomeBoardView(view: ViewProps<Config>): VNode {
                     view={view}
                     box={{ ...box, ...room, height }}
                     items={guests}
-                    rowUnits={16}>
+                    rowUnits={16}
+                    columnUnits={70}>
                     {({ name, detail }, { text }) => (
                       <FitText max={text * 1.1} align={portrait ? 'center' : 'left'}>
                         <b>{name}</b>
