@@ -1,0 +1,38 @@
+import type { VNode } from 'preact';
+import type { ViewProps } from '../contract';
+import { Frame } from '../kit/Frame';
+import { Notice } from '../kit/Notice';
+import type { Config } from './app';
+import type { Framing } from './source';
+
+export default function WebPageView(view: ViewProps<Config, Framing>): VNode {
+  const { config, data, online } = view;
+  if (!online || data?.refused) {
+    const reason = online ? 'This page cannot be shown on a screen' : 'This page will be back when the screen is online';
+    return <Frame view={view}>{(box) => <Notice box={box}>{reason}</Notice>}</Frame>;
+  }
+  const scale = config.zoom / 100;
+  // No `allow-same-origin`: a page could lead back to the player's origin, which holds its token.
+  return (
+    <Frame view={view} bleed>
+      {({ width, height }) => (
+        <iframe
+          key={Math.floor((view.now - view.shownAt) / (config.reload_min * 60_000))}
+          title="Web page"
+          sandbox="allow-scripts"
+          referrerpolicy="no-referrer"
+          src={config.url}
+          style={{
+            position: 'absolute',
+            width: width / scale,
+            height: height / scale,
+            border: 0,
+            background: 'white',
+            transform: `scale(${scale})`,
+            transformOrigin: '0 0',
+          }}
+        />
+      )}
+    </Frame>
+  );
+}
