@@ -18,4 +18,22 @@ import table from './table/app';
 import weather from './weather/app';
 import webPage from './web-page/app';
 
-export const addressApps: AppDefinition[] = [weather, rss, news, photoFeed, mastodon, bluesky, agenda, roomSign, table, leaderboard, chart, liveNumber, publicWarnings, bikeShare, exchangeRates, camera, webPage, ];
+export const addressApps: AppDefinition[] = [
+  weather,
+  rss,
+  news,
+  photoFeed,
+  mastodon,
+  bluesky,
+  agenda,
+  roomSign,
+  table,
+  leaderboard,
+  chart,
+  liveNumber,
+  publicWarnings,
+  bikeShare,
+  exchangeRates,
+  camera,
+  webPage,
+];

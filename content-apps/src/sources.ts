@@ -28,7 +28,27 @@ export type SourceNotes = {
 
 export type AnySource = AppSource<Record<string, unknown>, SourceNotes>;
 
-const sources = new Map<string, AppSource<never, object>>(Object.entries({ weather, rss, news, 'photo-feed': photoFeed, mastodon, bluesky, agenda, 'room-sign': roomSign, table, leaderboard, chart, 'live-number': liveNumber, 'public-warnings': publicWarnings, 'bike-share': bikeShare, 'exchange-rates': exchangeRates, camera, 'web-page': webPage,  }));
+const sources = new Map<string, AppSource<never, object>>(
+  Object.entries({
+    weather,
+    rss,
+    news,
+    'photo-feed': photoFeed,
+    mastodon,
+    bluesky,
+    agenda,
+    'room-sign': roomSign,
+    table,
+    leaderboard,
+    chart,
+    'live-number': liveNumber,
+    'public-warnings': publicWarnings,
+    'bike-share': bikeShare,
+    'exchange-rates': exchangeRates,
+    camera,
+    'web-page': webPage,
+  }),
+);
 
 /** The source takes only settings that its own app's schema has passed. */
 export function findSource(key: string): AnySource | undefined {

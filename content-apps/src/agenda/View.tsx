@@ -22,14 +22,25 @@ export default function AgendaView(view: ViewProps<Config, CalendarData>): VNode
   };
 
   return (
-    <FetchedFrame view={view} title={config.heading} aside={formatDate(today, 'short')} empty={!events.length && 'Nothing is planned'}>
+    <FetchedFrame
+      view={view}
+      title={config.heading}
+      aside={formatDate(today, 'short')}
+      empty={!events.length && 'Nothing is planned'}>
       {(box) => (
         <RowList view={view} box={box} items={events} rowUnits={14}>
           {(event, { text }) => (
             <>
-              <FitText size={text * 4.2} max={text * 0.9} line bold tone={event.started ? 'good' : 'accent'}>
+              <FitText
+                size={text * 4.2}
+                max={text * 0.9}
+                line
+                bold
+                tone={event.started ? 'good' : 'accent'}>
                 {timeOf(event)}
-                <div style={UNDER}>{formatDay(event.started ? today : event.from.slice(0, 10), today)}</div>
+                <div style={UNDER}>
+                  {formatDay(event.started ? today : event.from.slice(0, 10), today)}
+                </div>
               </FitText>
               <FitText max={text * 0.9} bold>
                 {event.title ?? 'Private'}

@@ -9,7 +9,13 @@ import type { Stations } from './source';
 
 function Count({ count, noun, text }: { count: number | null; noun: string; text: number }): VNode {
   return (
-    <FitText size={text * 2.6} max={text * 1.3} bold line align="center" tone={count === 0 ? 'bad' : 'accent'}>
+    <FitText
+      size={text * 2.6}
+      max={text * 1.3}
+      bold
+      line
+      align="center"
+      tone={count === 0 ? 'bad' : 'accent'}>
       {count ?? '–'}
       <div style={{ fontSize: '0.45em', fontWeight: 400, color: paint('muted') }}>
         {count === 1 ? noun : `${noun}s`}
@@ -27,9 +33,14 @@ export default function BikeShareView(view: ViewProps<Config, Stations>): VNode 
             <>
               <FitText max={text}>{name}</FitText>
               {bikes === null && !docks ? (
-                <FitText size={text * 5.7} max={text * 0.8} tone="muted" align="center">Closed</FitText>
+                <FitText size={text * 5.7} max={text * 0.8} tone="muted" align="center">
+                  Closed
+                </FitText>
               ) : (
-                [<Count count={bikes} noun="bike" text={text} />, <Count count={docks} noun="dock" text={text} />]
+                [
+                  <Count count={bikes} noun="bike" text={text} />,
+                  <Count count={docks} noun="dock" text={text} />,
+                ]
               )}
             </>
           )}

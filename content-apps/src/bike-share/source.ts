@@ -27,7 +27,10 @@ const information = z.object({
 // Version 1 writes 1 and 0 for true and false.
 const flag = z.union([z.boolean(), z.number().transform(Boolean)]);
 const status = z.object({
-  last_updated: z.union([z.number().transform((s) => s * 1000), z.string().transform((it) => Date.parse(it))]),
+  last_updated: z.union([
+    z.number().transform((s) => s * 1000),
+    z.string().transform((it) => Date.parse(it)),
+  ]),
   data: z.object({
     stations: z.array(
       z.object({
@@ -52,26 +55,41 @@ export default {
       if (!feed) throw new SourceError('This bike system has no stations');
       return bodyJson(await context.fetch(feed.url), schema, `valid GBFS in ${name}`);
     };
-    const [names, counts] = await Promise.all([read('station_information', information), read('station_status', status)]);
+    const [names, counts] = await Promise.all([
+      read('station_information', information),
+      read('station_status', status),
+    ]);
     if (context.now - counts.last_updated > MAX_AGE_MS) {
       throw new SourceError('The operator has not updated this feed in the last 30 minutes');
     }
 
     const all = names.data.stations;
     const matches = wanted.map((text) => {
-      const exact = all.filter(({ name, station_id }) => station_id === text || fold(name) === fold(text));
+      const exact = all.filter(
+        ({ name, station_id }) => station_id === text || fold(name) === fold(text),
+      );
       return exact.length ? exact : all.filter(({ name }) => fold(name).includes(fold(text)));
     });
     const missing = wanted.find((_text, place) => !matches[place]?.length);
-    const examples = shorten(all.slice(0, 3).map(({ name }) => name).join(', '), 120);
+    const examples = shorten(
+      all
+        .slice(0, 3)
+        .map(({ name }) => name)
+        .join(', '),
+      120,
+    );
     const warning = missing && `No station is called “${missing}”. Names look like: ${examples}`;
     if (!matches.flat().length) throw new SourceError(warning);
 
     const stations = [...new Set(matches.flat())].slice(0, MAX_STATIONS).map((station) => {
-      const now = counts.data.stations.find((it) => it.station_id === station.station_id && it.is_installed);
+      const now = counts.data.stations.find(
+        (it) => it.station_id === station.station_id && it.is_installed,
+      );
       return {
         name: shorten(station.name, 60),
-        bikes: now?.is_renting ? (now.num_vehicles_available ?? now.num_bikes_available ?? null) : null,
+        bikes: now?.is_renting
+          ? (now.num_vehicles_available ?? now.num_bikes_available ?? null)
+          : null,
         docks: now?.is_returning ? (now.num_docks_available ?? null) : 0,
       };
     });

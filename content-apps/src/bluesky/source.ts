@@ -27,7 +27,9 @@ export default {
   async load({ url, handle }, context) {
     const request = new URL('/xrpc/app.bsky.feed.getAuthorFeed', url);
     const actor = /\/profile\/([^/?#]+)/.exec(handle)?.[1] ?? handle.replace(/^@/, '');
-    request.search = String(new URLSearchParams({ actor, filter: 'posts_no_replies', limit: '50' }));
+    request.search = String(
+      new URLSearchParams({ actor, filter: 'posts_no_replies', limit: '50' }),
+    );
     const body = await context.fetch(request.href);
     const { feed } = bodyJson(body, z.object({ feed: z.array(entry) }), 'Bluesky posts');
     const posts = feed.filter(({ reason }) => !reason).map(({ post }) => post);

@@ -8,6 +8,13 @@ import type { Snapshot } from './source';
 
 export default function CameraView(view: ViewProps<Config, Snapshot>): VNode {
   const { config, data } = view;
-  if (!data) return <FetchedFrame view={view} title={config.caption}>{() => null}</FetchedFrame>;
-  return <FullPicture view={view} src={data.picture} caption={config.caption} note={dataAge(view, 60)} />;
+  if (!data)
+    return (
+      <FetchedFrame view={view} title={config.caption}>
+        {() => null}
+      </FetchedFrame>
+    );
+  return (
+    <FullPicture view={view} src={data.picture} caption={config.caption} note={dataAge(view, 60)} />
+  );
 }

@@ -1,5 +1,15 @@
 // Draws the series with Chart.js, with type large enough to read across a room.
-import { BarController, BarElement, CategoryScale, Chart, Legend, LinearScale, LineController, LineElement, PointElement } from 'chart.js';
+import {
+  BarController,
+  BarElement,
+  CategoryScale,
+  Chart,
+  Legend,
+  LinearScale,
+  LineController,
+  LineElement,
+  PointElement,
+} from 'chart.js';
 import type { VNode } from 'preact';
 import { useLayoutEffect, useRef } from 'preact/hooks';
 import type { Box } from '../kit/box';
@@ -7,7 +17,16 @@ import { SANS, THEMES } from '../kit/themes';
 import type { Config } from './app';
 import type { ChartData } from './source';
 
-Chart.register(BarController, BarElement, CategoryScale, Legend, LinearScale, LineController, LineElement, PointElement);
+Chart.register(
+  BarController,
+  BarElement,
+  CategoryScale,
+  Legend,
+  LinearScale,
+  LineController,
+  LineElement,
+  PointElement,
+);
 
 type PlotProps = { box: Box; data: ChartData; config: Config };
 
@@ -46,12 +65,23 @@ export function Plot({ box: { width, height, unit }, data, config }: PlotProps):
         indexAxis: sideways ? 'y' : 'x',
         scales: { x: axis(sideways, sideways ? 5 : 16), y: axis(!sideways, sideways ? 24 : 6) },
         plugins: {
-          legend: { display: height > unit * 30, align: 'end', labels: { color: ink, font, boxWidth: font.size, padding: unit * 2.5 } },
+          legend: {
+            display: height > unit * 30,
+            align: 'end',
+            labels: { color: ink, font, boxWidth: font.size, padding: unit * 2.5 },
+          },
         },
       },
     });
     return () => chart.destroy();
   }, [data, kind, theme, width, height, unit]);
 
-  return <canvas key={`${width}x${height}`} ref={canvas} width={Math.floor(width)} height={Math.floor(height)} />;
+  return (
+    <canvas
+      key={`${width}x${height}`}
+      ref={canvas}
+      width={Math.floor(width)}
+      height={Math.floor(height)}
+    />
+  );
 }

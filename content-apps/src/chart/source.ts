@@ -13,8 +13,11 @@ const MAX_POINTS = 1000;
 
 const records = z.union([
   z.array(z.record(z.string(), z.unknown())),
-  z.record(z.string(), z.number().nullable())
-    .transform((values) => Object.entries(values).map(([label, value]): Record<string, unknown> => ({ label, value }))),
+  z
+    .record(z.string(), z.number().nullable())
+    .transform((values) =>
+      Object.entries(values).map(([label, value]): Record<string, unknown> => ({ label, value })),
+    ),
 ]);
 
 function checkSize(points: number): void {
@@ -24,13 +27,18 @@ function checkSize(points: number): void {
 /** JSON keys have no order to rely on, so the first that holds words gives the labels. */
 function sheetOfJson(text: string, path: string): Sheet {
   const { data } = records.safeParse(valueAt(parseJson(text), path));
-  if (!data) throw new SourceError('Give the JSON path of a list such as [{"day": "Mon", "sales": 12}]');
+  if (!data)
+    throw new SourceError('Give the JSON path of a list such as [{"day": "Mon", "sales": 12}]');
   checkSize(data.length);
   const keys = [...new Set(data.flatMap(Object.keys))].slice(0, 200);
   const label = keys.find((key) => typeof data[0]?.[key] === 'string');
   const header = label ? [label, ...keys.filter((key) => key !== label)] : keys;
-  const cellsOf = (record: Record<string, unknown>) => header.map((key) => shorten(String(record[key] ?? ''), 200));
-  return { header, rows: data.map((record, index) => ({ line: index + 1, cells: cellsOf(record) })) };
+  const cellsOf = (record: Record<string, unknown>) =>
+    header.map((key) => shorten(String(record[key] ?? ''), 200));
+  return {
+    header,
+    rows: data.map((record, index) => ({ line: index + 1, cells: cellsOf(record) })),
+  };
 }
 
 export default {
@@ -51,7 +59,10 @@ export default {
     const mark = json && decimal_mark === 'auto' ? 'point' : decimal_mark;
     return {
       labels: sheet.rows.map(({ cells }) => shorten(cells[0] ?? '', 24)),
-      series: drawn.map((column) => ({ name: shorten(sheet.header[column] ?? '', 40), values: figuresIn(sheet, column, mark) })),
+      series: drawn.map((column) => ({
+        name: shorten(sheet.header[column] ?? '', 40),
+        values: figuresIn(sheet, column, mark),
+      })),
     };
   },
 } satisfies AppSource<Config, ChartData>;

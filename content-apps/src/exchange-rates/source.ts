@@ -21,7 +21,11 @@ const answer = z.object({
 export default {
   refresh_s: 3600,
   async load(config, context) {
-    const json = bodyJson(await context.fetch(config.url, 'application/json'), answer, 'exchange rates');
+    const json = bodyJson(
+      await context.fetch(config.url, 'application/json'),
+      answer,
+      'exchange rates',
+    );
     const own = (json.base ?? json.base_code)?.toUpperCase();
     const listed = json.rates ?? json.conversion_rates;
     if (!own || !listed) throw new SourceError('This address gives no “base” and “rates”');
@@ -36,6 +40,10 @@ export default {
       throw new SourceError(`This address has no rate for ${code}`);
     };
     const base = config.base ?? own;
-    return { base, date, rates: config.currencies.map((code) => ({ code, rate: rateOf(code) / rateOf(base) })) };
+    return {
+      base,
+      date,
+      rates: config.currencies.map((code) => ({ code, rate: rateOf(code) / rateOf(base) })),
+    };
   },
 } satisfies AppSource<Config, Rates>;

@@ -25,8 +25,14 @@ export function FullPicture({ view, src, caption, note }: FullPictureProps): VNo
               size={Math.min(unit * 13, height * 0.35)}
               gap={unit * 3}
               style={{ padding: `${unit}px ${unit * 5}px`, background: paint('panel') }}>
-              <FitText grow={2} max={unit * 5.5} bold>{caption}</FitText>
-              {note && <FitText max={unit * 4} tone="muted" align="right">{note}</FitText>}
+              <FitText grow={2} max={unit * 5.5} bold>
+                {caption}
+              </FitText>
+              {note && (
+                <FitText max={unit * 4} tone="muted" align="right">
+                  {note}
+                </FitText>
+              )}
             </Row>
           )}
         </>

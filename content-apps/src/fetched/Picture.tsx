@@ -8,7 +8,11 @@ export function Picture({ src, whole, ...share }: PictureProps): VNode {
   const objectFit = whole ? 'contain' : 'cover';
   return (
     <div style={{ ...shareOf(share), overflow: 'hidden', ...share.style }}>
-      <img src={src} alt="" style={{ position: 'absolute', width: '100%', height: '100%', objectFit }} />
+      <img
+        src={src}
+        alt=""
+        style={{ position: 'absolute', width: '100%', height: '100%', objectFit }}
+      />
     </div>
   );
 }

@@ -6,7 +6,10 @@ import { FetchedFrame } from './FetchedFrame';
 import type { StoryData } from './stories';
 import { StoryCard } from './StoryCard';
 
-export type PostsProps = ViewProps<{ theme: ThemeName; heading: string; seconds: number }, StoryData>;
+export type PostsProps = ViewProps<
+  { theme: ThemeName; heading: string; seconds: number },
+  StoryData
+>;
 
 export function PostsView({ view, network }: { view: PostsProps; network: string }): VNode {
   return (

@@ -39,7 +39,8 @@ export function StoryCard({ view, box, stories, bold }: StoryCardProps): VNode |
         <FitText max={unit * 9} bold={bold} anchor="top">
           {story.text}
           {story.detail && box.height > unit * 60 && (
-            <div style={{ marginTop: '0.7em', fontSize: '0.58em', fontWeight: 400, lineHeight: 1.3 }}>
+            <div
+              style={{ marginTop: '0.7em', fontSize: '0.58em', fontWeight: 400, lineHeight: 1.3 }}>
               {story.detail}
             </div>
           )}

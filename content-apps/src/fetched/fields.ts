@@ -42,5 +42,8 @@ export const decimalMarkField = choice('Decimal mark', {
 
 export const secondsEachField = wholeNumber('Seconds for each', 3, 120).default(10);
 
-export const columnsField = (description: string, max: number): z.ZodDefault<z.ZodArray<z.ZodString>> =>
+export const columnsField = (
+  description: string,
+  max: number,
+): z.ZodDefault<z.ZodArray<z.ZodString>> =>
   list('Columns', requiredText('Column name', 80), 0, max, { description }).default([]);

@@ -47,7 +47,9 @@ function startsOf({ component, startDate }: ICAL.Event, from: number, to: number
 
 /** `series` shares a UID: the event itself, and those of its repeats that were changed. */
 function occurrencesOf(series: ICAL.Component[], from: number, to: number): Occurrence[] {
-  const exceptions = series.filter((it) => it.hasProperty('recurrence-id')).map((it) => new ICAL.Event(it));
+  const exceptions = series
+    .filter((it) => it.hasProperty('recurrence-id'))
+    .map((it) => new ICAL.Event(it));
   const replaced = new Set(exceptions.map((it) => msOf(it.recurrenceId)));
   const whole = (item: ICAL.Event) => ({ item, startDate: item.startDate, endDate: item.endDate });
   const regular = series

@@ -2,7 +2,14 @@
 import { DomUtils } from 'htmlparser2';
 import { SourceError, type FetchedBody, type SourceContext } from '../contract';
 import {
-  childrenOf, childText, descendantsOf, localName, parseXml, readHtml, textIn, type XmlElement,
+  childrenOf,
+  childText,
+  descendantsOf,
+  localName,
+  parseXml,
+  readHtml,
+  textIn,
+  type XmlElement,
 } from './markup';
 import { bodyText, shorten } from './text';
 import { withinTime } from './timeLimit';

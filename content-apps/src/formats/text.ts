@@ -38,7 +38,15 @@ export function bodyJson<Schema extends z.ZodType>(
 
 /** At most `max` characters, on one line. */
 export function shorten(text: string, max: number): string {
-  const characters = [...text.replace(/\s+/g, ' ').trim().slice(0, max * 2 + 1)];
+  const characters = [
+    ...text
+      .replace(/\s+/g, ' ')
+      .trim()
+      .slice(0, max * 2 + 1),
+  ];
   if (characters.length <= max) return characters.join('');
-  return `${characters.slice(0, max - 1).join('').replace(/ \S{0,20}$/, '')}…`;
+  return `${characters
+    .slice(0, max - 1)
+    .join('')
+    .replace(/ \S{0,20}$/, '')}…`;
 }

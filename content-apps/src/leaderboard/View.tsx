@@ -8,7 +8,10 @@ import type { Standings } from './source';
 
 export default function LeaderboardView(view: ViewProps<Config, Standings>): VNode {
   return (
-    <FetchedFrame view={view} title={view.config.heading} empty={!view.data?.standings.length && 'No scores yet'}>
+    <FetchedFrame
+      view={view}
+      title={view.config.heading}
+      empty={!view.data?.standings.length && 'No scores yet'}>
       {(box, { standings }) => (
         <RowList view={view} box={box} items={standings} rowUnits={12} columnUnits={75}>
           {({ place, name, written }, { text }) => {
@@ -19,8 +22,12 @@ export default function LeaderboardView(view: ViewProps<Config, Standings>): VNo
                 <FitText size={text * 1.6} max={text} bold line tone={podium ? 'accent' : 'muted'}>
                   {tied ? `${place}=` : place}
                 </FitText>
-                <FitText grow={2} max={text} bold={podium}>{name}</FitText>
-                <FitText max={text} bold line align="right" tone={podium ? 'accent' : 'ink'}>{written}</FitText>
+                <FitText grow={2} max={text} bold={podium}>
+                  {name}
+                </FitText>
+                <FitText max={text} bold line align="right" tone={podium ? 'accent' : 'ink'}>
+                  {written}
+                </FitText>
               </>
             );
           }}

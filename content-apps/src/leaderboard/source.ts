@@ -27,7 +27,9 @@ export default {
     const ranked = sheet.rows
       .flatMap(({ cells }, index) => {
         const [name, written = '', score] = [cells[nameAt], cells[scoreAt], scores[index]];
-        return name && !SUM_ROW.test(name) && typeof score === 'number' ? [{ name, score, written }] : [];
+        return name && !SUM_ROW.test(name) && typeof score === 'number'
+          ? [{ name, score, written }]
+          : [];
       })
       .sort((a, b) => (config.best === 'highest' ? b.score - a.score : a.score - b.score))
       .slice(0, MAX_STANDINGS);

@@ -9,7 +9,8 @@ import type { Reading } from './source';
 
 /** The level is a word as well as a colour. */
 function levelOf(value: number, { worse, warn_at, alert_at }: Config): [Tone, string] {
-  const reached = (limit?: number) => limit !== undefined && (worse === 'higher' ? value >= limit : value <= limit);
+  const reached = (limit?: number) =>
+    limit !== undefined && (worse === 'higher' ? value >= limit : value <= limit);
   const word = worse === 'higher' ? 'high' : 'low';
   if (reached(alert_at)) return ['bad', `Very ${word}`];
   if (reached(warn_at)) return ['warn', `Getting ${word}`];
@@ -25,12 +26,18 @@ export default function LiveNumberView(view: ViewProps<Config, Reading>): VNode 
         const [tone, level] = levelOf(value, config);
         return (
           <Stack box={box}>
-            <FitText grow={box.shape === 'strip' ? 3 : 1} max={box.unit * 11} align="center">{config.label}</FitText>
+            <FitText grow={box.shape === 'strip' ? 3 : 1} max={box.unit * 11} align="center">
+              {config.label}
+            </FitText>
             <FitText grow={3} bold line align="center" tone={tone}>
               {value.toLocaleString('en-GB', digits)}
               {config.unit && <span style={{ fontSize: '0.35em' }}> {config.unit}</span>}
             </FitText>
-            {level && <FitText grow={0.8} max={box.unit * 9} bold align="center" tone={tone}>{level}</FitText>}
+            {level && (
+              <FitText grow={0.8} max={box.unit * 9} bold align="center" tone={tone}>
+                {level}
+              </FitText>
+            )}
           </Stack>
         );
       }}

@@ -12,6 +12,8 @@ export default {
     // Many services quote their numbers.
     const value = typeof found === 'string' && found.trim() ? Number(found) : found;
     if (typeof value === 'number' && Number.isFinite(value)) return { value };
-    throw new SourceError(`The path leads to ${shorten(JSON.stringify(found), 80)}, not to a number`);
+    throw new SourceError(
+      `The path leads to ${shorten(JSON.stringify(found), 80)}, not to a number`,
+    );
   },
 } satisfies AppSource<Config, Reading>;

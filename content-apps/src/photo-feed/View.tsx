@@ -11,5 +11,7 @@ export default function PhotoFeedView(view: ViewProps<Config, Photos>): VNode {
   const photo = itemAt(view.data?.photos ?? [], useTurn(view, view.config.seconds));
   if (!photo) return <FetchedFrame view={view}>{() => null}</FetchedFrame>;
   const caption = view.config.captions ? photo.caption : '';
-  return <FullPicture view={view} src={photo.picture} caption={caption} note={dataAge(view, 86_400)} />;
+  return (
+    <FullPicture view={view} src={photo.picture} caption={caption} note={dataAge(view, 86_400)} />
+  );
 }

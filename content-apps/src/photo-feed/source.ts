@@ -13,7 +13,9 @@ export default {
     const items = (await fetchFeed(url, context)).items.filter(({ picture }) => picture);
     if (!items.length) throw new SourceError('This feed has no pictures');
     const fetched = await withPictures(items.slice(0, MAX_PHOTOS), context, 1920);
-    const photos = fetched.flatMap(({ picture, title }) => (picture ? [{ picture, caption: title }] : []));
+    const photos = fetched.flatMap(({ picture, title }) =>
+      picture ? [{ picture, caption: title }] : [],
+    );
     if (!photos.length) throw new SourceError('None of this feed’s pictures could be fetched');
     return { photos };
   },

@@ -13,12 +13,15 @@ import type { Warnings } from './source';
 export default function PublicWarningsView(view: ViewProps<Config, Warnings>): VNode {
   const { config, data, now } = view;
   const turn = useTurn(view, 15);
-  const inForce = data?.warnings.filter(({ from, until }) => from <= now && now < (until ?? Infinity)) ?? [];
+  const inForce =
+    data?.warnings.filter(({ from, until }) => from <= now && now < (until ?? Infinity)) ?? [];
   const shown = itemAt(inForce, turn);
   // An all-clear is given only when every message was read.
   const calm = data?.warning ? 'Warnings are unavailable' : 'No warnings in force';
   const end = shown?.until ? wallClock(shown.until, view.timeZone) : null;
-  const until = end && `Until ${formatDate(end.date, 'short')} ${formatTimeOfDay(end.time, config.hour_format)}`;
+  const until =
+    end &&
+    `Until ${formatDate(end.date, 'short')} ${formatTimeOfDay(end.time, config.hour_format)}`;
 
   return (
     <FetchedFrame view={view} staleAfterS={300} hideAfterS={900} empty={!shown && calm}>
@@ -29,11 +32,16 @@ export default function PublicWarningsView(view: ViewProps<Config, Warnings>): V
         const band = { ...panel(box, 1), background: paint(grave ? 'bad' : 'warn') };
         return (
           <>
-            <Row size={Math.min(unit * 15, box.height * 0.4)} gap={unit * 2} style={{ ...band, padding: `0 ${unit * 3}px` }}>
+            <Row
+              size={Math.min(unit * 15, box.height * 0.4)}
+              gap={unit * 2}
+              style={{ ...band, padding: `0 ${unit * 3}px` }}>
               <FitText max={unit * 7} bold tone="ground">
                 {shown.severity === 'Unknown' ? 'Warning' : `${shown.severity} warning`}
               </FitText>
-              <FitText max={unit * 4.5} bold tone="ground" align="right">{until}</FitText>
+              <FitText max={unit * 4.5} bold tone="ground" align="right">
+                {until}
+              </FitText>
             </Row>
             <FitText max={unit * 10} bold>
               {shown.headline}

@@ -21,9 +21,14 @@ const rankOf = (severity: string, unknown: number): number =>
 
 /** Real, public messages that no Update or Cancel has replaced. */
 function standing(messages: XmlElement[]): XmlElement[] {
-  const kindIn = (...kinds: string[]) => (alert: XmlElement) => kinds.includes(childText(alert, 'msgType'));
+  const kindIn =
+    (...kinds: string[]) =>
+    (alert: XmlElement) =>
+      kinds.includes(childText(alert, 'msgType'));
   const actual = messages.filter((alert) => childText(alert, 'status') === 'Actual');
-  const byId = new Map(actual.map((it) => [`${childText(it, 'sender')},${childText(it, 'identifier')}`, it]));
+  const byId = new Map(
+    actual.map((it) => [`${childText(it, 'sender')},${childText(it, 'identifier')}`, it]),
+  );
   for (const later of actual.filter(kindIn('Update', 'Cancel'))) {
     // Each reference is "sender,identifier,sent".
     for (const reference of childText(later, 'references').split(/\s+/)) {
@@ -31,7 +36,9 @@ function standing(messages: XmlElement[]): XmlElement[] {
       if (byId.get(id) !== later) byId.delete(id);
     }
   }
-  return [...byId.values()].filter(kindIn('Alert', 'Update')).filter((it) => childText(it, 'scope') === 'Public');
+  return [...byId.values()]
+    .filter(kindIn('Alert', 'Update'))
+    .filter((it) => childText(it, 'scope') === 'Public');
 }
 
 /** The `info` blocks in the wanted language, or else in the message's first. */
@@ -64,6 +71,9 @@ export function warningsIn(messages: XmlElement[], config: Config, now: number):
           until: Date.parse(childText(info, 'expires')) || null,
         })),
     )
-    .filter(({ severity, until }) => (until ?? Infinity) > now && rankOf(severity, Infinity) >= rankOf(config.least, 0))
+    .filter(
+      ({ severity, until }) =>
+        (until ?? Infinity) > now && rankOf(severity, Infinity) >= rankOf(config.least, 0),
+    )
     .sort((a, b) => rankOf(b.severity, -1) - rankOf(a.severity, -1));
 }

@@ -1,7 +1,14 @@
 // Agencies publish one CAP message, or an Atom or RSS feed that holds messages or links to them.
 import { SourceError, type AppSource, type FetchedBody, type SourceContext } from '../contract';
 import { entriesOf } from '../formats/feed';
-import { childrenOf, descendantsOf, localName, parseXml, textIn, type XmlElement } from '../formats/markup';
+import {
+  childrenOf,
+  descendantsOf,
+  localName,
+  parseXml,
+  textIn,
+  type XmlElement,
+} from '../formats/markup';
 import { bodyText } from '../formats/text';
 import { withinTime } from '../formats/timeLimit';
 import { counted } from '../kit/numbers';
@@ -18,7 +25,11 @@ const AT_ONCE = 10;
 
 const rootOf = (body: FetchedBody): XmlElement => withinTime(() => parseXml(bodyText(body), WHAT));
 
-async function messageOf(entry: XmlElement, base: string, context: SourceContext): Promise<XmlElement> {
+async function messageOf(
+  entry: XmlElement,
+  base: string,
+  context: SourceContext,
+): Promise<XmlElement> {
   const [held] = descendantsOf(entry, 'alert');
   if (held) return held;
   const links = childrenOf(entry, 'link');
@@ -38,13 +49,19 @@ export default {
     const entries = entriesOf(root);
     if (!entries) throw new SourceError(`This address does not give ${WHAT}`);
     if (entries.length > MAX_MESSAGES) {
-      throw new SourceError(`This feed has over ${MAX_MESSAGES} messages. Use the one for your region`);
+      throw new SourceError(
+        `This feed has over ${MAX_MESSAGES} messages. Use the one for your region`,
+      );
     }
     const results: PromiseSettledResult<XmlElement>[] = [];
     for (const batch of chunk(entries, AT_ONCE)) {
-      results.push(...(await Promise.allSettled(batch.map((it) => messageOf(it, body.url, context)))));
+      results.push(
+        ...(await Promise.allSettled(batch.map((it) => messageOf(it, body.url, context)))),
+      );
     }
-    const messages = results.flatMap((result) => (result.status === 'fulfilled' ? [result.value] : []));
+    const messages = results.flatMap((result) =>
+      result.status === 'fulfilled' ? [result.value] : [],
+    );
     const failures = results.filter((result) => result.status === 'rejected');
     if (failures[0] && !messages.length) throw failures[0].reason;
     return {

@@ -11,7 +11,10 @@ import type { Config } from './app';
 
 /** When the room is next free: meetings that touch or overlap count as one. */
 function freeFrom(current: LocalEvent, events: LocalEvent[]): string {
-  return events.reduce((end, { from, until }) => (from <= end && until > end ? until : end), current.until);
+  return events.reduce(
+    (end, { from, until }) => (from <= end && until > end ? until : end),
+    current.until,
+  );
 }
 
 export default function RoomSignView(view: ViewProps<Config, CalendarData>): VNode {
@@ -22,20 +25,34 @@ export default function RoomSignView(view: ViewProps<Config, CalendarData>): VNo
   const next = events.find(({ started }) => !started);
   const when = (wall: string) => {
     const time = formatTimeOfDay(wall.slice(11), config.hour_format);
-    return wall.startsWith(clock.date) ? time : `${formatDay(wall.slice(0, 10), clock.date)} ${time}`;
+    return wall.startsWith(clock.date)
+      ? time
+      : `${formatDay(wall.slice(0, 10), clock.date)} ${time}`;
   };
   const change = current ? freeFrom(current, events) : next?.from;
-  const until = change && (current || change.startsWith(clock.date)) ? `until ${when(change)}` : 'for the rest of today';
+  const until =
+    change && (current || change.startsWith(clock.date))
+      ? `until ${when(change)}`
+      : 'for the rest of today';
   const details = [
     current && { label: 'Now', title: current.title },
     next && { label: `Next · ${when(next.from)}`, title: next.title },
   ].filter((detail) => detail !== undefined);
 
   return (
-    <FetchedFrame view={view} title={config.room} aside={formatTimeOfDay(clock.time, config.hour_format)} staleAfterS={900}>
+    <FetchedFrame
+      view={view}
+      title={config.room}
+      aside={formatTimeOfDay(clock.time, config.hour_format)}
+      staleAfterS={900}>
       {(box) => (
         <Split box={box}>
-          <FitText bold align="center" tone="ground" max={box.unit * 26} style={{ ...panel(box, 0), background: paint(current ? 'bad' : 'good') }}>
+          <FitText
+            bold
+            align="center"
+            tone="ground"
+            max={box.unit * 26}
+            style={{ ...panel(box, 0), background: paint(current ? 'bad' : 'good') }}>
             <div style={{ padding: '0.15em 0.3em' }}>
               {current ? 'Busy' : 'Free'}
               <div style={{ fontSize: '0.32em' }}>{until}</div>

@@ -9,6 +9,8 @@ export default {
     const body = await context.fetch(url, 'text/calendar, */*;q=0.5');
     const bookings = readCalendar(body, context.now, 7).filter(({ busy }) => busy);
     // A hidden title never leaves the server.
-    return { events: bookings.map((it) => ({ ...it, place: '', title: show_titles ? it.title : null })) };
+    return {
+      events: bookings.map((it) => ({ ...it, place: '', title: show_titles ? it.title : null })),
+    };
   },
 } satisfies AppSource<Config, CalendarData>;

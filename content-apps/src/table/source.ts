@@ -15,11 +15,17 @@ export default {
   refresh_s: 300,
   async load({ url, columns }, context) {
     const sheet = readCsv(bodyText(await context.fetch(url)));
-    const shown = columns.length ? columns.map((name) => columnIndex(sheet, name)) : [...sheet.header.keys()];
+    const shown = columns.length
+      ? columns.map((name) => columnIndex(sheet, name))
+      : [...sheet.header.keys()];
     if (shown.length > MAX_COLUMNS) {
-      throw new SourceError(`A screen fits ${MAX_COLUMNS} columns. Choose from: ${sheet.header.join(', ')}`);
+      throw new SourceError(
+        `A screen fits ${MAX_COLUMNS} columns. Choose from: ${sheet.header.join(', ')}`,
+      );
     }
-    const rows = sheet.rows.slice(0, MAX_ROWS).map(({ cells }) => shown.map((at) => cells[at] ?? ''));
+    const rows = sheet.rows
+      .slice(0, MAX_ROWS)
+      .map(({ cells }) => shown.map((at) => cells[at] ?? ''));
     const figures = figureColumns(sheet);
     return {
       columns: shown.map((at, place) => {
@@ -28,7 +34,8 @@ export default {
         return { name, width: Math.min(Math.max(longest, 3), 30), figures: figures.includes(at) };
       }),
       rows,
-      warning: sheet.rows.length > MAX_ROWS ? `Only the first ${MAX_ROWS} rows are shown` : undefined,
+      warning:
+        sheet.rows.length > MAX_ROWS ? `Only the first ${MAX_ROWS} rows are shown` : undefined,
     };
   },
 } satisfies AppSource<Config, Table>;

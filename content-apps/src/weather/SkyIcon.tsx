@@ -20,7 +20,12 @@ const FALLING: Partial<Record<Sky, string>> = {
 
 export function SkyIcon({ sky, night, ...share }: Share & { sky: Sky; night?: boolean }): VNode {
   const warm = { fill: paint('accent') };
-  const line = { fill: 'none', stroke: paint('accent'), strokeLinecap: 'round', strokeLinejoin: 'round' };
+  const line = {
+    fill: 'none',
+    stroke: paint('accent'),
+    strokeLinecap: 'round',
+    strokeLinejoin: 'round',
+  };
   const light = night ? (
     <path d={MOON} style={warm} />
   ) : (
@@ -38,7 +43,11 @@ export function SkyIcon({ sky, night, ...share }: Share & { sky: Sky; night?: bo
       {sky === 'clear' && light}
       {sky === 'partly_cloudy' && <g transform="translate(32 0) scale(.7)">{light}</g>}
       {sky !== 'clear' && (
-        <path d={CLOUD} transform={falling ? undefined : 'translate(-3 14)'} style={{ fill: paint('muted') }} />
+        <path
+          d={CLOUD}
+          transform={falling ? undefined : 'translate(-3 14)'}
+          style={{ fill: paint('muted') }}
+        />
       )}
       {falling && <path d={falling} stroke-width={sky === 'snow' ? 9 : 6} style={line} />}
     </Drawing>

@@ -23,7 +23,11 @@ const WORDS: [string, Sky][] = [
   ['partlycloudy', 'partly_cloudy'], ['cloudy', 'cloudy'], ['fair', 'clear'], ['clearsky', 'clear'],
 ];
 
-export async function fromMetNorway(url: URL, city: City, context: SourceContext): Promise<Omit<Forecast, 'days'>> {
+export async function fromMetNorway(
+  url: URL,
+  city: City,
+  context: SourceContext,
+): Promise<Omit<Forecast, 'days'>> {
   url.pathname = url.pathname.replace(/\/2\.0\/?$/, '/2.0/compact');
   url.searchParams.set('lat', city.latitude.toFixed(4));
   url.searchParams.set('lon', city.longitude.toFixed(4));

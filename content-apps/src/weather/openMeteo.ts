@@ -22,7 +22,11 @@ const CODES: [number, Sky][] = [
   [61, 'rain'], [66, 'sleet'], [71, 'snow'], [80, 'rain'], [85, 'snow'], [95, 'thunder'],
 ];
 
-export async function fromOpenMeteo(url: URL, city: City, context: SourceContext): Promise<Omit<Forecast, 'days'>> {
+export async function fromOpenMeteo(
+  url: URL,
+  city: City,
+  context: SourceContext,
+): Promise<Omit<Forecast, 'days'>> {
   if (url.pathname === '/') url.pathname = '/v1/forecast';
   const query = {
     latitude: city.latitude.toFixed(4),

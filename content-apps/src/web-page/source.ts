@@ -7,15 +7,24 @@ export type Framing = { refused: boolean; warning?: string };
 /** Where a policy has `frame-ancestors`, browsers ignore X-Frame-Options. */
 function framingOf(headers: Headers): Framing {
   const policies = (headers.get('content-security-policy') ?? '').split(/[;,]/);
-  const ancestors = policies.map((it) => it.trim().toLowerCase().split(/\s+/)).filter(([name]) => name === 'frame-ancestors');
+  const ancestors = policies
+    .map((it) => it.trim().toLowerCase().split(/\s+/))
+    .filter(([name]) => name === 'frame-ancestors');
   const refused = ancestors.length
     ? ancestors.some(([, ...allowed]) => allowed.every((it) => it === "'none'" || it === "'self'"))
     : /deny|sameorigin/i.test(headers.get('x-frame-options') ?? '');
   if (refused) {
-    return { refused, warning: 'This site refuses to be shown inside another page, so screens cannot show it. Use its embed link' };
+    return {
+      refused,
+      warning:
+        'This site refuses to be shown inside another page, so screens cannot show it. Use its embed link',
+    };
   }
   if (ancestors.every((allowed) => allowed.includes('*'))) return { refused };
-  return { refused, warning: 'This site lets only certain addresses show it. Check it on a screen' };
+  return {
+    refused,
+    warning: 'This site lets only certain addresses show it. Check it on a screen',
+  };
 }
 
 export default {
@@ -25,7 +34,10 @@ export default {
       return framingOf((await context.fetch(url, 'text/html')).headers);
     } catch (error) {
       if (!(error instanceof SourceError)) throw error;
-      return { refused: false, warning: `The server could not check this page, though a screen may reach it. ${error.message}` };
+      return {
+        refused: false,
+        warning: `The server could not check this page, though a screen may reach it. ${error.message}`,
+      };
     }
   },
 } satisfies AppSource<Config, Framing>;
