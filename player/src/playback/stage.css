@@ -1,0 +1,69 @@
+/* The renderer. It keeps to CSS that TV browsers have had for years. */
+.cover {
+  position: absolute;
+  top: 0;
+  left: 0;
+  width: 100%;
+  height: 100%;
+}
+
+.canvas {
+  position: fixed;
+  top: 50%;
+  left: 50%;
+  overflow: hidden;
+}
+
+.stage {
+  z-index: 0;
+  overflow: hidden;
+  pointer-events: none;
+}
+
+.stage img.fit,
+.stage video.fit {
+  object-fit: contain;
+}
+
+.stage img.fill,
+.stage video.fill {
+  object-fit: cover;
+}
+
+.layer {
+  z-index: 1;
+  background: #000;
+}
+
+.layer[data-role='next'],
+.unseen {
+  z-index: 0;
+  opacity: 0;
+}
+
+.layer[data-role='next'] * {
+  animation-play-state: paused !important;
+}
+
+/* The old layer fades out over the new one, which is already whole beneath it. */
+.layer[data-role='leaving'] {
+  z-index: 2;
+  animation: layer-leave linear forwards;
+}
+
+@keyframes layer-leave {
+  to {
+    opacity: 0;
+  }
+}
+
+.zone {
+  position: absolute;
+  z-index: 0;
+  overflow: hidden;
+}
+
+.app-frame {
+  overflow: hidden;
+  container-type: size;
+}

@@ -1,0 +1,23 @@
+import { defineConfig } from 'vite';
+import { finishPages } from './build/pages';
+
+const base = '/player/';
+
+export default defineConfig({
+  base,
+  plugins: [finishPages(base)],
+  esbuild: { jsx: 'automatic', jsxImportSource: 'preact' },
+  build: {
+    outDir: '../dist/player',
+    emptyOutDir: true,
+    target: ['chrome79', 'firefox78', 'safari14'],
+    modulePreload: { polyfill: false },
+    reportCompressedSize: false,
+    rollupOptions: {
+      input: { player: 'index.html', preview: 'preview.html', sw: 'src/kiosk/worker.ts' },
+      output: {
+        entryFileNames: ({ name }) => (name === 'sw' ? 'sw.js' : 'assets/[name]-[hash].js'),
+      },
+    },
+  },
+});
