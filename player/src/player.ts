@@ -15,8 +15,8 @@ import { everySecond } from './playback/everySecond';
 import type { Host, Leaf } from './playback/host';
 import { lookOf } from './playback/steps';
 import { Client } from './sync/client';
-import { Clock } from './sync/clock';
-import { Commands } from './sync/commands';
+import { Clock, knownZone } from './sync/clock';
+import { type CommandRecord, Commands } from './sync/commands';
 import { Faults, reportable } from './sync/faults';
 import { Link, type Report } from './sync/link';
 import { Alarm, oneAtATime } from './sync/pacing';
@@ -38,7 +38,7 @@ type Stored = {
   library: Library;
   files: Files;
   feeds: Feeds;
-  records: ConstructorParameters<typeof Commands>[2];
+  records: CommandRecord[];
 };
 
 export class Player {
@@ -47,8 +47,8 @@ export class Player {
   readonly link: Link;
   readonly stocker: Stocker;
   identifying = false;
-  private readonly faults = new Faults(() => this.changed());
-  private readonly crashes = new Faults(() => this.changed());
+  private readonly contentFaults = new Faults(() => this.changed());
+  private readonly ownFaults = new Faults(() => this.changed());
   private readonly commands: Commands;
   private programme: Programme | null = null;
   private readonly identified = new Alarm(() => this.identify(false));
@@ -63,7 +63,10 @@ export class Player {
       Files.open(db),
       Feeds.open(db, client),
     ]);
-    return new Player({ db, client, clock: new Clock(clock), library, files, feeds, records }, draw);
+    return new Player(
+      { db, client, clock: new Clock(clock), library, files, feeds, records },
+      draw,
+    );
   }
 
   private constructor(
@@ -72,7 +75,15 @@ export class Player {
   ) {
     const { db, client, clock, library, files, feeds, records } = stored;
     const { now } = clock;
-    this.stocker = new Stocker({ client, library, files, feeds, now, keepViews, onChange: () => this.onStock() });
+    this.stocker = new Stocker({
+      client,
+      library,
+      files,
+      feeds,
+      now,
+      keepViews,
+      onChange: () => this.onStock(),
+    });
     this.commands = new Commands(
       client,
       { restart, refresh: () => this.refresh(), identify: () => this.identify(true) },
@@ -119,7 +130,7 @@ export class Player {
   }
 
   noteCrash(message: string): void {
-    this.crashes.set('crash', message, CRASH_REPORT_MS);
+    this.ownFaults.set('crash', message, CRASH_REPORT_MS);
   }
 
   /** Gathers all that one event changed. It may have come while Preact was drawing. */
@@ -146,18 +157,23 @@ export class Player {
       manifest_version: version,
       download: progress,
       cache_ok: errors.length === 0,
-      errors: reportable([...errors, ...this.crashes.messages, ...this.faults.messages]),
+      errors: reportable([...errors, ...this.ownFaults.messages, ...this.contentFaults.messages]),
     };
   }
 
   private onManifest(manifest: Manifest): void {
-    if (manifest.state === 'paired') this.stocker.receive(manifest);
+    if (manifest.state === 'paired') {
+      const time_zone = knownZone(manifest.time_zone);
+      const problem = `This browser does not know ${manifest.time_zone}, so it uses ${time_zone}`;
+      this.ownFaults.set('zone', time_zone === manifest.time_zone ? null : problem);
+      this.stocker.receive({ ...manifest, time_zone });
+    }
     void this.changed();
   }
 
   private onStock(): void {
     const leaves = this.stored.library.needed().flatMap(({ slots }) => slots.flatMap(leavesOf));
-    this.faults.keepOnly(new Set(leaves.flatMap(faultKeys)));
+    this.contentFaults.keepOnly(new Set(leaves.flatMap(faultKeys)));
     this.play();
     void this.changed();
   }
@@ -178,7 +194,7 @@ export class Player {
 
   private onPlayed(leaf: Leaf, problem: string | null): void {
     const [key = ''] = faultKeys(leaf);
-    this.faults.set(key, problem && `“${leaf.name}” ${problem}`, FAULT_REPORT_MS);
+    this.contentFaults.set(key, problem && `“${leaf.name}” ${problem}`, FAULT_REPORT_MS);
     if (problem && leaf.kind !== 'app') void this.stocker.repair(leaf.files);
   }
 

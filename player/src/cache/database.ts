@@ -47,12 +47,19 @@ export function openDatabase(onLost: () => void): Promise<Database> {
   });
 }
 
-export function readNote<K extends keyof Notes>(db: Database, key: K): Promise<Notes[K] | undefined> {
+export function readNote<K extends keyof Notes>(
+  db: Database,
+  key: K,
+): Promise<Notes[K] | undefined> {
   return db.get('notes', key) as Promise<Notes[K] | undefined>;
 }
 
 /** Screens are switched off at the wall, so a note is on the disk before this returns. */
-export async function writeNote<K extends keyof Notes>(db: Database, key: K, value: Notes[K]): Promise<void> {
+export async function writeNote<K extends keyof Notes>(
+  db: Database,
+  key: K,
+  value: Notes[K],
+): Promise<void> {
   const tx = db.transaction('notes', 'readwrite', { durability: 'strict' });
   await Promise.all([tx.store.put(value, key), tx.done]);
 }

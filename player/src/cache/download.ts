@@ -9,7 +9,12 @@ export const PIECE_BYTES = 2 ** 20;
 export const isStorageFull = (error: unknown): boolean =>
   error instanceof DOMException && error.name === 'QuotaExceededError';
 
-async function store(files: Files, file: MediaFile, response: Response, alive: () => void): Promise<void> {
+async function store(
+  files: Files,
+  file: MediaFile,
+  response: Response,
+  alive: () => void,
+): Promise<void> {
   if (response.headers.get('content-type') !== file.mime || !response.body) {
     throw new Error(NOT_OUR_SERVER);
   }
@@ -35,7 +40,12 @@ async function store(files: Files, file: MediaFile, response: Response, alive: (
   }
 }
 
-export async function download(client: Client, files: Files, file: MediaFile, signal: AbortSignal): Promise<void> {
+export async function download(
+  client: Client,
+  files: Files,
+  file: MediaFile,
+  signal: AbortSignal,
+): Promise<void> {
   const { hash, bytes } = file;
   const from = files.storedBytes(file);
   try {

@@ -14,8 +14,15 @@ export function appsIn(programme: Programme): AppContent[] {
   return [...new Map(apps.map((app) => [app.id, app])).values()];
 }
 
-const feedsIn = (programme: Programme): AppContent[] =>
-  appsIn(programme).filter((app) => app.refresh_s !== null);
+// Asked each second, of every programme.
+const feedLists = new WeakMap<Programme, AppContent[]>();
+
+function feedsIn(programme: Programme): AppContent[] {
+  const feeds =
+    feedLists.get(programme) ?? appsIn(programme).filter((app) => app.refresh_s !== null);
+  feedLists.set(programme, feeds);
+  return feeds;
+}
 
 export class Feeds {
   private readonly askedAt = new Map<string, number>();
@@ -46,7 +53,6 @@ export class Feeds {
 
   refreshDue(needed: Programme[], onShow: Programme | null): void {
     const now = performance.now();
-    // An older version, standing in for a newer, shares its id and so its pace.
     for (const programme of needed) {
       const least_s = programme.id === onShow?.id ? 0 : WAITING_REFRESH_S;
       for (const app of feedsIn(programme)) {

@@ -114,7 +114,10 @@ export class Stocker {
     this.parts.onChange();
   });
 
-  private async stock(manifest: PairedManifest, signal: AbortSignal): Promise<{ problems: string[]; full: boolean }> {
+  private async stock(
+    manifest: PairedManifest,
+    signal: AbortSignal,
+  ): Promise<{ problems: string[]; full: boolean }> {
     const { library } = this.parts;
     const outcome = { problems: [] as string[], full: false };
     // One thing that fails holds up nothing else.
@@ -124,7 +127,9 @@ export class Stocker {
       } catch (error) {
         const full = isStorageFull(error);
         outcome.full ||= full;
-        outcome.problems.push(`Cannot ${what}: ${full ? 'the player’s storage is full' : reasonOf(error)}`);
+        outcome.problems.push(
+          `Cannot ${what}: ${full ? 'the player’s storage is full' : reasonOf(error)}`,
+        );
       }
     };
     const adoptIfWhole = (entry: ManifestProgramme): Promise<void> =>
@@ -144,11 +149,14 @@ export class Stocker {
       for (const { name, file } of missing) {
         if (tried.has(file.hash) || outcome.full) continue;
         tried.add(file.hash);
-        await attempt(`download “${name}”`, () => download(this.parts.client, this.parts.files, file, signal));
+        await attempt(`download “${name}”`, () =>
+          download(this.parts.client, this.parts.files, file, signal),
+        );
       }
       if (library.isInUse(entry)) continue;
       await adoptIfWhole(entry);
-      if (library.isInUse(entry)) await attempt('store the schedule', () => this.saveAndEvict(signal));
+      if (library.isInUse(entry))
+        await attempt('store the schedule', () => this.saveAndEvict(signal));
     }
     return outcome;
   }
@@ -169,7 +177,9 @@ export class Stocker {
     const { library, files } = this.parts;
     return (library.programmes.get(hash)?.slots ?? [])
       .flatMap(leavesOf)
-      .flatMap((leaf) => (leaf.kind === 'app' ? [] : leaf.files.map((file) => ({ name: leaf.name, file }))))
+      .flatMap((leaf) =>
+        leaf.kind === 'app' ? [] : leaf.files.map((file) => ({ name: leaf.name, file })),
+      )
       .filter(({ file }) => !files.has(file));
   }
 
@@ -188,19 +198,31 @@ export class Stocker {
     onChange();
   }
 
-  private async fetchProgramme({ type, id, hash }: ManifestProgramme, signal: AbortSignal): Promise<void> {
+  private async fetchProgramme(
+    { type, id, hash }: ManifestProgramme,
+    signal: AbortSignal,
+  ): Promise<void> {
     const { client, library } = this.parts;
     if (library.programmes.has(hash)) return;
-    const programme: Programme = await client.call('programme', { params: { type, id, hash } }, { signal });
+    const programme: Programme = await client.call(
+      'programme',
+      { params: { type, id, hash } },
+      { signal },
+    );
     if (programme.id !== id) throw new Error(NOT_OUR_SERVER);
     library.programmes.set(hash, programme);
   }
 
-  private async adoptIfWhole(manifest: PairedManifest, entry: ManifestProgramme, signal: AbortSignal): Promise<void> {
+  private async adoptIfWhole(
+    manifest: PairedManifest,
+    entry: ManifestProgramme,
+    signal: AbortSignal,
+  ): Promise<void> {
     const { library, feeds, keepViews, now, onChange } = this.parts;
     const programme = library.programmes.get(entry.hash);
     if (!programme || library.isInUse(entry) || this.missingOf(entry).length > 0) return;
-    if (appsIn(programme).length > 0) await unlessAborted(signal, Promise.all([keepViews(), feeds.prepare(programme)]));
+    if (appsIn(programme).length > 0)
+      await unlessAborted(signal, Promise.all([keepViews(), feeds.prepare(programme)]));
     if (signal.aborted) return;
     library.adopt(manifest, now(), entry);
     onChange();

@@ -10,7 +10,8 @@ type Props = { pairing: PairingManifest };
 
 export function PairingPage({ pairing: { pair_code, pair_url } }: Props): JSX.Element {
   const qr = useMemo(
-    () => `data:image/svg+xml,${encodeURIComponent(renderSVG(pair_url, { ecc: 'M', border: 2, blackColor: '#00324b' }))}`,
+    () =>
+      `data:image/svg+xml,${encodeURIComponent(renderSVG(pair_url, { ecc: 'M', border: 2, blackColor: '#00324b' }))}`,
     [pair_url],
   );
   return (

@@ -31,7 +31,10 @@ export function Canvas({ rotation, children }: Props): JSX.Element {
   return (
     <div
       class={size.width < size.height ? 'canvas portrait' : 'canvas'}
-      style={{ ...size, transform: `translate(-50%, -50%) rotate(${rotation}deg) scale(${scale})` }}>
+      style={{
+        ...size,
+        transform: `translate(-50%, -50%) rotate(${rotation}deg) scale(${scale})`,
+      }}>
       {children(size)}
     </div>
   );

@@ -43,7 +43,15 @@ export function LayoutView(props: ViewOf<LayoutContent>): JSX.Element {
         const box = { left: across(x), top: down(y), ...size };
         return (
           <div key={index} class="zone" style={{ ...box, background: background ?? 'none' }}>
-            {content.kind === 'text' && <FitText max={content.font_size * scale} align={content.align} bold={content.bold} style={{ ...size, color: content.color }}>{content.text}</FitText>}
+            {content.kind === 'text' && (
+              <FitText
+                max={content.font_size * scale}
+                align={content.align}
+                bold={content.bold}
+                style={{ ...size, color: content.color }}>
+                {content.text}
+              </FitText>
+            )}
             {content.kind !== 'text' && states[index] !== 'failed' && (
               <LeafView
                 {...props}

@@ -1,10 +1,5 @@
 // What the renderer needs from around it. A screen answers from its cache, a preview from the app.
-import type {
-  AppContent,
-  AppData,
-  MediaContent,
-  MediaFile,
-} from '@signage/core/content/programme';
+import type { AppContent, AppData, MediaContent, MediaFile } from '@signage/core/content/programme';
 import type { Fit } from '@signage/core/content/refs';
 
 export type Leaf = MediaContent | AppContent;

@@ -45,7 +45,12 @@ const director = new Director(({ shown }) => {
   // The director may be called while Preact is drawing.
   queueMicrotask(() => {
     const idle = <IdleImage caption="Nothing to show" />;
-    render(<Canvas rotation={0}>{(size) => <Stage {...size} director={director} host={host} idle={idle} />}</Canvas>, document.body);
+    render(
+      <Canvas rotation={0}>
+        {(size) => <Stage {...size} director={director} host={host} idle={idle} />}
+      </Canvas>,
+      document.body,
+    );
     if (!shown || shown.key === shownKey) return;
     shownKey = shown.key;
     post({ type: 'playing', slot_id: shown.step?.slot.id ?? null });

@@ -1,4 +1,6 @@
 // The time that schedules run on: the device's clock, corrected by the server's.
+import { offsetAt } from '@signage/core/schedules/wallClock';
+
 export type ClockState = {
   /** Added to the device's clock. */
   offset: number;
@@ -26,5 +28,15 @@ export class Clock {
   correct(serverTime: number, roundTripMs: number): void {
     const latest = Math.round(serverTime + roundTripMs / 2);
     this.state = { offset: latest - Date.now(), latest };
+  }
+}
+
+/** The zone itself or, in a browser too old to know it, the device's own. */
+export function knownZone(zone: string): string {
+  try {
+    offsetAt(0, zone);
+    return zone;
+  } catch {
+    return new Intl.DateTimeFormat().resolvedOptions().timeZone;
   }
 }

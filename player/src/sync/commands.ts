@@ -43,7 +43,11 @@ export class Commands {
       const { id, state } = record;
       if (state !== 'done' && state !== 'failed') continue;
       const heard = await this.client
-        .request('finishCommand', { params: { id }, body: { state } }, async (r) => r.status === 204)
+        .request(
+          'finishCommand',
+          { params: { id }, body: { state } },
+          async (r) => r.status === 204,
+        )
         // The server itself says that it no longer waits for this one.
         .catch((error) => error instanceof Refusal && !!error.code && error.status < 429);
       if (!heard) return;

@@ -104,7 +104,7 @@ export class Link {
   private readonly contact = oneAtATime(async () => {
     const before = this.online;
     try {
-      if (this.manifest?.state !== 'paired') await this.fetchManifest();
+      if (this.manifest?.state !== 'paired' || !this.etag) await this.fetchManifest();
       if (this.manifest?.state === 'paired') await this.beat(this.manifest.screen_id);
       this.failures = 0;
     } catch {
