@@ -1,0 +1,15 @@
+// Every test runs once as iOS and once as Android.
+const project = (platform) => {
+  const preset = require(`jest-expo/${platform}/jest-preset`);
+  const { watchPlugins, ...rest } = preset;
+  return {
+    ...rest,
+    testMatch: ['<rootDir>/src/**/__tests__/**/*.test.ts?(x)'],
+    setupFiles: [...preset.setupFiles, '<rootDir>/testing/setup.js'],
+    transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>
+      pattern.replace('.pnpm|', '.pnpm|@shopify/flash-list|'),
+    ),
+  };
+};
+
+module.exports = { projects: [project('ios'), project('android')], testTimeout: 60_000 };

@@ -1,0 +1,92 @@
+// Outlined filter buttons with counts, in a row that scrolls sideways.
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { Text, TouchableRipple } from 'react-native-paper';
+import { formatCount } from '../../services/format';
+import { radius, space, TOUCH, useTheme } from '../../theme';
+import { Icon } from '../Icon';
+
+type Props = {
+  label: string;
+  icon?: string;
+  /** Shown as "12", or with `total` as "12/140". */
+  count?: number;
+  total?: number;
+  active?: boolean;
+  /** It opens a list of choices, rather than being one. */
+  menu?: boolean;
+  onPress: () => void;
+};
+
+export function FilterButton({
+  label,
+  icon,
+  count,
+  total,
+  active = false,
+  menu,
+  onPress,
+}: Props): ReactElement {
+  const { colors } = useTheme();
+  const color = active ? colors.onSecondaryContainer : colors.onSurface;
+  const figures = [count, total]
+    .filter((figure) => figure !== undefined)
+    .map(formatCount)
+    .join('/');
+  return (
+    <TouchableRipple
+      borderless
+      role={menu ? 'button' : 'checkbox'}
+      aria-checked={menu ? undefined : active}
+      aria-label={`${label} ${figures}`.trim()}
+      onPress={onPress}
+      style={[
+        styles.button,
+        active
+          ? { backgroundColor: colors.secondaryContainer, borderColor: colors.primary }
+          : { borderColor: colors.outlineVariant },
+      ]}>
+      <>
+        {icon && <Icon name={icon} size={18} color={color} />}
+        <Text variant="labelLarge" numberOfLines={1} style={[styles.label, { color }]}>
+          {label}
+        </Text>
+        {figures !== '' && (
+          <Text variant="bodySmall" style={{ color: colors.onSurfaceVariant }}>
+            {figures}
+          </Text>
+        )}
+        {menu && <Icon name="menu-down" size={18} color={color} />}
+      </>
+    </TouchableRipple>
+  );
+}
+
+export function FilterBar({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.bar}
+      contentContainerStyle={styles.buttons}>
+      {children}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    minHeight: TOUCH,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    paddingHorizontal: space.md,
+    borderRadius: radius.md,
+    borderWidth: 1,
+  },
+  label: { maxWidth: 180 },
+  // It runs to the edges of a padded toolbar, so that a cut-off button shows there is more.
+  bar: { flexGrow: 0, flexShrink: 0, marginHorizontal: -space.lg },
+  buttons: { gap: space.sm, paddingHorizontal: space.lg },
+});

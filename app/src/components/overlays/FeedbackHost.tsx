@@ -1,0 +1,33 @@
+// Shows toasts and questions. The app has one and so has each sheet; the topmost does the showing.
+import { useEffect, useId, type ReactElement } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast, { type ToastConfig } from 'react-native-toast-message';
+import { create } from 'zustand';
+import { useDialogs } from '../../services/feedback/dialogs';
+import { OpenQuestion } from './OpenQuestion';
+import { ToastBubble } from './ToastBubble';
+
+const useHosts = create<{ ids: string[] }>(() => ({ ids: [] }));
+
+const bubble: ToastConfig[string] = (params) => <ToastBubble {...params} />;
+const TOASTS: ToastConfig = { success: bubble, info: bubble, error: bubble };
+
+/** Clears the tab bar and a floating button. */
+const TOAST_OFFSET = 148;
+
+export function FeedbackHost(): ReactElement {
+  const id = useId();
+  const insets = useSafeAreaInsets();
+  const isTop = useHosts(({ ids }) => ids.at(-1) === id);
+  const dialog = useDialogs(({ queue }) => queue[0]);
+  useEffect(() => {
+    useHosts.setState(({ ids }) => ({ ids: [...ids, id] }));
+    return () => useHosts.setState(({ ids }) => ({ ids: ids.filter((other) => other !== id) }));
+  }, [id]);
+  return (
+    <>
+      {isTop && dialog && <OpenQuestion key={dialog.id} dialog={dialog} />}
+      <Toast config={TOASTS} position="bottom" bottomOffset={insets.bottom + TOAST_OFFSET} />
+    </>
+  );
+}

@@ -1,0 +1,80 @@
+// Choosing by name from a searchable list: one thing, or several.
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { ApiList } from '../../services/api/hooks';
+import { t } from '../../services/i18n';
+import { space } from '../../theme';
+import type { EmptyStateProps } from '../EmptyState';
+import { PagedList } from '../lists/PagedList';
+import { Row, type RowProps } from '../lists/Row';
+import { SearchField } from '../lists/SearchField';
+import { Sheet } from './Sheet';
+
+type Props<T> = {
+  title: string;
+  /** From `useApiList`, or `localList` for choices that the app already holds. */
+  list: ApiList<T>;
+  search: string;
+  onSearch: (text: string) => void;
+  describe: (
+    item: T,
+  ) => Pick<RowProps, 'title' | 'description' | 'icon' | 'left' | 'value' | 'disabled'>;
+  selectedIds?: readonly string[];
+  multiple?: boolean;
+  onPick: (item: T) => void;
+  onClose: () => void;
+  empty: EmptyStateProps;
+  /** Under the search field, such as filters. */
+  toolbar?: ReactNode;
+  /** Rows before the choices, such as "All locations" or "New location". */
+  header?: ReactElement;
+  footer?: ReactNode;
+};
+
+export function localList<T>(items: T[]): ApiList<T> {
+  const nothing = async (): Promise<void> => undefined;
+  return {
+    items,
+    hasMore: false,
+    isFetching: false,
+    isPaused: false,
+    error: null,
+    dataUpdatedAt: 0,
+    loadMore: nothing,
+    refetch: nothing,
+  };
+}
+
+export function PickerSheet<T extends { id: string }>(props: Props<T>): ReactElement {
+  const { search, selectedIds, describe, onPick } = props;
+  const noMatches = {
+    icon: 'magnify',
+    title: t('common.state.noMatches'),
+    hint: t('common.state.noMatchesHint'),
+  };
+  return (
+    <Sheet tall title={props.title} onClose={props.onClose} footer={props.footer}>
+      <View style={styles.toolbar}>
+        <SearchField value={search} onChange={props.onSearch} />
+        {props.toolbar}
+      </View>
+      <PagedList
+        list={props.list}
+        empty={search ? noMatches : props.empty}
+        ListHeaderComponent={props.header}
+        renderItem={({ item }) => (
+          <Row
+            {...describe(item)}
+            mark={selectedIds && (props.multiple ? 'checkbox' : 'radio')}
+            checked={selectedIds?.includes(item.id)}
+            onPress={() => onPick(item)}
+          />
+        )}
+      />
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  toolbar: { paddingHorizontal: space.lg, paddingBottom: space.sm, gap: space.sm },
+});

@@ -1,0 +1,3 @@
+import type { Feature } from '../navigation/views';
+
+export const content: Feature = { tab: 'Playlists', views: {} };

@@ -1,0 +1,45 @@
+// The signed-in app: one navigation container over five tabs.
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { useMemo, type ReactElement } from 'react';
+import { t } from '../services/i18n';
+import { useTheme } from '../theme';
+import { VIEWS } from './features';
+import { linking } from './linking';
+import { TabBar, TABS } from './TabBar';
+import { TabStack } from './TabStack';
+import { rootNav } from './useNav';
+
+const Tabs = createBottomTabNavigator();
+
+export function MainTabs(): ReactElement {
+  const { dark, colors } = useTheme();
+  const theme = useMemo(
+    () => ({
+      ...DefaultTheme,
+      dark,
+      colors: { ...DefaultTheme.colors, background: colors.background },
+    }),
+    [dark, colors],
+  );
+  return (
+    <NavigationContainer
+      ref={rootNav}
+      linking={linking}
+      theme={theme}
+      documentTitle={{
+        formatter: (options) => [options?.title, t('common.appName')].filter(Boolean).join(' · '),
+      }}>
+      <Tabs.Navigator
+        backBehavior="history"
+        tabBar={(props) => <TabBar {...props} />}
+        screenOptions={{ headerShown: false }}>
+        {TABS.filter(({ name }) => VIEWS.some((view) => view.name === name)).map(({ name }) => (
+          <Tabs.Screen key={name} name={`${name}Tab`}>
+            {() => <TabStack tab={name} />}
+          </Tabs.Screen>
+        ))}
+      </Tabs.Navigator>
+    </NavigationContainer>
+  );
+}

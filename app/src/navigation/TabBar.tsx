@@ -1,0 +1,84 @@
+// The bottom bar: outline icons that fill when active.
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { CommonActions } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Text, TouchableRipple } from 'react-native-paper';
+import { Icon } from '../components/Icon';
+import { t } from '../services/i18n';
+import { COLUMN, space, useTheme } from '../theme';
+import type { TabName } from './views';
+
+export const TABS: { name: TabName; icon: string }[] = [
+  { name: 'Dashboard', icon: 'view-dashboard' },
+  { name: 'Screens', icon: 'projector-screen-variant' },
+  { name: 'Media', icon: 'image-multiple' },
+  { name: 'Playlists', icon: 'play-box-multiple' },
+  { name: 'More', icon: 'dots-horizontal-circle' },
+];
+
+export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <View
+      role="navigation"
+      style={{ backgroundColor: colors.elevation.level2, paddingBottom: insets.bottom }}>
+      <View role="tablist" style={styles.bar}>
+        {TABS.map(({ name, icon }) => {
+          const route = state.routes.find((candidate) => candidate.name === `${name}Tab`);
+          if (!route) return null;
+          const active = route === state.routes[state.index];
+          const color = active ? colors.onPrimaryContainer : colors.onSurfaceVariant;
+          const open = (): void => {
+            // The tab's stack hears this, and returns to its first view if it is already open.
+            navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
+            if (!active)
+              navigation.dispatch({ ...CommonActions.navigate(route.name), target: state.key });
+          };
+          return (
+            <TouchableRipple
+              key={name}
+              role="tab"
+              aria-selected={active}
+              onPress={open}
+              style={styles.tab}>
+              <>
+                <View style={[styles.mark, active && { backgroundColor: colors.primaryContainer }]}>
+                  <Icon name={active ? icon : `${icon}-outline`} color={color} />
+                </View>
+                <Text
+                  variant="labelMedium"
+                  numberOfLines={1}
+                  maxFontSizeMultiplier={1.15}
+                  style={[styles.label, { color }, active && styles.active]}>
+                  {t(`common.tab.${name}`)}
+                </Text>
+              </>
+            </TouchableRipple>
+          );
+        })}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { flexDirection: 'row', height: 68, width: '100%', maxWidth: COLUMN, alignSelf: 'center' },
+  tab: {
+    flexGrow: 1,
+    flexBasis: 'auto',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.xs,
+  },
+  mark: {
+    width: 56,
+    height: 30,
+    borderRadius: 15,
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+  },
+  label: { letterSpacing: 0 },
+  active: { fontWeight: '700' },
+});

@@ -1,0 +1,56 @@
+// Keeps the cache on the phone, per account, so that every list opens offline.
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
+import type {
+  PersistedClient,
+  PersistQueryClientOptions,
+} from '@tanstack/react-query-persist-client';
+import Constants from 'expo-constants';
+
+const PREFIX = 'cache:';
+/** In characters. Android cannot read back a stored value of more than 2 MB. */
+const BUDGET = 1_500_000;
+
+/** Keeps the newest queries that fit, each as it last loaded well. */
+export function serializeCache({ clientState, ...client }: PersistedClient): string {
+  let room = BUDGET;
+  const queries = [...clientState.queries]
+    .sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt)
+    .map((query) => ({
+      ...query,
+      state: { ...query.state, status: 'success', error: null, fetchFailureReason: null },
+    }))
+    .filter((query) => {
+      const size = JSON.stringify(query).length;
+      if (size > room) return false;
+      room -= size;
+      return true;
+    });
+  return JSON.stringify({ ...client, clientState: { queries, mutations: [] } });
+}
+
+export function storedCacheOptions(
+  accountKey: string,
+  isCurrent: () => boolean,
+): Omit<PersistQueryClientOptions, 'queryClient'> {
+  return {
+    persister: createAsyncStoragePersister({
+      key: PREFIX + accountKey,
+      serialize: serializeCache,
+      storage: {
+        getItem: (key) => AsyncStorage.getItem(key),
+        removeItem: (key) => AsyncStorage.removeItem(key),
+        // Writes are throttled, so one can fall due after sign-out.
+        setItem: async (key, value) => isCurrent() && AsyncStorage.setItem(key, value),
+      },
+    }),
+    maxAge: Infinity,
+    buster: Constants.expoConfig?.version,
+    dehydrateOptions: { shouldDehydrateQuery: (query) => query.state.data !== undefined },
+  };
+}
+
+export async function clearStoredCaches(): Promise<void> {
+  const keys = await AsyncStorage.getAllKeys();
+  await AsyncStorage.multiRemove(keys.filter((key) => key.startsWith(PREFIX)));
+}

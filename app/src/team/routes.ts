@@ -1,0 +1,9 @@
+import type { Feature } from '../navigation/views';
+
+declare module '../navigation/views' {
+  interface ViewParams {
+    Team: undefined;
+  }
+}
+
+export const team: Feature = { tab: 'More', views: {} };
