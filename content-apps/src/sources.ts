@@ -1,22 +1,23 @@
-// The data source of each app that reads an address. Only the server imports this.
+// The data source of each app that has one. Only the server imports this.
 import agenda from './agenda/source';
-import bikeShare from './bike-share/source';
+import bikeShare from './bike_share/source';
 import bluesky from './bluesky/source';
 import camera from './camera/source';
 import chart from './chart/source';
 import type { AppSource } from './contract';
-import exchangeRates from './exchange-rates/source';
+import exchangeRates from './exchange_rates/source';
 import leaderboard from './leaderboard/source';
-import liveNumber from './live-number/source';
+import liveNumber from './live_number/source';
 import mastodon from './mastodon/source';
 import news from './news/source';
-import photoFeed from './photo-feed/source';
-import publicWarnings from './public-warnings/source';
-import roomSign from './room-sign/source';
+import photoFeed from './photo_feed/source';
+import publicHolidays from './public_holidays/source';
+import publicWarnings from './public_warnings/source';
+import roomSign from './room_sign/source';
 import rss from './rss/source';
 import table from './table/source';
 import weather from './weather/source';
-import webPage from './web-page/source';
+import webPage from './web_page/source';
 
 /** What a source may add to its data, for the server to act on. */
 export type SourceNotes = {
@@ -33,20 +34,21 @@ const sources = new Map<string, AppSource<never, object>>(
     weather,
     rss,
     news,
-    'photo-feed': photoFeed,
+    photo_feed: photoFeed,
     mastodon,
     bluesky,
     agenda,
-    'room-sign': roomSign,
+    room_sign: roomSign,
     table,
     leaderboard,
     chart,
-    'live-number': liveNumber,
-    'public-warnings': publicWarnings,
-    'bike-share': bikeShare,
-    'exchange-rates': exchangeRates,
+    live_number: liveNumber,
+    public_warnings: publicWarnings,
+    bike_share: bikeShare,
+    exchange_rates: exchangeRates,
     camera,
-    'web-page': webPage,
+    public_holidays: publicHolidays,
+    web_page: webPage,
   }),
 );
 

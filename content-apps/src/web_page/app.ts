@@ -15,7 +15,7 @@ const schema = z.strictObject({
 export type Config = z.output<typeof schema>;
 
 export default {
-  key: 'web-page',
+  key: 'web_page',
   name: 'Web page',
   description: 'A website or dashboard, shown while the screen is online.',
   category: 'feeds',

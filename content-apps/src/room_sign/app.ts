@@ -15,7 +15,7 @@ const schema = z.strictObject({
 export type Config = z.output<typeof schema>;
 
 export default {
-  key: 'room-sign',
+  key: 'room_sign',
   name: 'Room sign',
   description: 'Whether a meeting room is free, and what is next, from its calendar.',
   category: 'workplace',

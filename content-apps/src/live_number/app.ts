@@ -20,7 +20,7 @@ const schema = z.strictObject({
 export type Config = z.output<typeof schema>;
 
 export default {
-  key: 'live-number',
+  key: 'live_number',
   name: 'Live number',
   description: 'One figure from a JSON address, which changes colour past your limits.',
   category: 'data',

@@ -23,7 +23,7 @@ const schema = z.strictObject({
 export type Config = z.output<typeof schema>;
 
 export default {
-  key: 'public-warnings',
+  key: 'public_warnings',
   name: 'Public warnings',
   description: 'Official weather and emergency warnings that are in force, from a CAP feed.',
   category: 'feeds',

@@ -12,7 +12,7 @@ const schema = z.strictObject({
 export type Config = z.output<typeof schema>;
 
 export default {
-  key: 'bike-share',
+  key: 'bike_share',
   name: 'Bike share',
   description: 'Bikes and free docks at the stations near you.',
   category: 'feeds',

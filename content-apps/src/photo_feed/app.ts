@@ -13,7 +13,7 @@ const schema = z.strictObject({
 export type Config = z.output<typeof schema>;
 
 export default {
-  key: 'photo-feed',
+  key: 'photo_feed',
   name: 'Photo feed',
   description: 'The latest pictures from a feed, full screen.',
   category: 'feeds',

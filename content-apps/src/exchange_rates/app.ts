@@ -23,7 +23,7 @@ const schema = z.strictObject({
 export type Config = z.output<typeof schema>;
 
 export default {
-  key: 'exchange-rates',
+  key: 'exchange_rates',
   name: 'Exchange rates',
   description: 'What one currency buys in others, with the date of the rates.',
   category: 'data',
