@@ -1,7 +1,9 @@
+import { fileURLToPath } from 'node:url';
 import { defineConfig } from 'vite';
 import { finishPages } from './build/pages';
 
 const base = '/player/';
+const here = (path: string): string => fileURLToPath(new URL(path, import.meta.url));
 
 export default defineConfig({
   base,
@@ -14,7 +16,11 @@ export default defineConfig({
     modulePreload: { polyfill: false },
     reportCompressedSize: false,
     rollupOptions: {
-      input: { player: 'index.html', preview: 'preview.html', sw: 'src/kiosk/worker.ts' },
+      input: {
+        player: here('index.html'),
+        preview: here('preview.html'),
+        sw: here('src/kiosk/worker.ts'),
+      },
       output: {
         entryFileNames: ({ name }) => (name === 'sw' ? 'sw.js' : 'assets/[name]-[hash].js'),
       },

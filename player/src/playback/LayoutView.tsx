@@ -1,5 +1,5 @@
 // A layout, scaled to the screen. A zone that fails is left empty and tried again later.
-import { FitText } from '../../../content-apps/src/kit/FitText';
+import { FitText } from '@signage/content-apps/kit/FitText';
 import type { LayoutContent } from '@signage/core/content/programme';
 import type { JSX } from 'preact';
 import { useLayoutEffect, useState } from 'preact/hooks';

@@ -64,10 +64,6 @@ export class Director {
     this.update();
   }
 
-  stop(): void {
-    clearTimeout(this.timer);
-  }
-
   private draws(layer: Layer | null, step: Step | null): layer is Layer {
     if (!layer || layer.state === 'failed') return false;
     if (!layer.step || !step) return layer.step === step;
