@@ -1,0 +1,62 @@
+// Shows content apps in the built player's renderer, as the phone's preview does.
+import { fileURLToPath } from 'node:url';
+import { PREVIEW_PATH } from '@signage/core/content/preview';
+import { chromium } from 'playwright-core';
+import { preview as serve } from 'vite';
+
+export async function openRenderer() {
+  const server = await serve({
+    configFile: false,
+    base: '/player/',
+    build: { outDir: fileURLToPath(new URL('../../dist/player', import.meta.url)) },
+    preview: { host: '127.0.0.1', port: 0 },
+  });
+  const browser = await chromium.launch({ executablePath: process.env.CHROMIUM_PATH });
+  const page = await browser.newPage();
+  const errors = [];
+  page.on('pageerror', (error) => errors.push(error));
+
+  /** Draws an app on a `screen` of that size: over all of it, or once in each of `zones`. */
+  async function show({ key, config, data, at }, screen, zones?) {
+    const app = { kind: 'app', id: key, name: key, app_key: key, config, refresh_s: null };
+    const content = zones
+      ? {
+          kind: 'layout',
+          id: 'layout',
+          name: 'Zones',
+          ...screen,
+          background: '#000000',
+          zones: zones.map((zone) => ({
+            x: 0,
+            y: 0,
+            ...zone,
+            background: null,
+            fit: 'fit',
+            content: app,
+          })),
+        }
+      : app;
+    const slot = {
+      id: key,
+      start_date: null,
+      end_date: null,
+      duration_s: 600,
+      fit: 'fit',
+      sound: false,
+      content,
+    };
+    const preview = {
+      programme: { type: 'playlist', id: key, name: key, transition: 'cut', slots: [slot] },
+      file_urls: {},
+      app_data: { [key]: { data, fetched_at: at, error: null } },
+    };
+    await page.setViewportSize(screen);
+    await page.goto(new URL(PREVIEW_PATH, server.resolvedUrls.local[0]).href);
+    const request = JSON.stringify({ type: 'show', preview, time_zone: 'Europe/London', at });
+    await page.evaluate((text) => postMessage(text, '*'), request);
+    await page.waitForSelector('[data-role=shown] [data-app] > *');
+    if (errors.length) throw new AggregateError(errors.splice(0), `${key} failed to draw`);
+  }
+
+  return { page, show, close: () => Promise.all([browser.close(), server.close()]) };
+}
