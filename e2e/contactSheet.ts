@@ -16,7 +16,7 @@ const STYLE = `<style>
   img { height: 243px; margin: 0 6px 4px 0; border-radius: 6px }
 </style>`;
 
-const { page, show, close } = await openRenderer();
+const { page, show, close } = await openRenderer({ executablePath: process.env.CHROMIUM_PATH });
 try {
   const figures = [];
   for (const app of catalogue) {

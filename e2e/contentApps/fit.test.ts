@@ -1,6 +1,7 @@
 import { catalogue } from '@signage/content-apps/catalogue';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { z } from 'zod';
+import { LAUNCH_OPTIONS } from '../support/browser';
 import { openRenderer } from './renderer';
 import { sampleOf } from './samples';
 
@@ -49,23 +50,19 @@ function spills() {
 
 let renderer;
 beforeAll(async () => {
-  renderer = await openRenderer();
-}, 60_000);
-afterAll(() => renderer?.close(), 60_000);
+  renderer = await openRenderer(LAUNCH_OPTIONS);
+});
+afterAll(() => renderer?.close());
 
-describe(
-  'no text is clipped, in any shape of zone, with usual settings or the longest',
-  { timeout: 60_000 },
-  () => {
-    test.each(catalogue.filter((app) => !app.needs_address))('$key', async (app) => {
-      const sample = await sampleOf(app);
-      for (const config of [sample.config, fullest(z.toJSONSchema(app.schema), sample.config)]) {
-        await renderer.show({ ...sample, config }, SCREEN, ZONES);
-        expect(
-          await renderer.page.locator('[data-role=shown] div[dir=auto]').count(),
-        ).toBeGreaterThanOrEqual(ZONES.length);
-        expect(await renderer.page.evaluate(spills)).toEqual([]);
-      }
-    });
-  },
-);
+describe('no text is clipped, in any shape of zone, with usual settings or the longest', () => {
+  test.each(catalogue.filter((app) => !app.needs_address))('$key', async (app) => {
+    const sample = await sampleOf(app);
+    for (const config of [sample.config, fullest(z.toJSONSchema(app.schema), sample.config)]) {
+      await renderer.show({ ...sample, config }, SCREEN, ZONES);
+      expect(
+        await renderer.page.locator('[data-role=shown] div[dir=auto]').count(),
+      ).toBeGreaterThanOrEqual(ZONES.length);
+      expect(await renderer.page.evaluate(spills)).toEqual([]);
+    }
+  });
+});

@@ -4,14 +4,14 @@ import { PREVIEW_PATH } from '@signage/core/content/preview';
 import { chromium } from 'playwright-core';
 import { preview as serve } from 'vite';
 
-export async function openRenderer() {
+export async function openRenderer(launchOptions) {
   const server = await serve({
     configFile: false,
     base: '/player/',
     build: { outDir: fileURLToPath(new URL('../../dist/player', import.meta.url)) },
     preview: { host: '127.0.0.1', port: 0 },
   });
-  const browser = await chromium.launch({ executablePath: process.env.CHROMIUM_PATH });
+  const browser = await chromium.launch(launchOptions);
   const page = await browser.newPage();
   const errors = [];
   page.on('pageerror', (error) => errors.push(error));

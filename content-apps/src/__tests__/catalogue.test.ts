@@ -1,5 +1,5 @@
 import { readdirSync } from 'node:fs';
-import { describe, expect, test } from 'vitest';
+import { expect, test } from 'vitest';
 import { z } from 'zod';
 import { textOf } from '../../testing/draw';
 import { catalogue } from '../catalogue';
@@ -31,12 +31,13 @@ function faults(node, path) {
   ];
 }
 
-describe.each(catalogue)('$key', (app) => {
-  test('every setting has a title and a limit', () => {
-    expect(faults(z.toJSONSchema(app.schema, { io: 'input' }), app.key)).toEqual([]);
-  });
+test.each(catalogue)('every setting of $key has a title and a limit', (app) => {
+  expect(faults(z.toJSONSchema(app.schema, { io: 'input' }), app.key)).toEqual([]);
+});
 
-  test.skipIf(app.needs_address)('its sample says something in every shape of zone', async () => {
+test.each(catalogue.filter((app) => !app.needs_address))(
+  'the sample of $key says something in every shape of zone',
+  async (app) => {
     const View = await loadView(app.key);
     for (const [width, height] of [
       [1920, 1080],
@@ -48,5 +49,5 @@ describe.each(catalogue)('$key', (app) => {
       expect(text).not.toBe('');
       expect(text).not.toMatch(/undefined|NaN/);
     }
-  });
-});
+  },
+);
