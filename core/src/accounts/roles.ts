@@ -10,18 +10,20 @@ export type PlanStatus = (typeof PLAN_STATUSES)[number];
 export const DAY_MS = 86_400_000;
 export const TRIAL_DAYS = 7;
 
-type Plan = { plan_status: PlanStatus; trial_ends_at: Date };
+type Plan = { plan_status: PlanStatus; trial_ends_at: string };
 
-export function planStatusAt(plan: Plan, now: Date): PlanStatus {
-  return plan.plan_status === 'trial' && plan.trial_ends_at <= now ? 'expired' : plan.plan_status;
+export function planStatusAt(plan: Plan, now: number): PlanStatus {
+  return plan.plan_status === 'trial' && Date.parse(plan.trial_ends_at) <= now
+    ? 'expired'
+    : plan.plan_status;
 }
 
 /** Rounded up. Null on an active plan, which has no end. */
-export function trialDaysLeft(plan: Plan, now: Date): number | null {
+export function trialDaysLeft(plan: Plan, now: number): number | null {
   const status = planStatusAt(plan, now);
   if (status === 'active') return null;
   if (status === 'expired') return 0;
-  return Math.ceil((plan.trial_ends_at.getTime() - now.getTime()) / DAY_MS);
+  return Math.ceil((Date.parse(plan.trial_ends_at) - now) / DAY_MS);
 }
 
 export type MemberAccess = Exclude<Access, 'public' | 'device' | 'user'>;

@@ -1,0 +1,115 @@
+// Opens and migrates the embedded database, or PostgreSQL when DATABASE_URL is set.
+import { existsSync } from 'node:fs';
+import { readFile, writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import pg from 'pg';
+import { OperatorError, rootCause } from '../errors';
+import type { Log } from '../log';
+import type { Settings } from '../settings';
+import { createDb, type Db } from './db';
+import { EngineSocket } from './EngineSocket';
+import { lockFolder, type FolderLock } from './folderLock';
+import { migrate, refuseIfNewer, schemaVersion } from './migrate';
+import { tidy } from './tidy';
+
+export type Database = {
+  db: Db;
+  pool: pg.Pool;
+  /** Runs changes to the schema on one process at a time. */
+  exclusively<T>(work: () => Promise<T>): Promise<T>;
+  close(): Promise<void>;
+  /** These three are the embedded database's alone. */
+  lock?: FolderLock;
+  tidy?: () => Promise<void>;
+  diskSyncs?: () => number;
+};
+
+const SCHEMA_LOCK = 7_460_001;
+
+export async function openDatabase(settings: Settings, log: Log): Promise<Database> {
+  const database = settings.databaseUrl
+    ? await openPostgres(settings.databaseUrl, log)
+    : await openEmbedded(settings.dataDir, log);
+  try {
+    await database.exclusively(() => migrate(database.db));
+    return database;
+  } catch (error) {
+    await database.close();
+    throw error;
+  }
+}
+
+function createPool(config: pg.PoolConfig, log: Log): pg.Pool {
+  return (
+    new pg.Pool(config)
+      .on('error', (err) => log.warn({ err }, 'Lost a database connection'))
+      // A connection that breaks while in use rejects its query, and must not also end the process.
+      .on('connect', (client) => client.on('error', () => {}))
+  );
+}
+
+async function openPostgres(connectionString: string, log: Log): Promise<Database> {
+  const pool = createPool(
+    { connectionString, max: 12, connectionTimeoutMillis: 30_000, keepAlive: true },
+    log,
+  );
+  try {
+    await pool.query('select 1');
+  } catch (error) {
+    await pool.end();
+    throw new OperatorError(`Cannot use the database at DATABASE_URL: ${String(rootCause(error))}`);
+  }
+  return {
+    db: createDb(pool),
+    pool,
+    async exclusively(work) {
+      const holder = await pool.connect();
+      try {
+        await holder.query('select pg_advisory_lock($1)', [SCHEMA_LOCK]);
+        return await work();
+      } finally {
+        // Ending the connection frees the lock.
+        holder.release(true);
+      }
+    },
+    close: () => pool.end(),
+  };
+}
+
+async function openEmbedded(dataDir: string, log: Log): Promise<Database> {
+  // Merely opening the database writes to it, so its version is also kept outside.
+  const stamp = join(dataDir, 'schema-version');
+  if (existsSync(stamp)) refuseIfNewer(Number(await readFile(stamp, 'utf8')));
+  const lock = await lockFolder(dataDir);
+  await writeFile(stamp, String(schemaVersion()));
+
+  const syncCount = new Int32Array(new SharedArrayBuffer(4));
+  const data = { folder: join(dataDir, 'database'), syncCount };
+  let engine: EngineSocket | undefined;
+  const pool = createPool(
+    {
+      stream: () => (engine = new EngineSocket(data, engine?.exited)),
+      user: 'postgres',
+      database: 'postgres',
+      ssl: false,
+      max: 1,
+      idleTimeoutMillis: 0,
+      connectionTimeoutMillis: 120_000,
+    },
+    log,
+  );
+  const db = createDb(pool);
+  return {
+    db,
+    pool,
+    lock,
+    exclusively: (work) => work(),
+    tidy: () => tidy(db),
+    diskSyncs: () => Atomics.load(syncCount, 0),
+    async close() {
+      await pool.end();
+      await engine?.exited;
+      await lock.release();
+    },
+  };
+}

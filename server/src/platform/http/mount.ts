@@ -1,0 +1,82 @@
+// Serves a route that `core` declares: access, validation and the shape of the answer all follow.
+import type { Route, RouteRequest, RouteResponse } from '@signage/core/api/route';
+import type { RealtimeMessage } from '@signage/core/realtime/api';
+import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
+import { z } from 'zod';
+import type { Services } from '../services';
+import type { CallerOf, Member } from './access';
+import { validate } from './validate';
+
+/** An answer sent as it stands: JSON that is already text, a stream, a 304. */
+export class RawAnswer {
+  constructor(
+    readonly body: string | Buffer | NodeJS.ReadableStream | undefined,
+    readonly headers: Record<string, string | number> = {},
+    readonly status = 200,
+  ) {}
+}
+
+export type Context<R extends Route> = RouteRequest<R> & {
+  caller: CallerOf<R['access']>;
+  request: FastifyRequest;
+  reply: FastifyReply;
+};
+
+type Answer<R extends Route> =
+  (R extends { response: z.ZodType } ? RouteResponse<R> : void) | RawAnswer;
+
+type Options = {
+  /** In bytes. The default is 1 MiB. */
+  bodyLimit?: number;
+  /** For an editor's POST that changes nothing, so that other phones are not told to refetch. */
+  quiet?: boolean;
+};
+
+export type Mount = <R extends Route>(
+  route: R,
+  handler: (context: Context<R>) => Promise<Answer<R>> | Answer<R>,
+  options?: Options,
+) => void;
+
+const nothing = z.strictObject({}).nullish();
+
+declare module 'fastify' {
+  interface FastifyContextConfig {
+    declared?: Route;
+  }
+}
+
+export function createMount(http: FastifyInstance, { db, realtime }: Services): Mount {
+  return (route, handler, { bodyLimit, quiet } = {}) => {
+    const { method, path, access, response } = route;
+    const status = route.status ?? (response ? 200 : 204);
+    const announces = !quiet && method !== 'GET' && /^(editor|owner)/.test(access);
+    const changed: RealtimeMessage = { type: 'changed', resource: path.split('/')[1] ?? '' };
+
+    http.route({
+      method,
+      url: path,
+      bodyLimit,
+      config: { access, declared: route },
+      async handler(request, reply) {
+        const context = {
+          params: route.params && validate(route.params, request.params),
+          query: validate(route.query ?? nothing, request.query),
+          body: validate(route.body ?? nothing, request.body),
+          caller: request.caller,
+          request,
+          reply,
+        };
+        const answer = await handler(context as unknown as Context<typeof route>);
+        if (announces) realtime.toOrg(db, (request.caller as Member).orgId, changed);
+        if (reply.sent) return reply;
+        if (answer instanceof RawAnswer) {
+          if (typeof answer.body === 'string') reply.type('application/json; charset=utf-8');
+          return reply.code(answer.status).headers(answer.headers).send(answer.body);
+        }
+        // Parsing drops every key that the route does not declare, so a row can be returned whole.
+        return reply.code(status).send(response?.parse(answer));
+      },
+    });
+  };
+}
