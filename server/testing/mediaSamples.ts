@@ -52,16 +52,17 @@ export const firstFrame = (video: Buffer) => ffmpeg(video, '-i in -frames:v 1', 
 
 const CARD_PAGE = '0 0 1 rg 0 0 640 480 re f 1 0 0 rg 0 240 320 240 re f';
 
-/** A PDF of test cards. `text` is drawn on each in `font`, a font's dictionary, named /F. */
-export function pdf({ pages = 1, font = '<<>>', text = '', box = '640 480', glyph = '' } = {}) {
+/** A PDF of test cards. `text` is drawn on each in the font /F; `field` is a form field's entries. */
+export function pdf({ pages = 1, font = '<<>>', text = '', box = '640 480', glyph = '', field = '' } = {}) {
   const stream = (content: string) => `<</Length ${content.length}>>stream\n${content}\nendstream`;
-  const kids = Array.from({ length: pages }, (_, page) => `${page + 5} 0 R`);
+  const kids = Array.from({ length: pages }, (_, page) => `${page + 6} 0 R`);
   const objects = [
-    '<</Type/Catalog/Pages 2 0 R>>',
+    `<</Type/Catalog/Pages 2 0 R${field && `/AcroForm<</Fields[5 0 R]/NeedAppearances true/DR<</Font<</F ${font}>>>>>>`}>>`,
     `<</Type/Pages/Count ${pages}/Kids[${kids.join(' ')}]/MediaBox[0 0 ${box}]/Resources<</Font<</F ${font}>>>>>>`,
     stream(`${CARD_PAGE} BT /F 20 Tf 1 g 340 20 Td ${text} ET`),
     stream(glyph),
-    ...kids.map(() => '<</Type/Page/Parent 2 0 R/Contents 3 0 R>>'),
+    `<</Type/Annot/Subtype/Widget/F 4${field}>>`,
+    ...kids.map(() => `<</Type/Page/Parent 2 0 R/Contents 3 0 R${field && '/Annots[5 0 R]'}>>`),
   ];
   let file = '%PDF-1.4\n';
   let xref = `xref\n0 ${objects.length + 1}\n0000000000 65535 f \n`;

@@ -132,6 +132,17 @@ export const assetRoutes = defineRoutes({
     params: idParams,
     response: asset,
   },
+  setPoster: {
+    method: 'PUT',
+    path: '/assets/:id/poster',
+    summary: 'Give a video its thumbnail: a frame as a JPEG, PNG or WebP of up to 500 KB',
+    access: 'editor',
+    params: idParams,
+    body: z.strictObject({
+      image: z.base64('Send the image in base64').max(700_000, 'Send a frame of up to 500 KB'),
+    }),
+    response: asset,
+  },
   interrupt: {
     method: 'POST',
     path: '/assets/:id/interrupt',

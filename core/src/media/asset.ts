@@ -53,6 +53,8 @@ export const asset = z.object({
   colour: colour.nullable(),
   /** Comes before the asset is ready. */
   thumbnail_url: z.string().nullable(),
+  /** The server has no ffmpeg, so the thumbnail is a drawing until the app sends a frame. */
+  needs_poster: z.boolean(),
   /** What screens play; of a document, its first page. */
   url: z.string().nullable(),
   original_url: z.string().nullable(),
