@@ -53,7 +53,14 @@ export const firstFrame = (video: Buffer) => ffmpeg(video, '-i in -frames:v 1', 
 const CARD_PAGE = '0 0 1 rg 0 0 640 480 re f 1 0 0 rg 0 240 320 240 re f';
 
 /** A PDF of test cards. `text` is drawn on each in the font /F; `field` is a form field's entries. */
-export function pdf({ pages = 1, font = '<<>>', text = '', box = '640 480', glyph = '', field = '' } = {}) {
+export function pdf({
+  pages = 1,
+  font = '<<>>',
+  text = '',
+  box = '640 480',
+  glyph = '',
+  field = '',
+} = {}) {
   const stream = (content: string) => `<</Length ${content.length}>>stream\n${content}\nendstream`;
   const kids = Array.from({ length: pages }, (_, page) => `${page + 6} 0 R`);
   const objects = [

@@ -26,7 +26,7 @@ const pendingUpload = z.object({
 });
 export type PendingUpload = z.infer<typeof pendingUpload>;
 
-/** Addresses are relative to the server's origin, and stay the same for a week at a time. */
+/** Addresses are relative to the server's origin, and stay the same for a day (a thumbnail's, a week). */
 export const asset = z.object({
   id,
   org_id: id,

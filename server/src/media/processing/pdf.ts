@@ -26,8 +26,7 @@ function checkText(undrawable: string, pageNumber: number): string | null {
 }
 
 export function processPdf(work: Work): Promise<Processed> {
-  const entry = new URL('./pdf.worker', import.meta.url);
-  return withWorker<PdfCalls, Processed>(entry, work.signal, PAGE_TIMEOUT_MS, async (call) => {
+  return withWorker<PdfCalls, Processed>('pdf', work.signal, PAGE_TIMEOUT_MS, async (call) => {
     const count = await call('open', work.path);
     if (count === 0) throw damaged('PDF');
     if (count > MAX_PAGES) {

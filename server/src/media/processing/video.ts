@@ -20,8 +20,7 @@ function drawnPoster(video: Size): Promise<Picture> {
 }
 
 export function processVideo(work: Work): Promise<Processed> {
-  const entry = new URL('./mp4.worker', import.meta.url);
-  return withWorker<Mp4Calls, Processed>(entry, work.signal, CALL_TIMEOUT_MS, async (call) => {
+  return withWorker<Mp4Calls, Processed>('mp4', work.signal, CALL_TIMEOUT_MS, async (call) => {
     const [ffmpeg, video] = await Promise.all([findFfmpeg(), call('inspect', work.path)]);
     const plan = planVideo(video, ffmpeg !== null);
 

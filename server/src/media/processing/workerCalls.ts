@@ -1,6 +1,7 @@
 // Calls a worker thread's functions, one at a time. Each job has its own, which returns its memory.
 import { once } from 'node:events';
-import { Worker, parentPort } from 'node:worker_threads';
+import { parentPort } from 'node:worker_threads';
+import { startWorker } from '../../platform/startWorker';
 import { Refusal } from './work';
 
 type Calls = Record<string, (...args: never[]) => Promise<unknown>>;
@@ -24,27 +25,24 @@ export function answerCalls(calls: Calls): void {
 }
 
 export async function withWorker<C extends Calls, T>(
-  entry: URL,
+  name: 'pdf' | 'mp4',
   signal: AbortSignal,
   timeoutMs: number,
   use: (call: Call<C>) => Promise<T>,
 ): Promise<T> {
-  const worker = new Worker(
-    `import('tsx/esm/api').then(t => t.tsImport('${entry}.ts', '${entry}.ts'))`,
-    { eval: true },
-  );
+  const worker = startWorker(`media/processing/${name}`);
   const ended = new AbortController();
   const end = (reason: unknown): void => ended.abort(reason);
   const cancel = (): void => end(signal.reason);
   worker.on('error', end);
   signal.addEventListener('abort', cancel);
 
-  const call: Call<C> = async (name, ...args) => {
+  const call: Call<C> = async (...message) => {
     signal.throwIfAborted();
     const slow = new Refusal('This file took too long to read. Export a simpler one.', true);
     const timer = setTimeout(end, timeoutMs, slow);
     try {
-      worker.postMessage([name, ...args]);
+      worker.postMessage(message);
       const [{ result, refusal }] = await once(worker, 'message', { signal: ended.signal });
       if (refusal) throw new Refusal(refusal);
       return result;

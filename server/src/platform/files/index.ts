@@ -2,6 +2,7 @@
 import { mkdir } from 'node:fs/promises';
 import { join } from 'node:path';
 import { text } from 'node:stream/consumers';
+import { OperatorError } from '../errors';
 import { folderStore } from './folderStore';
 import type { Scratch } from './scratch';
 import { openScratch, spareBytes } from './scratch';
@@ -38,7 +39,7 @@ export async function openFiles(settings: FileSettings, databaseId: string): Pro
   if (!stamp) {
     await files.write(STAMP_KEY, Buffer.from(databaseId));
   } else if ((await text(stamp)).trim() !== databaseId) {
-    throw new Error(
+    throw new OperatorError(
       `The files in ${files.place} belong to another database. Check DATABASE_URL, DATA_DIR and ` +
         'S3_BUCKET, or give this database an empty folder or bucket.',
     );

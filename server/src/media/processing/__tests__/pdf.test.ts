@@ -47,7 +47,8 @@ test.each([
 });
 
 test('what was typed into a form is drawn', async () => {
-  const field = '/FT/Tx/T(price)/V(9.50)/Rect[340 20 620 200]/DA(/F 120 Tf 0 1 0 rg)/AP<</N 4 0 R>>';
+  const field =
+    '/FT/Tx/T(price)/V(9.50)/Rect[340 20 620 200]/DA(/F 120 Tf 0 1 0 rg)/AP<</N 4 0 R>>';
   const { copy } = await run(pdf({ font: simple('Helvetica'), field }));
   expect((await sharp(copy).stats()).channels[1]!.max).toBeGreaterThan(200);
 });
