@@ -32,8 +32,6 @@ export type PreviewSegment = z.infer<typeof segment>;
 const previewRule = timing.extend({ id: z.string(), content_id: id, priority: z.int() });
 
 export const schedulePreview = z.object({
-  /** Of the screen or location. */
-  name: z.string(),
   time_zone: z.string(),
   segments: z.array(segment),
   /** What the segments' ids name. */
