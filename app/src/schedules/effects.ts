@@ -15,7 +15,9 @@ const RULES_NAMED = 4;
 function sayWait(wait: NonNullable<AssignmentEffect['longest_wait']>): string {
   const { source, content_name, shows_at, time_zone } = wait;
   if (!shows_at) {
-    return t(source === 'takeover' ? 'schedules.effect.waitsForStop' : 'schedules.effect.neverShows');
+    return t(
+      source === 'takeover' ? 'schedules.effect.waitsForStop' : 'schedules.effect.neverShows',
+    );
   }
   const moment = sayMoment(shows_at, time_zone, Date.now());
   return content_name === null
@@ -28,9 +30,12 @@ export async function describeAssignment(
   screens: ScreenSelection,
   content: ProgrammeRef,
 ): Promise<string | null> {
-  const { empty, longest_wait, waiting_count, screen_count } = await call(forecastRoutes.assignment, {
-    body: { ...screens, content_type: content.type, content_id: content.id },
-  });
+  const { empty, longest_wait, waiting_count, screen_count } = await call(
+    forecastRoutes.assignment,
+    {
+      body: { ...screens, content_type: content.type, content_id: content.id },
+    },
+  );
   if (empty) return t('schedules.effect.empty');
   if (!longest_wait) return null;
   const wait = sayWait(longest_wait);
@@ -54,7 +59,9 @@ function sayRetimed({ retimed_count: count, time_zone, shift_minutes }: MoveEffe
   const text = t('schedules.effect.retimed', { count, zone: sayZone(time_zone) });
   if (!shift_minutes) return [text];
   const span = formatDuration(Math.abs(shift_minutes) * 60);
-  return [t(shift_minutes > 0 ? 'schedules.effect.ahead' : 'schedules.effect.behind', { text, span })];
+  return [
+    t(shift_minutes > 0 ? 'schedules.effect.ahead' : 'schedules.effect.behind', { text, span }),
+  ];
 }
 
 async function confirmEffect(effect: MoveEffect, title: string, action: string): Promise<boolean> {
@@ -81,7 +88,9 @@ export async function confirmMove(
   screens: ScreenSelection,
   location: { id: string; name: string },
 ): Promise<boolean> {
-  const effect = await call(forecastRoutes.move, { body: { ...screens, location_id: location.id } });
+  const effect = await call(forecastRoutes.move, {
+    body: { ...screens, location_id: location.id },
+  });
   const title = t('schedules.effect.moveTitle', { name: location.name });
   return confirmEffect(effect, title, t('schedules.effect.move'));
 }

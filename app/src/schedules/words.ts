@@ -56,7 +56,10 @@ function sayDays(weekdays: number[]): string {
     : sayList(names.map((day) => t('schedules.words.everyOne', { day })));
 }
 
-export const endsNextDay = ({ start_time, end_time }: Pick<Timing, 'start_time' | 'end_time'>): boolean =>
+export const endsNextDay = ({
+  start_time,
+  end_time,
+}: Pick<Timing, 'start_time' | 'end_time'>): boolean =>
   end_time < start_time && end_time !== '00:00';
 
 const isAllDay = ({ start_time, end_time }: Timing): boolean =>
