@@ -91,13 +91,24 @@ CREATE TABLE "webhooks" (
 	CONSTRAINT "webhooks_org_id_pk" PRIMARY KEY("org_id")
 );
 --> statement-breakpoint
+CREATE TABLE "app_data" (
+	"instance_id" uuid PRIMARY KEY NOT NULL,
+	"revision" integer NOT NULL,
+	"data" text DEFAULT 'null' NOT NULL,
+	"fetched_at" timestamp(3) with time zone,
+	"error" text,
+	"warning" text,
+	"due_at" timestamp(3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "app_instances" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"org_id" uuid NOT NULL,
 	"app_key" text NOT NULL,
 	"name" text NOT NULL,
 	"folded_name" text collate "C" NOT NULL,
-	"config" jsonb NOT NULL
+	"config" jsonb NOT NULL,
+	"revision" integer DEFAULT 1 NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "content_uses" (
@@ -348,6 +359,7 @@ ALTER TABLE "alerts" ADD CONSTRAINT "alerts_screen_id_screens_id_fk" FOREIGN KEY
 ALTER TABLE "notices" ADD CONSTRAINT "notices_screen_id_screens_id_fk" FOREIGN KEY ("screen_id") REFERENCES "public"."screens"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "push_tokens" ADD CONSTRAINT "push_tokens_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "webhooks" ADD CONSTRAINT "webhooks_org_id_organizations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organizations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "app_data" ADD CONSTRAINT "app_data_instance_id_app_instances_id_fk" FOREIGN KEY ("instance_id") REFERENCES "public"."app_instances"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "app_instances" ADD CONSTRAINT "app_instances_org_id_organizations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organizations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "content_uses" ADD CONSTRAINT "content_uses_org_id_organizations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organizations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "devices" ADD CONSTRAINT "devices_screen_id_screens_id_fk" FOREIGN KEY ("screen_id") REFERENCES "public"."screens"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint

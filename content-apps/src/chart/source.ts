@@ -51,7 +51,10 @@ export default {
     const drawn = columns.length
       ? columns.map((name) => columnIndex(sheet, name))
       : figureColumns(sheet).filter((column) => column > 0);
-    if (!drawn.length) throw new SourceError('There is no column of numbers after the labels');
+    if (!drawn.length)
+      throw new SourceError(
+        'This is neither JSON nor CSV with a column of numbers after its labels',
+      );
     if (drawn.length > MAX_SERIES) {
       const names = drawn.map((column) => sheet.header[column]).join(', ');
       throw new SourceError(`A chart can draw ${MAX_SERIES} columns. Choose from: ${names}`);

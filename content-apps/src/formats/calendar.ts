@@ -77,7 +77,13 @@ function eventOf({ item, startDate, endDate }: Occurrence, hidden: boolean): Cal
 }
 
 function seriesIn(text: string): ICAL.Component[][] {
-  const parsed = ICAL.parse(text.trim());
+  // Spaces at a line's end mean something only where the next line continues it.
+  const parsed = ICAL.parse(
+    text
+      .trim()
+      .replace(/\r\n?/g, '\n')
+      .replace(/(?<![ \t])[ \t]+\n(?![ \t])/g, '\n'),
+  );
   const calendars = typeof parsed[0] === 'string' ? [parsed] : parsed;
   const byUid = new Map<unknown, ICAL.Component[]>();
   for (const calendar of calendars) {

@@ -13,6 +13,7 @@ const SPELLINGS: Record<DecimalMark, RegExp> = {
 /** The number that `written` is with this decimal mark, or null if it is none. */
 export function figureOf(written: string, mark: DecimalMark): number | null {
   const bare = written
+    .normalize('NFKC')
     .replace(/[A-Z]{0,2}\p{Sc}|^[A-Z]{3}(?=[\s-])|(?<=\s)[A-Z]{3}$|[%\s'’]/gu, '')
     .replace(/^\((.*)\)$|^(.+)-$/, '-$1$2');
   const digits = bare.replace(/^[-−+]/, '');

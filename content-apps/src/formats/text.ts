@@ -20,7 +20,9 @@ export function parseJson(text: string): unknown {
   try {
     return JSON.parse(text);
   } catch (error) {
-    throw new SourceError(`This address does not give valid JSON: ${(error as Error).message}`);
+    throw new SourceError(
+      `This address does not give valid JSON: ${shorten((error as Error).message, 120)}`,
+    );
   }
 }
 

@@ -1,5 +1,5 @@
 import { SourceError, type AppSource } from '../contract';
-import { columnIndex, readCsv } from '../formats/csv';
+import { columnIndex, readCsv, type Sheet } from '../formats/csv';
 import { figureColumns, figuresIn } from '../formats/figures';
 import { bodyText } from '../formats/text';
 import type { Config } from './app';
@@ -11,6 +11,16 @@ export type Standings = { standings: Standing[] };
 const MAX_STANDINGS = 200;
 const SUM_ROW = /^((grand|sub) ?)?(totals?|sum):?$/i;
 
+/** The first column of words: not of numbers, dates or times. */
+function wordColumn({ header, rows }: Sheet, figures: number[]): number {
+  const column = header.findIndex(
+    (_name, at) =>
+      !figures.includes(at) && rows.some(({ cells }) => /^\p{L}|\p{L}{4}/u.test(cells[at] ?? '')),
+  );
+  if (column < 0) throw new SourceError(`Choose the name column from: ${header.join(', ')}`);
+  return column;
+}
+
 export default {
   refresh_s: 120,
   async load(config, context) {
@@ -21,7 +31,7 @@ export default {
     if (scoreAt === undefined) throw new SourceError('This file has no column of numbers to rank');
     const nameAt = config.name_column
       ? columnIndex(sheet, config.name_column)
-      : ([...sheet.header.keys()].find((column) => !figures.includes(column)) ?? 0);
+      : wordColumn(sheet, figures);
 
     const scores = figuresIn(sheet, scoreAt, config.decimal_mark);
     const ranked = sheet.rows

@@ -34,8 +34,6 @@ export const appInstance = z.object({
   fetched_at: instant.nullable(),
   /** Why the latest fetch failed, or a warning about what it found. */
   problem: z.string().nullable(),
-  created_at: instant,
-  updated_at: instant,
 });
 export type AppInstance = z.infer<typeof appInstance>;
 

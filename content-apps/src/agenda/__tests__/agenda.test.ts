@@ -75,6 +75,11 @@ test('uses a zone that the calendar defines, and names one that nobody does', as
   await expect(startsOf(feeds.put('/z.ics', text))).rejects.toThrow('“Head Office”');
 });
 
+test('stray spaces and old line ends change nothing', async () => {
+  const text = calendar(['DTSTART:20270701T090000Z']).replaceAll('\r\n', '  \r');
+  expect(await startsOf(feeds.put('/untidy.ics', text))).toEqual(['07-01T09:00']);
+});
+
 test('a repeat that can never happen is refused, and does not hang', async () => {
   const url = put(['DTSTART:20270701T090000Z', 'RRULE:FREQ=DAILY;BYMONTH=2;BYMONTHDAY=30']);
   await expect(startsOf(url)).rejects.toThrow('too tangled');

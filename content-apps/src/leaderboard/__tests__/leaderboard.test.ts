@@ -17,6 +17,11 @@ test('ties share a place, and the next place is skipped', async () => {
   );
 });
 
+test('dates are not taken for names', async () => {
+  const dated = feeds.put('/dated', 'Joined,Name,Points\n2026-03-14,Ana,３');
+  expect(await read({ url: dated })).toBe('Leaderboard 1 Ana ３');
+});
+
 test('the lowest can win, and a tie at the last place is kept whole', async () => {
   expect(await read({ url, best: 'lowest', places: 2 })).toBe(
     'Leaderboard 1 South 80 2= East 950,5 2= North 950,50',
