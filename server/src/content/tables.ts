@@ -8,6 +8,7 @@ export const contentUses = pgTable(
     org_id: owned.org_id,
     holder_type: text({ enum: ['playlist', 'layout'] }).notNull(),
     holder_id: uuid().notNull(),
+    item_type: text({ enum: ['asset', 'app', 'layout', 'playlist'] }).notNull(),
     item_id: uuid().notNull(),
   },
   (t) => [primaryKey({ columns: [t.holder_id, t.item_id] }), index().on(t.item_id)],

@@ -9,6 +9,7 @@ export const playlists = pgTable(
     ...owned,
     name: text().notNull(),
     folded_name: folded().notNull(),
+    transition: text({ enum: ['cut', 'fade'] }).notNull(),
     /** Names the current row of `playlist_versions`. */
     version: integer().notNull(),
     /** Rises when the playlist or anything in it changes; keys its compiled programme. */
