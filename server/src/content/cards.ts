@@ -1,6 +1,6 @@
 // Describes items for the rows of lists.
 import type { ContentCard } from '@signage/core/content/api';
-import { fileUrl } from '../media/urls';
+import { thumbnailUrl } from '../media/urls';
 import type { Services } from '../platform/services';
 import type { Library } from './library';
 import { loadLibrary } from './library';
@@ -11,7 +11,7 @@ const BLANK = { ready: true, thumbnail_url: null, app_key: null, duration_s: nul
 export async function cardsOf(services: Services, orgId: string, ids: string[]): Promise<ContentCard[]> {
   if (ids.length === 0) return [];
   const library = await loadLibrary(services.db, orgId, ids);
-  const sign = (hash: string | null | undefined): string | null => (hash ? fileUrl(services, orgId, hash) : null);
+  const sign = (hash: string | null | undefined): string | null => thumbnailUrl(services, { org_id: orgId, thumbnail_hash: hash ?? null });
   return [...new Set(ids)].flatMap((id) => cardOf(library, id, sign) ?? []);
 }
 

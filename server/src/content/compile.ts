@@ -47,7 +47,7 @@ export function compilePlaylist(library: Library, source: PlaylistSource): Progr
 }
 
 /** One piece of content with the screen to itself. */
-export function compileAlone({ id, name }: { id: string; name: string }, content: ItemContent | undefined, duration_s = MAX_DURATION_S): Programme {
-  const slot = { id, duration_s, fit: 'fit', sound: false, start_date: null, end_date: null } as const;
+export function compileAlone({ id, name }: { id: string; name: string }, content: ItemContent | undefined): Programme {
+  const slot = { id, duration_s: MAX_DURATION_S, fit: 'fit', sound: false, start_date: null, end_date: null } as const;
   return { type: 'layout', id, name, transition: 'cut', slots: content ? [{ ...slot, content }] : [] };
 }

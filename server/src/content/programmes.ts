@@ -1,5 +1,6 @@
 // Compiles each revision of a programme once, however many screens and rules use it.
 import { createHash } from 'node:crypto';
+import { gzipSync } from 'node:zlib';
 import type { DateRange, Programme } from '@signage/core/content/programme';
 import type { ProgrammeRef } from '@signage/core/content/refs';
 import type { ManifestProgramme } from '@signage/core/device/manifest';
@@ -21,6 +22,7 @@ export type Compiled = {
   entry: ManifestProgramme;
   /** The programme, as the bytes that its hash was taken of. */
   json: Buffer;
+  gzipped: Buffer;
 };
 
 type Revision = ProgrammeRef & { revision: number };
@@ -39,7 +41,7 @@ const cachesOf = perServer(({ db }) => {
       const json = Buffer.from(JSON.stringify(programme));
       const hash = createHash('sha256').update(json).digest('hex');
       const entry = { type: ref.type, id: ref.id, hash, playable: playableDays(programme) };
-      const compiled = { orgId, name: programme.name, entry, json };
+      const compiled = { orgId, name: programme.name, entry, json, gzipped: gzipSync(json) };
       byHash.set(hash, compiled);
       return compiled;
     },

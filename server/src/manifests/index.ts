@@ -1,3 +1,45 @@
+// Tells players what to play.
+import { createHash } from 'node:crypto';
+import { deviceRoutes as routes } from '@signage/core/device/api';
+import { findContent } from '../content/lookup';
+import { programmeByHash } from '../content/programmes';
+import { pairingManifest } from '../devices/pairingManifest';
+import { batched } from '../platform/database/batched';
+import { notFound } from '../platform/errors';
 import type { Feature } from '../platform/feature';
+import { RawAnswer } from '../platform/http/mount';
+import { buildManifests } from './build';
 
-export function register(_feature: Feature): void {}
+const JSON_TYPE = 'application/json; charset=utf-8';
+
+export default function manifests({ services, mount }: Feature): void {
+  // A change sends a whole fleet here at once; a batch answers it with a few queries.
+  const manifestOf = batched((screenIds: string[]) => buildManifests(services, screenIds));
+
+  mount(routes.manifest, async ({ caller: { screenId, deviceId }, request }) => {
+    const manifest = screenId ? await manifestOf(screenId) : await pairingManifest(services, deviceId);
+    if (!manifest) throw notFound('Screen');
+    const json = JSON.stringify(manifest);
+    // Not the version, which a restored backup can repeat with other content.
+    const etag = `"${createHash('sha1').update(json).digest('base64url')}"`;
+    const headers = { etag, 'cache-control': 'no-store' };
+    // A proxy that compresses makes the tag weak.
+    const unchanged = request.headers['if-none-match']?.includes(etag);
+    return unchanged ? new RawAnswer(undefined, headers, 304) : new RawAnswer(json, headers);
+  });
+
+  mount(routes.programme, async ({ caller: { orgId }, params, request }) => {
+    const compiled = orgId && (await programmeByHash(services, orgId, params.id, params.hash));
+    if (!compiled) throw notFound('Content');
+    const headers = { 'content-type': JSON_TYPE, vary: 'accept-encoding' };
+    return request.headers['accept-encoding']?.includes('gzip')
+      ? new RawAnswer(compiled.gzipped, { ...headers, 'content-encoding': 'gzip' })
+      : new RawAnswer(compiled.json, headers);
+  });
+
+  mount(routes.deleted, async ({ caller: { orgId }, body }) => {
+    if (!orgId) throw notFound('Screen');
+    const existing = new Set((await findContent(services.db, orgId, body.ids)).map(({ id }) => id));
+    return { ids: body.ids.filter((id) => !existing.has(id)) };
+  });
+}

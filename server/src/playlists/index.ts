@@ -1,3 +1,8 @@
 import type { Feature } from '../platform/feature';
+import { mountEditing } from './editing';
+import { mountReading } from './reading';
 
-export function register(_feature: Feature): void {}
+export default function playlists(feature: Feature): void {
+  mountReading(feature);
+  mountEditing(feature);
+}
