@@ -11,7 +11,12 @@ import { playsAnyOf } from './audience';
 import { holdersOf, idsOf } from './holders';
 import { lockContent } from './lock';
 
-export async function contentChanged(services: Services, tx: Tx, orgId: string, refs: ContentRef[]): Promise<void> {
+export async function contentChanged(
+  services: Services,
+  tx: Tx,
+  orgId: string,
+  refs: ContentRef[],
+): Promise<void> {
   await lockContent(tx, orgId);
   const direct = [...refs, ...(await holdersOf(tx, idsOf(refs)))];
   const layoutIds = idsOf(direct, 'layout');
@@ -19,11 +24,22 @@ export async function contentChanged(services: Services, tx: Tx, orgId: string, 
   const playlistIds = idsOf([...direct, ...throughLayouts], 'playlist');
   if (layoutIds.length + playlistIds.length === 0) return;
 
-  for (const [table, ids] of [[layouts, layoutIds], [playlists, playlistIds]] as const)
-    await tx.update(table).set({ revision: sql`${table.revision} + 1` }).where(among(table.id, ids));
+  for (const [table, ids] of [
+    [layouts, layoutIds],
+    [playlists, playlistIds],
+  ] as const)
+    await tx
+      .update(table)
+      .set({ revision: sql`${table.revision} + 1` })
+      .where(among(table.id, ids));
   await tellAudience(services, tx, orgId, [...layoutIds, ...playlistIds]);
 }
 
-export async function tellAudience(services: Services, tx: Tx, orgId: string, programmeIds: string[]): Promise<void> {
+export async function tellAudience(
+  services: Services,
+  tx: Tx,
+  orgId: string,
+  programmeIds: string[],
+): Promise<void> {
   await touchScreens(services, tx, orgId, playsAnyOf(orgId, programmeIds, services.clock.now()));
 }

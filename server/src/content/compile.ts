@@ -1,5 +1,12 @@
 // Turns saved playlists and layouts into what players run. Whatever cannot play is left out.
-import type { AppContent, ItemContent, LayoutContent, LayoutZone, MediaContent, Programme } from '@signage/core/content/programme';
+import type {
+  AppContent,
+  ItemContent,
+  LayoutContent,
+  LayoutZone,
+  MediaContent,
+  Programme,
+} from '@signage/core/content/programme';
 import type { Transition } from '@signage/core/content/refs';
 import type { Zone } from '@signage/core/layouts/zones';
 import type { PlaylistItem } from '@signage/core/playlists/items';
@@ -30,7 +37,9 @@ export function layoutContent(library: Library, source: LayoutSource): LayoutCon
   const { id, name, width, height, background } = source;
   const zones = source.zones.flatMap((zone) => compileZone(library, zone));
   const showsSomething = zones.some(({ content }) => content.kind !== 'text' || content.text);
-  return showsSomething ? { kind: 'layout', id, name, width, height, background, zones } : undefined;
+  return showsSomething
+    ? { kind: 'layout', id, name, width, height, background, zones }
+    : undefined;
 }
 
 export function itemContent(library: Library, id: string): ItemContent | undefined {
@@ -39,15 +48,39 @@ export function itemContent(library: Library, id: string): ItemContent | undefin
 }
 
 export function compilePlaylist(library: Library, source: PlaylistSource): Programme {
-  const slots = source.items.flatMap(({ id, item_id, duration_s, fit, sound, start_date, end_date }) => {
-    const content = itemContent(library, item_id);
-    return content ? [{ id, duration_s, fit, sound, start_date, end_date, content }] : [];
-  });
-  return { type: 'playlist', id: source.id, name: source.name, transition: source.transition, slots };
+  const slots = source.items.flatMap(
+    ({ id, item_id, duration_s, fit, sound, start_date, end_date }) => {
+      const content = itemContent(library, item_id);
+      return content ? [{ id, duration_s, fit, sound, start_date, end_date, content }] : [];
+    },
+  );
+  return {
+    type: 'playlist',
+    id: source.id,
+    name: source.name,
+    transition: source.transition,
+    slots,
+  };
 }
 
 /** One piece of content with the screen to itself. */
-export function compileAlone({ id, name }: { id: string; name: string }, content: ItemContent | undefined): Programme {
-  const slot = { id, duration_s: MAX_DURATION_S, fit: 'fit', sound: false, start_date: null, end_date: null } as const;
-  return { type: 'layout', id, name, transition: 'cut', slots: content ? [{ ...slot, content }] : [] };
+export function compileAlone(
+  { id, name }: { id: string; name: string },
+  content: ItemContent | undefined,
+): Programme {
+  const slot = {
+    id,
+    duration_s: MAX_DURATION_S,
+    fit: 'fit',
+    sound: false,
+    start_date: null,
+    end_date: null,
+  } as const;
+  return {
+    type: 'layout',
+    id,
+    name,
+    transition: 'cut',
+    slots: content ? [{ ...slot, content }] : [],
+  };
 }

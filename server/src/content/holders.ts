@@ -7,7 +7,12 @@ import { keyOf, requireContent } from './lookup';
 import { contentUses } from './tables';
 
 /** Records that `holder` now holds exactly `refs`. Answers 404 if a new one does not exist. */
-export async function recordUses(tx: Tx, orgId: string, holder: ProgrammeRef, refs: ContentRef[]): Promise<void> {
+export async function recordUses(
+  tx: Tx,
+  orgId: string,
+  holder: ProgrammeRef,
+  refs: ContentRef[],
+): Promise<void> {
   const ofHolder = eq(contentUses.holder_id, holder.id);
   const before = await tx
     .select({ type: contentUses.item_type, id: contentUses.item_id })
@@ -16,11 +21,14 @@ export async function recordUses(tx: Tx, orgId: string, holder: ProgrammeRef, re
   const added = new Map(refs.map((ref) => [keyOf(ref), ref]));
   const dropped = before.filter((ref) => !added.delete(keyOf(ref))).map(({ id }) => id);
 
-  if (dropped.length > 0) await tx.delete(contentUses).where(and(ofHolder, among(contentUses.item_id, dropped)));
+  if (dropped.length > 0)
+    await tx.delete(contentUses).where(and(ofHolder, among(contentUses.item_id, dropped)));
   if (added.size === 0) return;
   await requireContent(tx, orgId, [...added.values()]);
   const row = { org_id: orgId, holder_type: holder.type, holder_id: holder.id };
-  await tx.insert(contentUses).values([...added.values()].map(({ type, id }) => ({ ...row, item_type: type, item_id: id })));
+  await tx
+    .insert(contentUses)
+    .values([...added.values()].map(({ type, id }) => ({ ...row, item_type: type, item_id: id })));
 }
 
 /** The playlists and layouts that hold any of these directly. */

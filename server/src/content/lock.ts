@@ -10,7 +10,11 @@ export async function lockContent(tx: Tx, orgId: string): Promise<void> {
   await tx.execute(sql`select pg_advisory_xact_lock(hashtextextended(${orgId}, 0))`);
 }
 
-export function withContentLock<T>(db: Db, orgId: string, work: (tx: Tx) => Promise<T>): Promise<T> {
+export function withContentLock<T>(
+  db: Db,
+  orgId: string,
+  work: (tx: Tx) => Promise<T>,
+): Promise<T> {
   return db.transaction(async (tx) => {
     await lockContent(tx, orgId);
     return work(tx);

@@ -27,7 +27,15 @@ export async function findContent(db: Db, orgId: string, ids: string[]): Promise
 
 /** Answers 404 unless the organisation has all of it. */
 export async function requireContent(db: Db, orgId: string, refs: ContentRef[]): Promise<void> {
-  const existing = new Set((await findContent(db, orgId, refs.map(({ id }) => id))).map(keyOf));
+  const existing = new Set(
+    (
+      await findContent(
+        db,
+        orgId,
+        refs.map(({ id }) => id),
+      )
+    ).map(keyOf),
+  );
   const missing = refs.find((ref) => !existing.has(keyOf(ref)));
   if (missing) {
     const message = `That ${NOUNS[missing.type]} was not found. It may have been deleted`;

@@ -20,11 +20,19 @@ import { compileSaved } from './programmes';
 
 type Source = z.output<typeof previewSource>;
 
-async function compileSource(db: Db, orgId: string, source: Source): Promise<Programme | undefined> {
+async function compileSource(
+  db: Db,
+  orgId: string,
+  source: Source,
+): Promise<Programme | undefined> {
   const draft = { id: randomUUID(), name: '' };
   if ('playlist' in source) {
     const items = await completeItems(db, orgId, source.playlist.items);
-    const library = await loadLibrary(db, orgId, items.map((item) => item.item_id));
+    const library = await loadLibrary(
+      db,
+      orgId,
+      items.map((item) => item.item_id),
+    );
     return compilePlaylist(library, { ...draft, ...source.playlist, items });
   }
   if ('layout' in source) {
@@ -37,14 +45,24 @@ async function compileSource(db: Db, orgId: string, source: Source): Promise<Pro
   return compileAlone(draft, itemContent(await loadLibrary(db, orgId, [id]), id));
 }
 
-export async function previewOf(services: Services, orgId: string, source: Source): Promise<Preview> {
+export async function previewOf(
+  services: Services,
+  orgId: string,
+  source: Source,
+): Promise<Preview> {
   const programme = await compileSource(services.db, orgId, source);
   if (!programme) throw notFound('Playlist');
-  const withData = programme.slots.flatMap(leavesOf).filter((leaf) => leaf.kind === 'app' && leaf.refresh_s !== null);
-  const appData = [...new Set(withData.map(({ id }) => id))].map(async (id) => [id, await appDataOf(services, orgId, id)] as const);
+  const withData = programme.slots
+    .flatMap(leavesOf)
+    .filter((leaf) => leaf.kind === 'app' && leaf.refresh_s !== null);
+  const appData = [...new Set(withData.map(({ id }) => id))].map(
+    async (id) => [id, await appDataOf(services, orgId, id)] as const,
+  );
   return {
     programme,
-    file_urls: Object.fromEntries(filesOf(programme).map(({ hash }) => [hash, fileUrl(services, orgId, hash)])),
+    file_urls: Object.fromEntries(
+      filesOf(programme).map(({ hash }) => [hash, fileUrl(services, orgId, hash)]),
+    ),
     app_data: Object.fromEntries(await Promise.all(appData)),
   };
 }

@@ -49,7 +49,11 @@ const cachesOf = perServer(({ db }) => {
   return { byHash, byRevision };
 });
 
-export async function compileSaved(db: Db, orgId: string, { type, id }: ProgrammeRef): Promise<Programme | undefined> {
+export async function compileSaved(
+  db: Db,
+  orgId: string,
+  { type, id }: ProgrammeRef,
+): Promise<Programme | undefined> {
   if (type === 'layout') {
     const library = await loadLibrary(db, orgId, [id]);
     const layout = library.layouts.get(id);
@@ -57,17 +61,33 @@ export async function compileSaved(db: Db, orgId: string, { type, id }: Programm
   }
   const [playlist] = await currentVersions(db, orgId, [id]);
   if (!playlist) return undefined;
-  return compilePlaylist(await loadLibrary(db, orgId, playlist.items.map((item) => item.item_id)), playlist);
+  return compilePlaylist(
+    await loadLibrary(
+      db,
+      orgId,
+      playlist.items.map((item) => item.item_id),
+    ),
+    playlist,
+  );
 }
 
 function playableDays({ slots }: Programme): DateRange[] {
-  const ranges = new Map(slots.map(({ start_date, end_date }) => [`${start_date ?? ''}/${end_date ?? ''}`, { start_date, end_date }]));
+  const ranges = new Map(
+    slots.map(({ start_date, end_date }) => [
+      `${start_date ?? ''}/${end_date ?? ''}`,
+      { start_date, end_date },
+    ]),
+  );
   const always = ranges.get('/');
   return always ? [always] : [...ranges.values()];
 }
 
 /** By id, leaving out what no longer exists. Not for use inside a transaction. */
-export async function programmesOf(services: Services, orgId: string, ids: Iterable<string>): Promise<Map<string, Compiled>> {
+export async function programmesOf(
+  services: Services,
+  orgId: string,
+  ids: Iterable<string>,
+): Promise<Map<string, Compiled>> {
   const wanted = new Set(ids);
   if (wanted.size === 0) return new Map();
   const selects = Object.entries({ playlist: playlists, layout: layouts }).map(
@@ -76,12 +96,20 @@ export async function programmesOf(services: Services, orgId: string, ids: Itera
   );
   const { rows } = await services.db.execute<Revision>(sql.join(selects, sql` union all `));
   const { byRevision } = cachesOf(services);
-  const compiled = await Promise.all(rows.map((ref) => byRevision.fetch(`${ref.id}:${ref.revision}`, { context: { orgId, ref } })));
+  const compiled = await Promise.all(
+    rows.map((ref) => byRevision.fetch(`${ref.id}:${ref.revision}`, { context: { orgId, ref } })),
+  );
   return new Map(compiled.flatMap((each) => (each ? [[each.entry.id, each]] : [])));
 }
 
 /** A hash names bytes that never change, so a cached one needs no query. */
-export async function programmeByHash(services: Services, orgId: string, id: string, hash: string): Promise<Compiled | undefined> {
-  const compiled = cachesOf(services).byHash.get(hash) ?? (await programmesOf(services, orgId, [id])).get(id);
+export async function programmeByHash(
+  services: Services,
+  orgId: string,
+  id: string,
+  hash: string,
+): Promise<Compiled | undefined> {
+  const compiled =
+    cachesOf(services).byHash.get(hash) ?? (await programmesOf(services, orgId, [id])).get(id);
   return compiled?.orgId === orgId && compiled.entry.hash === hash ? compiled : undefined;
 }

@@ -47,23 +47,32 @@ export async function releaseContent(
   // The audience is found through the pointers, so it is told before they go.
   await contentChanged(services, tx, orgId, refs);
   const gone = new Set(idsOf(refs));
-  const usedIn = (type: string): string[] => used_by.filter((use) => use.type === type).map(({ id }) => id);
+  const usedIn = (type: string): string[] =>
+    used_by.filter((use) => use.type === type).map(({ id }) => id);
 
   for (const playlist of await currentVersions(tx, orgId, usedIn('playlist'))) {
     const items = playlist.items.filter((item) => !gone.has(item.item_id));
     await saveVersion(services, tx, { orgId, userId: null }, { ...playlist, items });
   }
-  for (const layout of await tx.select().from(layouts).where(among(layouts.id, usedIn('layout')))) {
+  for (const layout of await tx
+    .select()
+    .from(layouts)
+    .where(among(layouts.id, usedIn('layout')))) {
     const zones = layout.zones.filter((zone) => !zone.ref_id || !gone.has(zone.ref_id));
     await tx
       .update(layouts)
       .set({ zones, version: sql`${layouts.version} + 1`, updated_at: services.clock.iso() })
       .where(eq(layouts.id, layout.id));
   }
-  await tx.update(screens).set({ assigned_type: 'none', assigned_id: null }).where(among(screens.id, usedIn('screen')));
+  await tx
+    .update(screens)
+    .set({ assigned_type: 'none', assigned_id: null })
+    .where(among(screens.id, usedIn('screen')));
   for (const table of [scheduleRules, takeovers])
     await tx.delete(table).where(and(eq(table.org_id, orgId), among(table.content_id, gone)));
-  await tx.delete(contentUses).where(or(among(contentUses.item_id, gone), among(contentUses.holder_id, gone)));
+  await tx
+    .delete(contentUses)
+    .where(or(among(contentUses.item_id, gone), among(contentUses.holder_id, gone)));
 
   for (const type of new Set(used_by.map((use) => use.type)))
     services.realtime.toOrg(tx, orgId, { type: 'changed', resource: RESOURCES[type] });

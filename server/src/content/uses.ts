@@ -14,10 +14,18 @@ import { tags } from '../tags/tables';
 import { takeoverIsLive } from './audience';
 import { holdersOf, idsOf } from './holders';
 
-export async function usesOf({ clock }: Services, db: Db, orgId: string, refs: ContentRef[]): Promise<Use[]> {
+export async function usesOf(
+  { clock }: Services,
+  db: Db,
+  orgId: string,
+  refs: ContentRef[],
+): Promise<Use[]> {
   const ids = idsOf(refs);
   const holderIds = idsOf(await holdersOf(db, ids));
-  const named = (table: typeof playlists | typeof layouts | typeof screens, where: ReturnType<typeof among>) =>
+  const named = (
+    table: typeof playlists | typeof layouts | typeof screens,
+    where: ReturnType<typeof among>,
+  ) =>
     db
       .select({ id: table.id, name: table.name })
       .from(table)
@@ -29,7 +37,10 @@ export async function usesOf({ clock }: Services, db: Db, orgId: string, refs: C
     playlist: await named(playlists, among(playlists.id, holderIds)),
     layout: await named(layouts, among(layouts.id, holderIds)),
     schedule_rule: await db
-      .select({ id: rules.id, name: sql<string>`concat(${target}, ', ', ${rules.start_time}, '–', ${rules.end_time})` })
+      .select({
+        id: rules.id,
+        name: sql<string>`concat(${target}, ', ', ${rules.start_time}, '–', ${rules.end_time})`,
+      })
       .from(rules)
       .leftJoin(screens, eq(screens.id, rules.screen_id))
       .leftJoin(locations, eq(locations.id, rules.location_id))
@@ -38,8 +49,16 @@ export async function usesOf({ clock }: Services, db: Db, orgId: string, refs: C
     takeover: await db
       .select({ id: takeovers.id, name: sql<string>`'Show now'` })
       .from(takeovers)
-      .where(and(eq(takeovers.org_id, orgId), among(takeovers.content_id, ids), takeoverIsLive(clock.now()))),
+      .where(
+        and(
+          eq(takeovers.org_id, orgId),
+          among(takeovers.content_id, ids),
+          takeoverIsLive(clock.now()),
+        ),
+      ),
     screen: await named(screens, among(screens.assigned_id, ids)),
   };
-  return Object.entries(lists).flatMap(([type, rows]) => rows.map((row) => ({ type: type as Use['type'], ...row })));
+  return Object.entries(lists).flatMap(([type, rows]) =>
+    rows.map((row) => ({ type: type as Use['type'], ...row })),
+  );
 }

@@ -11,23 +11,41 @@ const SHORTLIST = 100;
 
 export async function gatherMaterials(db: Db, orgId: string, brief: Brief): Promise<Materials> {
   const { id, name, folded_name, width, height, look } = assets;
-  const usable = and(eq(assets.org_id, orgId), ne(assets.kind, 'document'), isNotNull(assets.playable));
+  const usable = and(
+    eq(assets.org_id, orgId),
+    ne(assets.kind, 'document'),
+    isNotNull(assets.playable),
+  );
   const select = () => db.select({ id, name, folded_name, width, height, look }).from(assets);
 
   // Keywords are letters and digits only, so they need no escaping.
   const hits = brief.keywords.map((word) => like(folded_name, `%${stemOf(word)}%`));
-  const hitCount = sql.join(hits.map((hit) => sql`(${hit})::int`), sql` + `);
+  const hitCount = sql.join(
+    hits.map((hit) => sql`(${hit})::int`),
+    sql` + `,
+  );
   const named =
     hits.length === 0
       ? []
-      : await select().where(and(usable, or(...hits))).orderBy(desc(hitCount), desc(assets.created_at)).limit(SHORTLIST);
-  const rows = named.length > 0 ? named : await select().where(usable).orderBy(desc(assets.created_at)).limit(SHORTLIST);
+      : await select()
+          .where(and(usable, or(...hits)))
+          .orderBy(desc(hitCount), desc(assets.created_at))
+          .limit(SHORTLIST);
+  const rows =
+    named.length > 0
+      ? named
+      : await select().where(usable).orderBy(desc(assets.created_at)).limit(SHORTLIST);
   const pictures = rows.flatMap(({ look, width, height, ...row }): Picture[] =>
     look && width && height ? [{ ...row, ...look, width, height }] : [],
   );
 
   const apps = await db
-    .select({ id: appInstances.id, name: appInstances.name, folded_name: appInstances.folded_name, app_key: appInstances.app_key })
+    .select({
+      id: appInstances.id,
+      name: appInstances.name,
+      folded_name: appInstances.folded_name,
+      app_key: appInstances.app_key,
+    })
     .from(appInstances)
     .where(and(eq(appInstances.org_id, orgId), inArray(appInstances.app_key, brief.appKeys)))
     .orderBy(appInstances.folded_name);

@@ -3,8 +3,10 @@ import type { Feature } from '../platform/feature';
 import { mountEditing } from './editing';
 import { suggest } from './suggest';
 
-export default function layouts(feature: Feature): void {
+export function register(feature: Feature): void {
   const { services, mount } = feature;
   mountEditing(feature);
-  mount(layoutRoutes.suggest, ({ caller, body }) => suggest(services, caller.orgId, body), { quiet: true });
+  mount(layoutRoutes.suggest, ({ caller, body }) => suggest(services, caller.orgId, body), {
+    quiet: true,
+  });
 }

@@ -8,7 +8,13 @@ import { DRAFT_COUNT } from './designer/design';
 import { isReadable } from './designer/judge';
 import type { Materials } from './designer/materials';
 
-export type ModelRequest = { url: string; model: string | undefined; prompt: string; canvas: Canvas; materials: Materials };
+export type ModelRequest = {
+  url: string;
+  model: string | undefined;
+  prompt: string;
+  canvas: Canvas;
+  materials: Materials;
+};
 
 // The server gives up first, so that the app hears why.
 const TIMEOUT_MS = SUGGESTION_TIMEOUT_MS - 2000;
@@ -24,25 +30,38 @@ const completion = z.object({
 });
 
 /** The drafts that pass the built-in designer's checks. Throws if the model does not answer. */
-export async function askModel({ url, model, prompt, canvas, materials }: ModelRequest): Promise<LayoutInput[]> {
-  const schema = z.toJSONSchema(z.strictObject({ drafts: z.array(layoutInput).length(DRAFT_COUNT) }), {
-    io: 'input',
-    // Grammar builders cannot follow every pattern, and each draft is checked here anyway.
-    override: ({ jsonSchema }) => void (jsonSchema.format === 'uuid' && delete jsonSchema.pattern),
-  });
-  const response = await fetch(`${url.replace(/(\/v1(\/chat\/completions)?)?\/?$/, '')}/v1/chat/completions`, {
-    method: 'POST',
-    headers: { 'content-type': 'application/json' },
-    signal: AbortSignal.timeout(TIMEOUT_MS),
-    body: JSON.stringify({
-      model,
-      messages: [
-        { role: 'system', content: INSTRUCTIONS },
-        { role: 'user', content: JSON.stringify({ request: prompt, canvas, ...materials }) },
-      ],
-      response_format: { type: 'json_schema', json_schema: { name: 'drafts', schema } },
-    }),
-  });
+export async function askModel({
+  url,
+  model,
+  prompt,
+  canvas,
+  materials,
+}: ModelRequest): Promise<LayoutInput[]> {
+  const schema = z.toJSONSchema(
+    z.strictObject({ drafts: z.array(layoutInput).length(DRAFT_COUNT) }),
+    {
+      io: 'input',
+      // Grammar builders cannot follow every pattern, and each draft is checked here anyway.
+      override: ({ jsonSchema }) =>
+        void (jsonSchema.format === 'uuid' && delete jsonSchema.pattern),
+    },
+  );
+  const response = await fetch(
+    `${url.replace(/(\/v1(\/chat\/completions)?)?\/?$/, '')}/v1/chat/completions`,
+    {
+      method: 'POST',
+      headers: { 'content-type': 'application/json' },
+      signal: AbortSignal.timeout(TIMEOUT_MS),
+      body: JSON.stringify({
+        model,
+        messages: [
+          { role: 'system', content: INSTRUCTIONS },
+          { role: 'user', content: JSON.stringify({ request: prompt, canvas, ...materials }) },
+        ],
+        response_format: { type: 'json_schema', json_schema: { name: 'drafts', schema } },
+      }),
+    },
+  );
   if (!response.ok) throw new Error(`The model's server answered ${response.status}`);
   const { content } = completion.parse(await response.json()).choices[0].message;
   const { drafts } = z.object({ drafts: z.array(z.looseObject({})) }).parse(JSON.parse(content));
@@ -54,15 +73,22 @@ export async function askModel({ url, model, prompt, canvas, materials }: ModelR
 }
 
 /** Prices and times count whole, so that "£5.50" cannot be made from "5" and "50". */
-const tokensOf = (text: string): string[] => fold(text).match(/\p{Sc}?\d+(?:[.,:]\d+)*%?|\p{L}+/gu) ?? [];
+const tokensOf = (text: string): string[] =>
+  fold(text).match(/\p{Sc}?\d+(?:[.,:]\d+)*%?|\p{L}+/gu) ?? [];
 
-function keepsToFacts({ zones }: LayoutInput, prompt: string, { pictures, apps }: Materials): boolean {
+function keepsToFacts(
+  { zones }: LayoutInput,
+  prompt: string,
+  { pictures, apps }: Materials,
+): boolean {
   const given = new Set(tokensOf(prompt));
   const offered = { media: pictures, app: apps };
   return (
     zones.length > 0 &&
     zones.every(({ type, text, ref_id }) =>
-      type === 'text' ? tokensOf(text ?? '').every((token) => given.has(token)) : offered[type].some(({ id }) => id === ref_id),
+      type === 'text'
+        ? tokensOf(text ?? '').every((token) => given.has(token))
+        : offered[type].some(({ id }) => id === ref_id),
     )
   );
 }

@@ -24,14 +24,22 @@ async function modelDrafts({ log }: Services, request: ModelRequest): Promise<La
   }
 }
 
-export async function suggest(services: Services, orgId: string, { prompt, ...canvas }: Canvas & { prompt: string }): Promise<Suggestions> {
+export async function suggest(
+  services: Services,
+  orgId: string,
+  { prompt, ...canvas }: Canvas & { prompt: string },
+): Promise<Suggestions> {
   const { aiUrl: url, aiModel: model } = services.settings;
   const brief = readBrief(prompt, catalogue);
   const materials = await gatherMaterials(services.db, orgId, brief);
-  const proposed = url ? await modelDrafts(services, { url, model, prompt, canvas, materials }) : [];
+  const proposed = url
+    ? await modelDrafts(services, { url, model, prompt, canvas, materials })
+    : [];
   // The built-in designer also makes up for any of a model's drafts that failed the checks.
   const drafts = [...proposed, ...design(brief, canvas, materials)].slice(0, DRAFT_COUNT);
-  const missing = catalogue.filter(({ key }) => brief.appKeys.includes(key) && !materials.apps.some((app) => app.app_key === key));
+  const missing = catalogue.filter(
+    ({ key }) => brief.appKeys.includes(key) && !materials.apps.some((app) => app.app_key === key),
+  );
   return {
     drafts,
     cards: await cardsOf(services, orgId, idsOf(drafts.flatMap(({ zones }) => refsOfZones(zones)))),

@@ -7,11 +7,25 @@ import { screens } from '../screens/tables';
 import { plansFor } from './plans';
 
 /** One for each id, in order; undefined for a screen that is gone. */
-export async function buildManifests(services: Services, screenIds: string[]): Promise<(PairedManifest | undefined)[]> {
-  const { id, org_id, name, rotation, location_id, tag_ids, assigned_id, manifest_version } = screens;
+export async function buildManifests(
+  services: Services,
+  screenIds: string[],
+): Promise<(PairedManifest | undefined)[]> {
+  const { id, org_id, name, rotation, location_id, tag_ids, assigned_id, manifest_version } =
+    screens;
   // The version is read first, so a manifest is never older than the version it carries.
   const rows = await services.db
-    .select({ id, org_id, name, rotation, location_id, tag_ids, assigned_id, manifest_version, time_zone: locations.time_zone })
+    .select({
+      id,
+      org_id,
+      name,
+      rotation,
+      location_id,
+      tag_ids,
+      assigned_id,
+      manifest_version,
+      time_zone: locations.time_zone,
+    })
     .from(screens)
     .innerJoin(locations, eq(locations.id, location_id))
     .where(among(id, screenIds));
@@ -22,7 +36,12 @@ export async function buildManifests(services: Services, screenIds: string[]): P
     const { plans } = await plansFor(services, orgId, places, services.clock.now());
     places.forEach((screen, index) => {
       const plan = plans[index];
-      const heading = { screen_id: screen.id, version: screen.manifest_version, name: screen.name, rotation: screen.rotation };
+      const heading = {
+        screen_id: screen.id,
+        version: screen.manifest_version,
+        name: screen.name,
+        rotation: screen.rotation,
+      };
       if (plan) manifests.set(screen.id, { state: 'paired', ...heading, ...plan });
     });
   }

@@ -12,12 +12,14 @@ import { buildManifests } from './build';
 
 const JSON_TYPE = 'application/json; charset=utf-8';
 
-export default function manifests({ services, mount }: Feature): void {
+export function register({ services, mount }: Feature): void {
   // A change sends a whole fleet here at once; a batch answers it with a few queries.
   const manifestOf = batched((screenIds: string[]) => buildManifests(services, screenIds));
 
   mount(routes.manifest, async ({ caller: { screenId, deviceId }, request }) => {
-    const manifest = screenId ? await manifestOf(screenId) : await pairingManifest(services, deviceId);
+    const manifest = screenId
+      ? await manifestOf(screenId)
+      : await pairingManifest(services, deviceId);
     if (!manifest) throw notFound('Screen');
     const json = JSON.stringify(manifest);
     // Not the version, which a restored backup can repeat with other content.

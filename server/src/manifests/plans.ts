@@ -20,16 +20,35 @@ export type Place = {
 export type Plans = { plans: Plan[]; programmes: Map<string, Compiled> };
 
 const EVERY_SCREEN = '';
-const targetsOf = (place: Place): string[] => [place.id ?? [], place.location_id, place.tag_ids].flat();
+const targetsOf = (place: Place): string[] =>
+  [place.id ?? [], place.location_id, place.tag_ids].flat();
 
 async function rulesByTarget({ db }: Services, orgId: string, places: Place[], now: number) {
-  const target = sql<string | null>`coalesce(${rules.screen_id}, ${rules.location_id}, ${rules.tag_id})`;
-  const { id, content_id, start_date, end_date, start_time, end_time, weekdays, priority, sequence } = rules;
+  const target = sql<
+    string | null
+  >`coalesce(${rules.screen_id}, ${rules.location_id}, ${rules.tag_id})`;
+  const {
+    id,
+    content_id,
+    start_date,
+    end_date,
+    start_time,
+    end_time,
+    weekdays,
+    priority,
+    sequence,
+  } = rules;
   const rule = { id, content_id, start_date, end_date, start_time, end_time, weekdays, priority };
   const rows = await db
     .select({ target, sequence, rule })
     .from(rules)
-    .where(and(eq(rules.org_id, orgId), ruleIsLive(now), or(sql`${target} is null`, among(target, new Set(places.flatMap(targetsOf))))));
+    .where(
+      and(
+        eq(rules.org_id, orgId),
+        ruleIsLive(now),
+        or(sql`${target} is null`, among(target, new Set(places.flatMap(targetsOf)))),
+      ),
+    );
   const byTarget = new Map<string, { sequence: number; rule: ManifestRule }[]>();
   for (const row of rows) {
     const key = row.target ?? EVERY_SCREEN;
@@ -41,14 +60,22 @@ async function rulesByTarget({ db }: Services, orgId: string, places: Place[], n
 }
 
 /** One plan for each place, in order, with what could still play at `now` or later. */
-export async function plansFor(services: Services, orgId: string, places: Place[], now: number): Promise<Plans> {
+export async function plansFor(
+  services: Services,
+  orgId: string,
+  places: Place[],
+  now: number,
+): Promise<Plans> {
   const byTarget = await rulesByTarget(services, orgId, places, now);
   const running = await services.db
     .select()
     .from(takeovers)
     .where(and(eq(takeovers.org_id, orgId), takeoverIsLive(now)))
     .orderBy(takeovers.sequence);
-  const reaches = running.map((row) => ({ row, targets: new Set([...row.screen_ids, ...row.location_ids]) }));
+  const reaches = running.map((row) => ({
+    row,
+    targets: new Set([...row.screen_ids, ...row.location_ids]),
+  }));
 
   const outlines = places.map((place) => {
     const own = targetsOf(place);
@@ -57,17 +84,29 @@ export async function plansFor(services: Services, orgId: string, places: Place[
       assigned_id: place.assigned_id,
       takeovers: reaches
         .filter(({ row, targets }) => row.all_screens || own.some((target) => targets.has(target)))
-        .map(({ row: { id, content_id, starts_at, ends_at } }) => ({ id, content_id, starts_at, ends_at })),
+        .map(({ row: { id, content_id, starts_at, ends_at } }) => ({
+          id,
+          content_id,
+          starts_at,
+          ends_at,
+        })),
       rules: [EVERY_SCREEN, ...own]
         .flatMap((target) => byTarget.get(target) ?? [])
         .sort((a, b) => a.sequence - b.sequence)
         .map(({ rule }) => rule),
     };
     const scheduled = [...outline.takeovers, ...outline.rules].map(({ content_id }) => content_id);
-    return { outline, contentIds: place.assigned_id ? [place.assigned_id, ...scheduled] : scheduled };
+    return {
+      outline,
+      contentIds: place.assigned_id ? [place.assigned_id, ...scheduled] : scheduled,
+    };
   });
 
-  const programmes = await programmesOf(services, orgId, outlines.flatMap(({ contentIds }) => contentIds));
+  const programmes = await programmesOf(
+    services,
+    orgId,
+    outlines.flatMap(({ contentIds }) => contentIds),
+  );
   const plans = outlines.map(({ outline, contentIds }) => {
     const entries = contentIds.flatMap((id) => programmes.get(id)?.entry ?? []);
     return { ...outline, content: Object.fromEntries(entries.map((entry) => [entry.id, entry])) };

@@ -14,8 +14,14 @@ import { createPlaylist, currentVersions, saveVersion } from './versions';
 export function mountEditing({ services, mount }: Feature): void {
   const { db } = services;
 
-  function withPlaylist<T>({ orgId }: Member, id: string, work: (tx: Tx, playlist: Playlist) => Promise<T>): Promise<T> {
-    return withContentLock(db, orgId, async (tx) => work(tx, found(await currentVersions(tx, orgId, [id]), 'Playlist')));
+  function withPlaylist<T>(
+    { orgId }: Member,
+    id: string,
+    work: (tx: Tx, playlist: Playlist) => Promise<T>,
+  ): Promise<T> {
+    return withContentLock(db, orgId, async (tx) =>
+      work(tx, found(await currentVersions(tx, orgId, [id]), 'Playlist')),
+    );
   }
 
   mount(routes.create, ({ caller, body }) =>
@@ -23,24 +29,33 @@ export function mountEditing({ services, mount }: Feature): void {
   );
 
   mount(routes.save, ({ caller, params, body }) =>
-    withContentLock(db, caller.orgId, (tx) => saveVersion(services, tx, caller, { ...body, ...params })),
+    withContentLock(db, caller.orgId, (tx) =>
+      saveVersion(services, tx, caller, { ...body, ...params }),
+    ),
   );
 
   mount(routes.rename, ({ caller, params, body }) =>
-    withPlaylist(caller, params.id, (tx, playlist) => saveVersion(services, tx, caller, { ...playlist, ...body })),
+    withPlaylist(caller, params.id, (tx, playlist) =>
+      saveVersion(services, tx, caller, { ...playlist, ...body }),
+    ),
   );
 
   mount(routes.append, ({ caller, params, body }) =>
     withPlaylist(caller, params.id, (tx, playlist) => {
       const items = [...playlist.items, ...body.items];
-      if (items.length > MAX_ITEMS) throw invalid(`${TOO_MANY_ITEMS}, and this one has ${playlist.items.length}`, 'items');
+      if (items.length > MAX_ITEMS)
+        throw invalid(`${TOO_MANY_ITEMS}, and this one has ${playlist.items.length}`, 'items');
       return saveVersion(services, tx, caller, { ...playlist, items });
     }),
   );
 
   mount(routes.duplicate, ({ caller, params, body }) =>
     withPlaylist(caller, params.id, (tx, { transition, items }) =>
-      createPlaylist(services, tx, caller, { ...body, transition, items: items.map(({ id, ...item }) => item) }),
+      createPlaylist(services, tx, caller, {
+        ...body,
+        transition,
+        items: items.map(({ id, ...item }) => item),
+      }),
     ),
   );
 

@@ -7,7 +7,11 @@ import { among } from '../platform/database/among';
 import type { Db } from '../platform/database/db';
 
 /** Gives each item its position, a duration and an id of its own. */
-export async function completeItems(db: Db, orgId: string, items: ItemInput[]): Promise<PlaylistItem[]> {
+export async function completeItems(
+  db: Db,
+  orgId: string,
+  items: ItemInput[],
+): Promise<PlaylistItem[]> {
   const untimed = items.filter((item) => item.duration_s === undefined).map((item) => item.item_id);
   const videos =
     untimed.length === 0
@@ -15,7 +19,9 @@ export async function completeItems(db: Db, orgId: string, items: ItemInput[]): 
       : await db
           .select({ id: assets.id, length: assets.duration_s })
           .from(assets)
-          .where(and(eq(assets.org_id, orgId), eq(assets.kind, 'video'), among(assets.id, untimed)));
+          .where(
+            and(eq(assets.org_id, orgId), eq(assets.kind, 'video'), among(assets.id, untimed)),
+          );
   const lengths = new Map(videos.map(({ id, length }) => [id, length]));
 
   const taken = new Set<string>();

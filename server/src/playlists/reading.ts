@@ -17,7 +17,11 @@ export function mountReading({ services, mount }: Feature): void {
     and(eq(versions.playlist_id, playlists.id), eq(playlists.org_id, orgId), eq(playlists.id, id));
 
   async function withCards(orgId: string, playlist: Playlist): Promise<PlaylistDetail> {
-    const cards = await cardsOf(services, orgId, playlist.items.map((item) => item.item_id));
+    const cards = await cardsOf(
+      services,
+      orgId,
+      playlist.items.map((item) => item.item_id),
+    );
     return { ...playlist, cards };
   }
 

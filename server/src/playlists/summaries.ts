@@ -39,7 +39,10 @@ async function digest(services: Services, orgId: string, rows: Row[]): Promise<D
     for (const { id, items } of current) {
       cache.set(keys.get(id) ?? id, {
         item_count: items.length,
-        loop_s: items.reduce((sum, item) => sum + slotSeconds(item.duration_s, pages.get(item.item_id)), 0),
+        loop_s: items.reduce(
+          (sum, item) => sum + slotSeconds(item.duration_s, pages.get(item.item_id)),
+          0,
+        ),
         coverIds: [...new Set(items.map((item) => item.item_id))].slice(0, COVER_SIZE),
       });
     }
@@ -47,8 +50,16 @@ async function digest(services: Services, orgId: string, rows: Row[]): Promise<D
   return [...keys.values()].map((key) => cache.get(key) ?? EMPTY);
 }
 
-async function screenCounts({ db, clock }: Services, orgId: string, rows: Row[]): Promise<Map<string, number>> {
-  const audience = audienceOf(orgId, rows.map(({ id }) => id), clock.now());
+async function screenCounts(
+  { db, clock }: Services,
+  orgId: string,
+  rows: Row[],
+): Promise<Map<string, number>> {
+  const audience = audienceOf(
+    orgId,
+    rows.map(({ id }) => id),
+    clock.now(),
+  );
   const counts = await db.execute<{ content_id: string; screens: number }>(
     sql`select content_id, count(*)::int as screens from ${audience} audience group by content_id`,
   );
@@ -60,16 +71,22 @@ export async function listPlaylists(
   orgId: string,
   { q, cursor }: { q?: string; cursor?: string },
 ): Promise<Page<PlaylistSummary>> {
-  const page = await paginate({ cursor, by: [playlists.folded_name, playlists.id] }, ({ after, order, limit }) =>
-    services.db
-      .select()
-      .from(playlists)
-      .where(and(eq(playlists.org_id, orgId), matches(playlists.folded_name, q), after))
-      .orderBy(...order)
-      .limit(limit),
+  const page = await paginate(
+    { cursor, by: [playlists.folded_name, playlists.id] },
+    ({ after, order, limit }) =>
+      services.db
+        .select()
+        .from(playlists)
+        .where(and(eq(playlists.org_id, orgId), matches(playlists.folded_name, q), after))
+        .orderBy(...order)
+        .limit(limit),
   );
   const digests = await digest(services, orgId, page.items);
-  const cards = await cardsOf(services, orgId, digests.flatMap(({ coverIds }) => coverIds));
+  const cards = await cardsOf(
+    services,
+    orgId,
+    digests.flatMap(({ coverIds }) => coverIds),
+  );
   const cardById = new Map(cards.map((card) => [card.id, card]));
   const counts = await screenCounts(services, orgId, page.items);
   const items = page.items.map((row, index) => {

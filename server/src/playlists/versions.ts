@@ -34,15 +34,30 @@ export async function currentVersions(db: Db, orgId: string, ids: string[]): Pro
   return db
     .select(versionColumns)
     .from(playlists)
-    .innerJoin(versions, and(eq(versions.playlist_id, playlists.id), eq(versions.version, playlists.version)))
+    .innerJoin(
+      versions,
+      and(eq(versions.playlist_id, playlists.id), eq(versions.version, playlists.version)),
+    )
     .where(and(eq(playlists.org_id, orgId), among(playlists.id, ids)));
 }
 
 /** The caller holds `lockContent`. */
-export async function createPlaylist(services: Services, tx: Tx, author: Author, draft: Draft): Promise<Playlist> {
+export async function createPlaylist(
+  services: Services,
+  tx: Tx,
+  author: Author,
+  draft: Draft,
+): Promise<Playlist> {
   const id = randomUUID();
   const { name } = draft;
-  const empty = { id, org_id: author.orgId, name, folded_name: '', version: 0, updated_at: services.clock.iso() };
+  const empty = {
+    id,
+    org_id: author.orgId,
+    name,
+    folded_name: '',
+    version: 0,
+    updated_at: services.clock.iso(),
+  };
   await tx.insert(playlists).values({ ...empty, transition: 'cut' });
   return saveVersion(services, tx, author, { ...draft, id, version: 0 });
 }
@@ -71,7 +86,10 @@ export async function saveVersion(
     .returning({ version: playlists.version, transition: playlists.transition });
   if (!saved) {
     const current = found(await tx.select().from(playlists).where(isThis), 'Playlist');
-    throw conflict('stale_version', `Someone saved version ${current.version} of this playlist first`);
+    throw conflict(
+      'stale_version',
+      `Someone saved version ${current.version} of this playlist first`,
+    );
   }
 
   const refs = draft.items.map((item) => ({ type: item.item_type, id: item.item_id }));
@@ -79,8 +97,17 @@ export async function saveVersion(
   const items = await completeItems(tx, orgId, draft.items);
   const pruned = tx
     .$with('pruned')
-    .as(tx.delete(versions).where(and(eq(versions.playlist_id, id), lte(versions.version, saved.version - KEPT_VERSIONS))));
-  await tx.with(pruned).insert(versions).values({ ...saved, playlist_id: id, name, items, saved_by: userId, saved_at: updated_at });
+    .as(
+      tx
+        .delete(versions)
+        .where(
+          and(eq(versions.playlist_id, id), lte(versions.version, saved.version - KEPT_VERSIONS)),
+        ),
+    );
+  await tx
+    .with(pruned)
+    .insert(versions)
+    .values({ ...saved, playlist_id: id, name, items, saved_by: userId, saved_at: updated_at });
   await tellAudience(services, tx, orgId, [id]);
   return { ...saved, id, name, items, updated_at };
 }
