@@ -115,6 +115,7 @@ CREATE TABLE "content_uses" (
 	"org_id" uuid NOT NULL,
 	"holder_type" text NOT NULL,
 	"holder_id" uuid NOT NULL,
+	"item_type" text NOT NULL,
 	"item_id" uuid NOT NULL,
 	CONSTRAINT "content_uses_holder_id_item_id_pk" PRIMARY KEY("holder_id","item_id")
 );
@@ -272,6 +273,7 @@ CREATE TABLE "playlists" (
 	"org_id" uuid NOT NULL,
 	"name" text NOT NULL,
 	"folded_name" text collate "C" NOT NULL,
+	"transition" text NOT NULL,
 	"version" integer NOT NULL,
 	"revision" integer DEFAULT 1 NOT NULL,
 	"updated_at" timestamp(3) with time zone NOT NULL

@@ -1,7 +1,7 @@
 // Field schemas that many features share. Their messages are shown to users as they stand.
 import { z } from 'zod';
 
-export const id = z.uuid('This is not a valid id');
+export const id = z.uuid('This is not a valid id').toLowerCase();
 export const idParams = z.strictObject({ id });
 export const instant = z.iso.datetime('Use a UTC time such as 2027-02-14T09:00:00Z');
 export const date = z.iso

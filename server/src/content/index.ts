@@ -1,5 +1,5 @@
 import { contentRoutes as routes } from '@signage/core/content/api';
-import { draftApp } from '../apps/content';
+import { previewDraft } from '../apps/content';
 import type { Feature } from '../platform/feature';
 import { cardsOf } from './cards';
 import { compileAlone } from './compile';
@@ -13,7 +13,7 @@ export function register({ services, mount }: Feature): void {
   mount(
     routes.previewApp,
     async ({ caller, body }) => {
-      const { content, data } = await draftApp(services, caller.orgId, body);
+      const { content, data } = await previewDraft(services, caller.orgId, body);
       return {
         programme: compileAlone(content, content),
         file_urls: {},

@@ -6,7 +6,7 @@ import type { Programme } from '@signage/core/content/programme';
 import { filesOf, leavesOf } from '@signage/core/content/programme';
 import { refsOfZones } from '@signage/core/layouts/zones';
 import type { z } from 'zod';
-import { appDataOf } from '../apps/content';
+import { savedData } from '../apps/content';
 import { fileUrl } from '../media/urls';
 import type { Db } from '../platform/database/db';
 import { notFound } from '../platform/errors';
@@ -56,7 +56,7 @@ export async function previewOf(
     .flatMap(leavesOf)
     .filter((leaf) => leaf.kind === 'app' && leaf.refresh_s !== null);
   const appData = [...new Set(withData.map(({ id }) => id))].map(
-    async (id) => [id, await appDataOf(services, orgId, id)] as const,
+    async (id) => [id, await savedData(services, orgId, id)] as const,
   );
   return {
     programme,

@@ -1,9 +1,14 @@
 // Tells players what to play.
 import { createHash } from 'node:crypto';
 import { deviceRoutes as routes } from '@signage/core/device/api';
+import type { Manifest } from '@signage/core/device/manifest';
+import { eq } from 'drizzle-orm';
 import { findContent } from '../content/lookup';
 import { programmeByHash } from '../content/programmes';
+import type { Device } from '../devices/authenticate';
+import { revoked } from '../devices/authenticate';
 import { pairingManifest } from '../devices/pairingManifest';
+import { devices } from '../devices/tables';
 import { batched } from '../platform/database/batched';
 import { notFound } from '../platform/errors';
 import type { Feature } from '../platform/feature';
@@ -16,11 +21,18 @@ export function register({ services, mount }: Feature): void {
   // A change sends a whole fleet here at once; a batch answers it with a few queries.
   const manifestOf = batched((screenIds: string[]) => buildManifests(services, screenIds));
 
-  mount(routes.manifest, async ({ caller: { screenId, deviceId }, request }) => {
-    const manifest = screenId
-      ? await manifestOf(screenId)
-      : await pairingManifest(services, deviceId);
-    if (!manifest) throw notFound('Screen');
+  async function manifestFor({ screenId, deviceId }: Device): Promise<Manifest | null | undefined> {
+    if (screenId) return manifestOf(screenId);
+    const pairing = await pairingManifest(services, deviceId);
+    if (pairing) return pairing;
+    // It was paired since its token was checked.
+    const [device] = await services.db.select().from(devices).where(eq(devices.id, deviceId));
+    return device?.screen_id ? manifestOf(device.screen_id) : null;
+  }
+
+  mount(routes.manifest, async ({ caller, request }) => {
+    const manifest = await manifestFor(caller);
+    if (!manifest) throw revoked();
     const json = JSON.stringify(manifest);
     // Not the version, which a restored backup can repeat with other content.
     const etag = `"${createHash('sha1').update(json).digest('base64url')}"`;
