@@ -1,9 +1,20 @@
 import type { Feature } from '../navigation/views';
+import { AlertsView } from './AlertsView';
+import { NotificationsView } from './NotificationsView';
+import { PushRelay } from './push/PushRelay';
 
 declare module '../navigation/views' {
   interface ViewParams {
-    Alerts: undefined;
+    Alerts: { screen_id?: string } | undefined;
+    Notifications: undefined;
   }
 }
 
-export const alerts: Feature = { tab: 'Dashboard', views: {} };
+export const alerts: Feature = {
+  tab: 'Dashboard',
+  views: {
+    Alerts: { path: 'alerts', component: () => AlertsView },
+    Notifications: { path: 'notifications', component: () => NotificationsView },
+  },
+  background: [PushRelay],
+};

@@ -2,6 +2,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
+import { t } from '../services/i18n';
 import { radius, space, useTheme } from '../theme';
 import { Button } from './Button';
 import { EditButton } from './EditControls';
@@ -14,6 +15,11 @@ export type EmptyStateProps = {
   /** With `edits`, the button follows the edit guard. */
   action?: { label: string; onPress: () => unknown; edits?: boolean };
 };
+
+/** For a search that found nothing. */
+export function noMatches(): EmptyStateProps {
+  return { icon: 'magnify', title: t('common.state.noMatches'), hint: t('common.state.noMatchesHint') };
+}
 
 export function EmptyState({ icon, title, hint, action }: EmptyStateProps): ReactElement {
   const { colors, tones } = useTheme();

@@ -1,9 +1,13 @@
 import type { Feature } from '../navigation/views';
+import { DashboardView } from './DashboardView';
 
 declare module '../navigation/views' {
   interface ViewParams {
-    Dashboard: undefined;
+    Dashboard: { location_id?: string } | undefined;
   }
 }
 
-export const dashboard: Feature = { tab: 'Dashboard', views: {} };
+export const dashboard: Feature = {
+  tab: 'Dashboard',
+  views: { Dashboard: { path: '', component: () => DashboardView } },
+};

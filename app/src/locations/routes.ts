@@ -1,9 +1,18 @@
 import type { Feature } from '../navigation/views';
+import { LocationEditorView } from './LocationEditorView';
+import { LocationsView } from './LocationsView';
 
 declare module '../navigation/views' {
   interface ViewParams {
     Locations: undefined;
+    LocationEditor: { id?: string } | undefined;
   }
 }
 
-export const locations: Feature = { tab: 'More', views: {} };
+export const locations: Feature = {
+  tab: 'More',
+  views: {
+    Locations: { path: 'locations', component: () => LocationsView },
+    LocationEditor: { path: 'locations/edit/:id?', component: () => LocationEditorView },
+  },
+};

@@ -1,4 +1,4 @@
-// The search box of a list. Pass its value through `useDebounced` before asking the server.
+// The search box of a list. `useSearch` holds its text.
 import type { ReactElement } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { t } from '../../services/i18n';

@@ -13,6 +13,7 @@ export function NameDialog({
   title,
   label = t('common.field.name'),
   initial = '',
+  inputMode,
   confirmLabel = t('common.action.save'),
   schema = usualName,
   onSubmit,
@@ -46,6 +47,8 @@ export function NameDialog({
       <TextBox
         autoFocus
         selectTextOnFocus
+        inputMode={inputMode}
+        autoCapitalize={inputMode ? 'none' : 'sentences'}
         label={label}
         value={text}
         onChangeText={setText}

@@ -2,9 +2,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { ApiList } from '../../services/api/hooks';
-import { t } from '../../services/i18n';
 import { space } from '../../theme';
-import type { EmptyStateProps } from '../EmptyState';
+import { noMatches, type EmptyStateProps } from '../EmptyState';
 import { PagedList } from '../lists/PagedList';
 import { Row, type RowProps } from '../lists/Row';
 import { SearchField } from '../lists/SearchField';
@@ -47,11 +46,6 @@ export function localList<T>(items: T[]): ApiList<T> {
 
 export function PickerSheet<T extends { id: string }>(props: Props<T>): ReactElement {
   const { search, selectedIds, describe, onPick } = props;
-  const noMatches = {
-    icon: 'magnify',
-    title: t('common.state.noMatches'),
-    hint: t('common.state.noMatchesHint'),
-  };
   return (
     <Sheet tall title={props.title} onClose={props.onClose} footer={props.footer}>
       <View style={styles.toolbar}>
@@ -60,7 +54,7 @@ export function PickerSheet<T extends { id: string }>(props: Props<T>): ReactEle
       </View>
       <PagedList
         list={props.list}
-        empty={search ? noMatches : props.empty}
+        empty={search ? noMatches() : props.empty}
         ListHeaderComponent={props.header}
         renderItem={({ item }) => (
           <Row

@@ -23,6 +23,8 @@ type ReadOptions = {
   /** Shows the last answer while one for new input loads. Lists do by default. */
   keepPrevious?: boolean;
   pollMs?: number | false;
+  /** Never shown from the cache, for an answer that would mislead once old. */
+  live?: boolean;
 };
 
 /** What a page needs to know of a query to show its state. */
@@ -42,9 +44,9 @@ export type ApiList<T> = Loadable & {
 
 type ItemOf<R extends Route> = RouteResponse<R> extends Page<infer T> ? T : never;
 
-function useReadOptions({ enabled, alsoOn, pollMs }: ReadOptions) {
+function useReadOptions({ enabled, alsoOn, pollMs, live }: ReadOptions) {
   // A view that is covered, or in another tab, catches up when it returns.
-  return { enabled, meta: { alsoOn }, refetchInterval: pollMs, subscribed: useInView() };
+  return { enabled, meta: { alsoOn }, refetchInterval: pollMs, subscribed: useInView(), ...(live && { gcTime: 0 }) };
 }
 
 export function useApiQuery<R extends Route>(
@@ -60,39 +62,49 @@ export function useApiQuery<R extends Route>(
   });
 }
 
-/** A list that the server gives in pages. `firstPage` carries whatever comes beside the items. */
-export function useApiList<R extends Route>(
+type Paged<R extends Route, T> = ApiList<T> & {
+  /** The first answer whole, for whatever comes beside the items. */
+  firstPage: RouteResponse<R> | undefined;
+};
+
+/** A list that lies within a larger answer, where `pageIn` finds it. */
+export function useApiPages<R extends Route, T>(
   route: R,
   input: RouteInput<R>,
+  pageIn: (answer: RouteResponse<R>) => Page<T>,
   options: ReadOptions = {},
-): ApiList<ItemOf<R>> & { firstPage: RouteResponse<R> | undefined } {
+): Paged<R, T> {
   const result = useInfiniteQuery({
     ...useReadOptions(options),
     queryKey: [...keyOf(route, input), 'pages'],
-    queryFn: async ({ pageParam }) => {
-      const query = { ...((input as Parts).query as object), cursor: pageParam ?? undefined };
-      return (await call(route, { ...input, query })) as Page<ItemOf<R>>;
+    queryFn: ({ pageParam }) => {
+      const part = route.query ? 'query' : 'body';
+      const sent = { ...((input as Parts)[part] as object), cursor: pageParam ?? undefined };
+      return call(route, { ...input, [part]: sent });
     },
     initialPageParam: null as string | null,
-    getNextPageParam: (page) => page.next_cursor,
+    getNextPageParam: (answer) => pageIn(answer).next_cursor,
     placeholderData: options.keepPrevious === false ? undefined : keepPreviousData,
   });
   const { isFetching, isPaused, error, dataUpdatedAt, refetch, hasNextPage } = result;
   // Offline, the rows of another filter would pass for this one's.
   const pages = result.isPlaceholderData && isPaused ? undefined : result.data?.pages;
   return {
-    items: useMemo(() => pages?.flatMap((page) => page.items), [pages]),
-    firstPage: pages?.[0] as RouteResponse<R> | undefined,
+    items: useMemo(() => pages?.flatMap((answer) => pageIn(answer).items), [pages, pageIn]),
+    firstPage: pages?.[0],
     hasMore: hasNextPage,
     loadMore: () => {
       if (hasNextPage && !isFetching) void result.fetchNextPage();
     },
-    isFetching,
-    isPaused,
-    error,
-    dataUpdatedAt,
-    refetch,
+    isFetching, isPaused, error, dataUpdatedAt, refetch,
   };
+}
+
+const wholeAnswer = <T>(answer: unknown): Page<T> => answer as Page<T>;
+
+/** A list that the server gives in pages. */
+export function useApiList<R extends Route>(route: R, input: RouteInput<R>, options?: ReadOptions): Paged<R, ItemOf<R>> {
+  return useApiPages(route, input, wholeAnswer<ItemOf<R>>, options);
 }
 
 /** Sends an edit, then refreshes the cache, so that every list shows it. */

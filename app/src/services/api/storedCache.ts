@@ -46,7 +46,7 @@ export function storedCacheOptions(
     }),
     maxAge: Infinity,
     buster: Constants.expoConfig?.version,
-    dehydrateOptions: { shouldDehydrateQuery: (query) => query.state.data !== undefined },
+    dehydrateOptions: { shouldDehydrateQuery: (query) => query.state.data !== undefined && query.gcTime > 0 },
   };
 }
 
