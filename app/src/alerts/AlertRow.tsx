@@ -16,16 +16,24 @@ export const AlertRow = memo(function AlertRow({ alert, onPress }: Props): React
   const { tones, colors } = useTheme();
   const { from_status: from, to_status: to, read, reason } = alert;
   const { icon, tone } = STATUS_LOOK[to];
-  const title = t(`alerts.change.${from === 'unpaired' && to === 'online' ? 'first' : to}`, { name: alert.screen_name });
+  const title = t(`alerts.change.${from === 'unpaired' && to === 'online' ? 'first' : to}`, {
+    name: alert.screen_name,
+  });
   const place = `${alert.location_name} · ${formatMoment(alert.at, alert.time_zone)}`;
   return (
-    <TouchableRipple role="button" aria-label={[!read && t('alerts.unread'), title, reason, place].filter(Boolean).join(', ')} onPress={() => onPress(alert)} style={styles.row}>
+    <TouchableRipple
+      role="button"
+      aria-label={[!read && t('alerts.unread'), title, reason, place].filter(Boolean).join(', ')}
+      onPress={() => onPress(alert)}
+      style={styles.row}>
       <>
         <View style={[styles.badge, { backgroundColor: tones[tone].container }]}>
           <Icon name={icon} size={22} color={tones[tone].main} />
         </View>
         <View style={styles.words}>
-          <Text variant="bodyLarge" style={!read && styles.unread}>{title}</Text>
+          <Text variant="bodyLarge" style={!read && styles.unread}>
+            {title}
+          </Text>
           {reason && <Hint lines={2}>{reason}</Hint>}
           <Hint small>{place}</Hint>
         </View>
@@ -36,7 +44,13 @@ export const AlertRow = memo(function AlertRow({ alert, onPress }: Props): React
 });
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: space.md, paddingHorizontal: space.lg, paddingVertical: 10 },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingHorizontal: space.lg,
+    paddingVertical: 10,
+  },
   badge: { padding: 9, borderRadius: 20 },
   words: { flex: 1 },
   unread: { fontWeight: '600' },

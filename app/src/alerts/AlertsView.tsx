@@ -19,7 +19,9 @@ export function AlertsView({ route }: ViewProps<'Alerts'>): ReactElement {
   const screen_id = route.params?.screen_id;
   const [location_id, setLocationId] = useState<string>();
   const [onlyUnread, setOnlyUnread] = useState(false);
-  const list = useApiList(alertRoutes.list, { query: { screen_id, location_id, unread: onlyUnread ? 'true' : undefined } });
+  const list = useApiList(alertRoutes.list, {
+    query: { screen_id, location_id, unread: onlyUnread ? 'true' : undefined },
+  });
   const unread = useApiQuery(alertRoutes.unread, {}).data?.count;
   const markRead = useApiMutation(alertRoutes.markRead);
 
@@ -33,26 +35,51 @@ export function AlertsView({ route }: ViewProps<'Alerts'>): ReactElement {
   );
 
   return (
-    <Page title={t(screen_id ? 'screens.detail.history' : 'alerts.title')} subtitle={screen_id && list.items?.[0]?.screen_name} query={list}
+    <Page
+      title={t(screen_id ? 'screens.detail.history' : 'alerts.title')}
+      subtitle={screen_id && list.items?.[0]?.screen_name}
+      query={list}
       actions={
         !screen_id && (
           <>
-            <EditIconAction need="member" icon="check-all" label={t('alerts.markAll')} disabled={!unread} onPress={() => markRead.mutate({ body: { all: true } })} />
-            <IconAction icon="cog-outline" label={t('alerts.settings.title')} onPress={() => nav.navigate('Notifications')} />
+            <EditIconAction
+              need="member"
+              icon="check-all"
+              label={t('alerts.markAll')}
+              disabled={!unread}
+              onPress={() => markRead.mutate({ body: { all: true } })}
+            />
+            <IconAction
+              icon="cog-outline"
+              label={t('alerts.settings.title')}
+              onPress={() => nav.navigate('Notifications')}
+            />
           </>
         )
       }
       toolbar={
         !screen_id && (
           <FilterBar>
-            <FilterButton label={t('alerts.unread')} count={unread} active={onlyUnread} onPress={() => setOnlyUnread(!onlyUnread)} />
+            <FilterButton
+              label={t('alerts.unread')}
+              count={unread}
+              active={onlyUnread}
+              onPress={() => setOnlyUnread(!onlyUnread)}
+            />
             <LocationFilter id={location_id} onChange={setLocationId} />
           </FilterBar>
         )
       }>
-      <PagedList list={list} empty={{ icon: 'bell-check-outline', title: t(onlyUnread ? 'alerts.allRead' : 'alerts.empty'), hint: t('alerts.emptyHint') }}
+      <PagedList
+        list={list}
+        empty={{
+          icon: 'bell-check-outline',
+          title: t(onlyUnread ? 'alerts.allRead' : 'alerts.empty'),
+          hint: t('alerts.emptyHint'),
+        }}
         ListHeaderComponent={screen_id ? null : <NotificationPermission onlyIfFixable />}
-        renderItem={({ item }) => <AlertRow alert={item} onPress={open} />} />
+        renderItem={({ item }) => <AlertRow alert={item} onPress={open} />}
+      />
     </Page>
   );
 }

@@ -14,10 +14,20 @@ export function MutedLocationsSheet({ mutedIds, onClose }: Props): ReactElement 
   const list = useApiList(locationRoutes.list, { query: { q } });
   const mute = useApiMutation(locationRoutes.mute);
   return (
-    <PickerSheet {...search} multiple title={t('alerts.settings.muted')} list={list} selectedIds={mutedIds} onClose={onClose}
+    <PickerSheet
+      {...search}
+      multiple
+      title={t('alerts.settings.muted')}
+      list={list}
+      selectedIds={mutedIds}
+      onClose={onClose}
       toolbar={<Hint>{t('alerts.settings.mutedHint')}</Hint>}
-      describe={({ id, name }) => ({ title: name, icon: mutedIds.includes(id) ? 'bell-off' : 'bell-outline' })}
+      describe={({ id, name }) => ({
+        title: name,
+        icon: mutedIds.includes(id) ? 'bell-off' : 'bell-outline',
+      })}
       empty={{ icon: 'map-marker-outline', title: t('locations.empty') }}
-      onPick={({ id }) => mute.mutate({ params: { id }, body: { muted: !mutedIds.includes(id) } })} />
+      onPick={({ id }) => mute.mutate({ params: { id }, body: { muted: !mutedIds.includes(id) } })}
+    />
   );
 }

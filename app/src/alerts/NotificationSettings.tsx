@@ -10,7 +10,11 @@ import { MutedLocationsSheet } from './MutedLocationsSheet';
 import { NotificationPermission } from './push/NotificationPermission';
 import { WebhookRow } from './WebhookRow';
 
-const SWITCHES = [['push', 'cellphone-message'], ['email', 'email-outline'], ['recoveries', 'check-circle-outline']] as const;
+const SWITCHES = [
+  ['push', 'cellphone-message'],
+  ['email', 'email-outline'],
+  ['recoveries', 'check-circle-outline'],
+] as const;
 
 export function NotificationSettings(): ReactElement {
   const { role, user } = useAccount();
@@ -23,11 +27,33 @@ export function NotificationSettings(): ReactElement {
         <>
           <NotificationPermission />
           {SWITCHES.map(([name, icon]) => (
-            <EditRow key={name} need="member" mark="switch" checked={settings[name]} icon={icon} title={t(`alerts.settings.${name}`)} description={t(`alerts.settings.${name}Hint`, { email: user.email })}
-              onPress={() => update.mutate({ body: { [name]: !settings[name] } })} />
+            <EditRow
+              key={name}
+              need="member"
+              mark="switch"
+              checked={settings[name]}
+              icon={icon}
+              title={t(`alerts.settings.${name}`)}
+              description={t(`alerts.settings.${name}Hint`, { email: user.email })}
+              onPress={() => update.mutate({ body: { [name]: !settings[name] } })}
+            />
           ))}
-          <EditRow need="member" chevron icon="bell-off-outline" title={t('alerts.settings.muted')} description={t('alerts.settings.mutedCount', { count: settings.muted_location_ids.length })} onPress={() => setMuting(true)} />
-          {muting && <MutedLocationsSheet mutedIds={settings.muted_location_ids} onClose={() => setMuting(false)} />}
+          <EditRow
+            need="member"
+            chevron
+            icon="bell-off-outline"
+            title={t('alerts.settings.muted')}
+            description={t('alerts.settings.mutedCount', {
+              count: settings.muted_location_ids.length,
+            })}
+            onPress={() => setMuting(true)}
+          />
+          {muting && (
+            <MutedLocationsSheet
+              mutedIds={settings.muted_location_ids}
+              onClose={() => setMuting(false)}
+            />
+          )}
           {role === 'owner' && <WebhookRow />}
         </>
       )}

@@ -22,7 +22,11 @@ async function copySecret(secret: string): Promise<void> {
 }
 
 async function remove(): Promise<void> {
-  const question = { title: t('alerts.webhook.removeAsk'), confirmLabel: t('common.action.remove'), destructive: true };
+  const question = {
+    title: t('alerts.webhook.removeAsk'),
+    confirmLabel: t('common.action.remove'),
+    destructive: true,
+  };
   if (await confirm(question)) await save(alertRoutes.removeWebhook, {});
 }
 
@@ -33,18 +37,49 @@ export function WebhookRow(): ReactElement {
   const { url, secret, last_error: reason } = query.data ?? {};
 
   const edit = guard(() =>
-    promptName({ title: t('alerts.webhook.title'), label: t('alerts.webhook.address'), initial: url ?? '', inputMode: 'url', schema: webhookInput.shape.url, onSubmit: (next) => save(alertRoutes.setWebhook, { body: { url: next } }) }),
+    promptName({
+      title: t('alerts.webhook.title'),
+      label: t('alerts.webhook.address'),
+      initial: url ?? '',
+      inputMode: 'url',
+      schema: webhookInput.shape.url,
+      onSubmit: (next) => save(alertRoutes.setWebhook, { body: { url: next } }),
+    }),
   );
   const showOptions = (): void =>
     showActions(t('alerts.webhook.title'), [
       allowed && { label: t('alerts.webhook.test'), icon: 'send-outline', onPress: sendTest },
       { label: t('alerts.webhook.change'), icon: 'pencil-outline', onPress: edit },
-      { label: t('alerts.webhook.copy'), hint: t('alerts.webhook.copyHint'), icon: 'key-outline', onPress: () => copySecret(secret ?? '') },
-      { label: t('common.action.remove'), icon: 'trash-can-outline', destructive: true, onPress: remove },
+      {
+        label: t('alerts.webhook.copy'),
+        hint: t('alerts.webhook.copyHint'),
+        icon: 'key-outline',
+        onPress: () => copySecret(secret ?? ''),
+      },
+      {
+        label: t('common.action.remove'),
+        icon: 'trash-can-outline',
+        destructive: true,
+        onPress: remove,
+      },
     ]);
 
-  const description = [url ?? t('alerts.webhook.hint'), reason && t('alerts.webhook.failed', { reason })].filter(Boolean).join('\n');
+  const description = [
+    url ?? t('alerts.webhook.hint'),
+    reason && t('alerts.webhook.failed', { reason }),
+  ]
+    .filter(Boolean)
+    .join('\n');
   return (
-    <EditRow need="owner_any_plan" chevron disabled={!query.data} icon={reason ? 'alert-circle' : 'webhook'} iconColor={reason ? colors.error : undefined} title={t('alerts.webhook.title')} description={description} onPress={url ? showOptions : edit} />
+    <EditRow
+      need="owner_any_plan"
+      chevron
+      disabled={!query.data}
+      icon={reason ? 'alert-circle' : 'webhook'}
+      iconColor={reason ? colors.error : undefined}
+      title={t('alerts.webhook.title')}
+      description={description}
+      onPress={url ? showOptions : edit}
+    />
   );
 }

@@ -18,7 +18,11 @@ export type EmptyStateProps = {
 
 /** For a search that found nothing. */
 export function noMatches(): EmptyStateProps {
-  return { icon: 'magnify', title: t('common.state.noMatches'), hint: t('common.state.noMatchesHint') };
+  return {
+    icon: 'magnify',
+    title: t('common.state.noMatches'),
+    hint: t('common.state.noMatchesHint'),
+  };
 }
 
 export function EmptyState({ icon, title, hint, action }: EmptyStateProps): ReactElement {

@@ -10,7 +10,14 @@ export function Meter({ share }: Props): ReactElement {
   const { colors, tones } = useTheme();
   return (
     <View aria-hidden>
-      <Bar progress={share} width={null} height={6} borderWidth={0} color={colors.primary} unfilledColor={tones.info.edge} />
+      <Bar
+        progress={share}
+        width={null}
+        height={6}
+        borderWidth={0}
+        color={colors.primary}
+        unfilledColor={tones.info.edge}
+      />
     </View>
   );
 }

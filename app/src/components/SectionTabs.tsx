@@ -14,10 +14,21 @@ export function SectionTabs({ sections, onChange }: Props): ReactElement {
   const { colors } = useTheme();
   return (
     <TabsProvider defaultIndex={0} onChangeIndex={onChange}>
-      <Tabs uppercase={false} style={{ ...styles.bar, backgroundColor: colors.background, borderColor: colors.outlineVariant }} tabLabelStyle={styles.label}>
-        {sections.filter((section) => section !== false).map(({ label, content }) => (
-          <TabScreen key={label} label={label}>{content}</TabScreen>
-        ))}
+      <Tabs
+        uppercase={false}
+        style={{
+          ...styles.bar,
+          backgroundColor: colors.background,
+          borderColor: colors.outlineVariant,
+        }}
+        tabLabelStyle={styles.label}>
+        {sections
+          .filter((section) => section !== false)
+          .map(({ label, content }) => (
+            <TabScreen key={label} label={label}>
+              {content}
+            </TabScreen>
+          ))}
       </Tabs>
     </TabsProvider>
   );

@@ -26,30 +26,64 @@ type Props = {
   onClose: () => void;
 };
 
-export function ProgrammePicker({ title = t('common.programme.title'), selectedId, initialType = 'playlist', onPick, ...sheet }: Props): ReactElement {
+export function ProgrammePicker({
+  title = t('common.programme.title'),
+  selectedId,
+  initialType = 'playlist',
+  onPick,
+  ...sheet
+}: Props): ReactElement {
   const [type, setType] = useState(initialType);
   const { q, ...search } = useSearch();
-  const playlists = useApiList(playlistRoutes.list, { query: { q } }, { enabled: type === 'playlist' });
+  const playlists = useApiList(
+    playlistRoutes.list,
+    { query: { q } },
+    { enabled: type === 'playlist' },
+  );
   const layouts = useApiList(layoutRoutes.list, { query: { q } }, { enabled: type === 'layout' });
   type Entry = NonNullable<typeof playlists.items | typeof layouts.items>[number];
   const list: ApiList<Entry> = type === 'playlist' ? playlists : layouts;
 
   const summaryOf = (entry: Entry): string => {
-    if ('zones' in entry) return t(entry.width > entry.height ? 'common.programme.landscape' : 'common.programme.portrait', { count: entry.zones.length });
+    if ('zones' in entry)
+      return t(
+        entry.width > entry.height ? 'common.programme.landscape' : 'common.programme.portrait',
+        { count: entry.zones.length },
+      );
     if (entry.item_count === 0) return t('common.programme.noItems');
-    return t('common.programme.items', { count: entry.item_count, length: formatDuration(entry.loop_s) });
+    return t('common.programme.items', {
+      count: entry.item_count,
+      length: formatDuration(entry.loop_s),
+    });
   };
 
   return (
-    <PickerSheet {...sheet} {...search} title={title} list={list}
+    <PickerSheet
+      {...sheet}
+      {...search}
+      title={title}
+      list={list}
       selectedIds={selectedId === undefined ? undefined : [selectedId ?? '']}
-      describe={(entry) => ({ title: entry.name, description: summaryOf(entry), icon: ICONS[type] })}
+      describe={(entry) => ({
+        title: entry.name,
+        description: summaryOf(entry),
+        icon: ICONS[type],
+      })}
       onPick={({ id, name }) => onPick({ type, id, name })}
-      empty={{ icon: ICONS[type], title: t(`common.programme.${type}.empty`), hint: t(`common.programme.${type}.emptyHint`) }}
+      empty={{
+        icon: ICONS[type],
+        title: t(`common.programme.${type}.empty`),
+        hint: t(`common.programme.${type}.emptyHint`),
+      }}
       toolbar={
         <FilterBar>
           {(['playlist', 'layout'] as const).map((kind) => (
-            <FilterButton key={kind} label={t(`common.programme.${kind}.tab`)} active={kind === type} onPress={() => setType(kind)} />
+            <FilterButton
+              key={kind}
+              label={t(`common.programme.${kind}.tab`)}
+              active={kind === type}
+              onPress={() => setType(kind)}
+            />
           ))}
         </FilterBar>
       }

@@ -16,17 +16,31 @@ export function CountCard({ status, count, onPress }: Props): ReactElement {
   const { icon, tone, label } = useStatusLook(status);
   const { main, edge } = tones[count > 0 ? tone : 'neutral'];
   return (
-    <TintedCard accessibilityLabel={`${formatCount(count)} ${label}`} onPress={onPress} style={styles.card}>
+    <TintedCard
+      accessibilityLabel={`${formatCount(count)} ${label}`}
+      onPress={onPress}
+      style={styles.card}>
       <Icon name={icon} size={20} color={main} />
-      <Text variant="headlineMedium" style={[styles.figure, { color: main }]}>{formatCount(count)}</Text>
-      <Text variant="labelMedium" style={[styles.label, { color: colors.onSurfaceVariant }]}>{label}</Text>
+      <Text variant="headlineMedium" style={[styles.figure, { color: main }]}>
+        {formatCount(count)}
+      </Text>
+      <Text variant="labelMedium" style={[styles.label, { color: colors.onSurfaceVariant }]}>
+        {label}
+      </Text>
       <View style={[styles.edge, { backgroundColor: count > 0 ? main : edge }]} />
     </TintedCard>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { flexGrow: 1, minWidth: '22%', alignItems: 'center', gap: 0, paddingHorizontal: space.xs, paddingBottom: 14 },
+  card: {
+    flexGrow: 1,
+    minWidth: '22%',
+    alignItems: 'center',
+    gap: 0,
+    paddingHorizontal: space.xs,
+    paddingBottom: 14,
+  },
   figure: { fontWeight: '700', fontVariant: ['tabular-nums'] },
   label: { letterSpacing: 0 },
   edge: { position: 'absolute', left: 0, right: 0, bottom: 0, height: 4 },

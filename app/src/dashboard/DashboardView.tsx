@@ -11,6 +11,7 @@ import { SectionTitle } from '../components/SectionTitle';
 import { LocationFilter } from '../locations/LocationFilter';
 import { useNav } from '../navigation/useNav';
 import type { ViewProps } from '../navigation/views';
+import { TakeoverBanner } from '../schedules/takeovers/TakeoverBanner';
 import { SCREEN_STATES } from '../screens/LiveScreens';
 import { ScreenCard } from '../screens/ScreenCard';
 import { STATUSES } from '../screens/status';
@@ -35,22 +36,34 @@ export function DashboardView({ route }: ViewProps<'Dashboard'>): ReactElement {
   const online = useOnline();
   const { visible: canEdit } = useEditGuard();
   const location_id = route.params?.location_id;
-  const problems = useApiPages(dashboardRoutes.get, { query: { location_id } }, problemsIn, { alsoOn: [SCREEN_STATES, 'screens', 'locations'] });
+  const problems = useApiPages(dashboardRoutes.get, { query: { location_id } }, problemsIn, {
+    alsoOn: [SCREEN_STATES, 'screens', 'locations'],
+  });
   const counts = problems.firstPage?.counts;
   const total = STATUSES.reduce((sum, status) => sum + (counts?.[status] ?? 0), 0);
   const guiding = counts && canEdit && !location_id && total <= STARTING_OUT;
 
-  const openScreen = useCallback(({ id }: { id: string }) => nav.navigate('ScreenDetail', { id }), [nav]);
+  const openScreen = useCallback(
+    ({ id }: { id: string }) => nav.navigate('ScreenDetail', { id }),
+    [nav],
+  );
   const renderProblem = ({ item }: { item: Problem }): ReactElement =>
     item.kind === 'screen' ? (
       <ScreenCard withLocation screen={item} onPress={openScreen} />
     ) : (
-      <StatusCard name={item.name} detail={t('dashboard.locationDown', { count: item.screen_count })} status="offline" since={item.status_since} onPress={() => nav.push('Screens', { location_id: item.id })} />
+      <StatusCard
+        name={item.name}
+        detail={t('dashboard.locationDown', { count: item.screen_count })}
+        status="offline"
+        since={item.status_since}
+        onPress={() => nav.push('Screens', { location_id: item.id })}
+      />
     );
 
   const header = (
     <View style={styles.header}>
       <PlanNotice />
+      <TakeoverBanner />
       {(total > 0 || location_id) && (
         <FilterBar>
           <LocationFilter id={location_id} onChange={(id) => nav.setParams({ location_id: id })} />
@@ -58,23 +71,47 @@ export function DashboardView({ route }: ViewProps<'Dashboard'>): ReactElement {
       )}
       {counts && (
         <View style={styles.counts}>
-          {STATUSES.filter((status) => status !== 'unpaired' || counts.unpaired > 0).map((status) => (
-            <CountCard key={status} status={status} count={counts[status]} onPress={() => nav.push('Screens', { status, location_id })} />
-          ))}
+          {STATUSES.filter((status) => status !== 'unpaired' || counts.unpaired > 0).map(
+            (status) => (
+              <CountCard
+                key={status}
+                status={status}
+                count={counts[status]}
+                onPress={() => nav.push('Screens', { status, location_id })}
+              />
+            ),
+          )}
         </View>
       )}
       {Boolean(problems.items?.length) && <SectionTitle title={t('dashboard.problems')} />}
     </View>
   );
 
-  const allWell = { icon: 'check-circle-outline', title: t(online ? 'dashboard.allWell' : 'dashboard.wasWell'), hint: t('dashboard.allWellHint') };
-  const noScreens = { icon: 'television', title: t(location_id ? 'dashboard.noneHere' : 'screens.empty'), hint: t(canEdit ? 'screens.emptyHint' : 'screens.pair.viewerHint') };
+  const allWell = {
+    icon: 'check-circle-outline',
+    title: t(online ? 'dashboard.allWell' : 'dashboard.wasWell'),
+    hint: t('dashboard.allWellHint'),
+  };
+  const noScreens = {
+    icon: 'television',
+    title: t(location_id ? 'dashboard.noneHere' : 'screens.empty'),
+    hint: t(canEdit ? 'screens.emptyHint' : 'screens.pair.viewerHint'),
+  };
   return (
     <Page title={t('common.tab.Dashboard')} subtitle={organization.name} query={problems}>
-      <PagedList cards list={problems} empty={total > 0 ? allWell : noScreens} renderItem={renderProblem} ListHeaderComponent={header}
+      <PagedList
+        cards
+        list={problems}
+        empty={total > 0 ? allWell : noScreens}
+        renderItem={renderProblem}
+        ListHeaderComponent={header}
         {...(guiding && {
           ListEmptyComponent: total === 0 ? null : <EmptyState {...allWell} />,
-          ListFooterComponent: <View style={[styles.header, Boolean(problems.items?.length) && styles.below]}><FirstSteps hasScreens={total > 0} /></View>,
+          ListFooterComponent: (
+            <View style={[styles.header, Boolean(problems.items?.length) && styles.below]}>
+              <FirstSteps hasScreens={total > 0} />
+            </View>
+          ),
         })}
       />
     </Page>

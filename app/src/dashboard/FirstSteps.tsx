@@ -23,15 +23,25 @@ export function FirstSteps({ hasScreens }: Props): ReactElement | null {
   const assets = useApiList(assetRoutes.list, { query: {} }).items;
   const playlists = useApiList(playlistRoutes.list, { query: {} }).items;
   const first = hasScreens ? screens?.[0] : undefined;
-  const playing = screens?.some((screen) => screen.assigned_type !== 'none') || playlists?.some((playlist) => playlist.screen_count > 0);
+  const playing =
+    screens?.some((screen) => screen.assigned_type !== 'none') ||
+    playlists?.some((playlist) => playlist.screen_count > 0);
   if (hasScreens && (!screens || !playlists || playing)) return null;
 
   const pair = (): void => nav.navigate('PairScreen');
   const steps = [
     { name: 'pair', done: hasScreens, go: pair },
     { name: 'upload', done: Boolean(assets?.length), go: () => openTab('Media') },
-    { name: 'playlist', done: Boolean(playlists?.length), go: () => nav.navigate('PlaylistEditor') },
-    { name: 'assign', done: false, go: first ? () => nav.navigate('ScreenDetail', { id: first.id }) : pair },
+    {
+      name: 'playlist',
+      done: Boolean(playlists?.length),
+      go: () => nav.navigate('PlaylistEditor'),
+    },
+    {
+      name: 'assign',
+      done: false,
+      go: first ? () => nav.navigate('ScreenDetail', { id: first.id }) : pair,
+    },
   ] as const;
 
   return (
@@ -46,7 +56,16 @@ export function FirstSteps({ hasScreens }: Props): ReactElement | null {
       <TintedCard style={styles.steps}>
         <SectionTitle title={t('dashboard.steps.title')} />
         {steps.map(({ name, done, go }, index) => (
-          <EditRow key={name} flush chevron={!done} value={done ? t('common.action.done') : undefined} icon={done ? 'check-circle' : `numeric-${index + 1}-circle-outline`} iconColor={tones[done ? 'good' : 'info'].main} title={t(`dashboard.steps.${name}`)} onPress={go} />
+          <EditRow
+            key={name}
+            flush
+            chevron={!done}
+            value={done ? t('common.action.done') : undefined}
+            icon={done ? 'check-circle' : `numeric-${index + 1}-circle-outline`}
+            iconColor={tones[done ? 'good' : 'info'].main}
+            title={t(`dashboard.steps.${name}`)}
+            onPress={go}
+          />
         ))}
       </TintedCard>
     </>

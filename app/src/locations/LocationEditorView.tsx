@@ -11,6 +11,7 @@ import { Page } from '../components/Page';
 import { ScrollBody } from '../components/ScrollBody';
 import { useNav } from '../navigation/useNav';
 import type { ViewProps } from '../navigation/views';
+import { confirmZoneChange } from '../schedules/effects';
 import { save } from '../services/api/hooks';
 import { confirmDelete } from '../services/feedback/confirmDelete';
 import { confirm } from '../services/feedback/dialogs';
@@ -18,6 +19,7 @@ import { toast } from '../services/feedback/toast';
 import { t } from '../services/i18n';
 import { useEditGuard } from '../services/useEditGuard';
 import { LocationFields, useLocationForm } from './LocationFields';
+import { OpeningHoursField } from './OpeningHoursField';
 import { useLocation } from './useLocation';
 
 export function LocationEditorView({ route }: ViewProps<'LocationEditor'>): ReactElement {
@@ -40,7 +42,11 @@ function Editor({ location }: { location: Location | undefined }): ReactElement 
   const leave = useDiscardGuard(form.dirty);
 
   const submit = form.submit(async (body) => {
-    await (location ? save(locationRoutes.update, { params: { id: location.id }, body }) : save(locationRoutes.create, { body }));
+    const rezoned = location && body.time_zone !== location.time_zone;
+    if (rezoned && !(await confirmZoneChange(location.id, body.time_zone))) return;
+    await (location
+      ? save(locationRoutes.update, { params: { id: location.id }, body })
+      : save(locationRoutes.create, { body }));
     toast.success(t('locations.saved', { name: body.name }));
     leave(nav.goBack);
   });
@@ -49,22 +55,67 @@ function Editor({ location }: { location: Location | undefined }): ReactElement 
   const remove = async ({ id, name, screen_count: count }: Location): Promise<void> => {
     if (count > 0) {
       const title = t('locations.holdsScreens', { name, count });
-      if (await confirm({ title, message: t('locations.holdsScreensHint'), confirmLabel: t('locations.showScreens') })) showScreens();
-    } else if (await confirmDelete({ name, remove: (query) => save(locationRoutes.remove, { params: { id }, query }) })) {
+      if (
+        await confirm({
+          title,
+          message: t('locations.holdsScreensHint'),
+          confirmLabel: t('locations.showScreens'),
+        })
+      )
+        showScreens();
+    } else if (
+      await confirmDelete({
+        name,
+        remove: (query) => save(locationRoutes.remove, { params: { id }, query }),
+      })
+    ) {
       leave(nav.goBack);
     }
   };
 
   return (
-    <Page title={location?.name ?? t('locations.new')}
-      actions={location && <EditIconAction icon="trash-can-outline" label={t('locations.delete')} onPress={() => remove(location)} />}
-      footer={edit.visible && <><FormError message={form.error} /><EditButton label={t(location ? 'common.action.save' : 'locations.create')} onPress={submit} loading={form.saving} /></>}>
+    <Page
+      title={location?.name ?? t('locations.new')}
+      actions={
+        location && (
+          <EditIconAction
+            icon="trash-can-outline"
+            label={t('locations.delete')}
+            onPress={() => remove(location)}
+          />
+        )
+      }
+      footer={
+        edit.visible && (
+          <>
+            <FormError message={form.error} />
+            <EditButton
+              label={t(location ? 'common.action.save' : 'locations.create')}
+              onPress={submit}
+              loading={form.saving}
+            />
+          </>
+        )
+      }>
       <ScrollBody>
         <LocationFields form={form} readOnly={!edit.visible} />
+        <OpeningHoursField form={form} readOnly={!edit.visible} />
         {location && (
           <View>
-            <Row flush chevron icon="television" title={t('screens.count', { count: location.screen_count })} onPress={showScreens} />
-            <Row flush chevron icon="calendar-clock-outline" title={t('screens.detail.schedule')} onPress={() => nav.push('Schedules', { location_id: location.id })} />
+            <Row
+              flush
+              chevron
+              icon="television"
+              title={t('screens.count', { count: location.screen_count })}
+              onPress={showScreens}
+            />
+            <Row
+              flush
+              chevron
+              icon="calendar-clock-outline"
+              title={t('screens.detail.schedule')}
+              onPress={() => nav.push('Schedules', { location_id: location.id })}
+            />
           </View>
         )}
       </ScrollBody>

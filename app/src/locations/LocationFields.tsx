@@ -25,10 +25,32 @@ type Props = { form: LocationForm; readOnly?: boolean };
 export function LocationFields({ form: { control }, readOnly }: Props): ReactElement {
   return (
     <>
-      <TextField control={control} name="name" label={t('locations.name')} placeholder={t('locations.namePlaceholder')} editable={!readOnly} />
-      <Controller control={control} name="time_zone"
-        render={({ field, fieldState }) => <TimeZoneField value={field.value} onChange={field.onChange} error={fieldState.error?.message} disabled={readOnly} />} />
-      <TextField control={control} name="address" label={t('locations.address')} autoComplete="street-address" editable={!readOnly} />
+      <TextField
+        control={control}
+        name="name"
+        label={t('locations.name')}
+        placeholder={t('locations.namePlaceholder')}
+        editable={!readOnly}
+      />
+      <Controller
+        control={control}
+        name="time_zone"
+        render={({ field, fieldState }) => (
+          <TimeZoneField
+            value={field.value}
+            onChange={field.onChange}
+            error={fieldState.error?.message}
+            disabled={readOnly}
+          />
+        )}
+      />
+      <TextField
+        control={control}
+        name="address"
+        label={t('locations.address')}
+        autoComplete="street-address"
+        editable={!readOnly}
+      />
     </>
   );
 }

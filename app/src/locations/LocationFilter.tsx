@@ -21,8 +21,21 @@ export function LocationFilter({ id, compact, onChange }: Props): ReactElement {
   };
   return (
     <>
-      <FilterButton menu icon={compact ? undefined : 'map-marker-outline'} label={name ?? t(compact || id ? 'locations.field' : 'locations.all')} active={Boolean(id)} onPress={() => setOpen(true)} />
-      {open && <LocationPicker selectedId={id} onPick={(picked) => choose(picked.id)} onPickAll={choose} onClose={() => setOpen(false)} />}
+      <FilterButton
+        menu
+        icon={compact ? undefined : 'map-marker-outline'}
+        label={name ?? t(compact || id ? 'locations.field' : 'locations.all')}
+        active={Boolean(id)}
+        onPress={() => setOpen(true)}
+      />
+      {open && (
+        <LocationPicker
+          selectedId={id}
+          onPick={(picked) => choose(picked.id)}
+          onPickAll={choose}
+          onClose={() => setOpen(false)}
+        />
+      )}
     </>
   );
 }

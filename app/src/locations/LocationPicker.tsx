@@ -19,19 +19,55 @@ type Props = {
   onClose: () => void;
 };
 
-export function LocationPicker({ title = t('locations.choose'), selectedId, canCreate, onPickAll, ...sheet }: Props): ReactElement {
+export function LocationPicker({
+  title = t('locations.choose'),
+  selectedId,
+  canCreate,
+  onPickAll,
+  ...sheet
+}: Props): ReactElement {
   const { q, ...search } = useSearch();
   const list = useApiList(locationRoutes.list, { query: { q } });
   const [creating, setCreating] = useState(false);
   return (
-    <PickerSheet {...sheet} {...search} title={title} list={list} selectedIds={selectedId ? [selectedId] : []}
-      describe={({ name, address, screen_count: count }) => ({ title: name, description: address ?? undefined, icon: 'map-marker-outline', value: t('screens.count', { count }) })}
-      empty={{ icon: 'map-marker-outline', title: t('locations.empty'), hint: t('locations.emptyHint') }}
+    <PickerSheet
+      {...sheet}
+      {...search}
+      title={title}
+      list={list}
+      selectedIds={selectedId ? [selectedId] : []}
+      describe={({ name, address, screen_count: count }) => ({
+        title: name,
+        description: address ?? undefined,
+        icon: 'map-marker-outline',
+        value: t('screens.count', { count }),
+      })}
+      empty={{
+        icon: 'map-marker-outline',
+        title: t('locations.empty'),
+        hint: t('locations.emptyHint'),
+      }}
       header={
         <>
-          {onPickAll && <Row icon="map-marker-multiple-outline" title={t('locations.all')} mark="radio" checked={!selectedId} onPress={onPickAll} />}
-          {canCreate && <EditRow icon="plus" title={t('locations.new')} onPress={() => setCreating(true)} />}
-          {creating && <NewLocationSheet name={search.search} onCreated={sheet.onPick} onClose={() => setCreating(false)} />}
+          {onPickAll && (
+            <Row
+              icon="map-marker-multiple-outline"
+              title={t('locations.all')}
+              mark="radio"
+              checked={!selectedId}
+              onPress={onPickAll}
+            />
+          )}
+          {canCreate && (
+            <EditRow icon="plus" title={t('locations.new')} onPress={() => setCreating(true)} />
+          )}
+          {creating && (
+            <NewLocationSheet
+              name={search.search}
+              onCreated={sheet.onPick}
+              onClose={() => setCreating(false)}
+            />
+          )}
         </>
       }
     />

@@ -19,15 +19,36 @@ export function LocationsView(): ReactElement {
   const { search, onSearch, q } = useSearch();
   const list = useApiList(locationRoutes.list, { query: { q } }, { alsoOn: ['screens'] });
   return (
-    <Page title={t('locations.title')} query={list}
+    <Page
+      title={t('locations.title')}
+      query={list}
       toolbar={<SearchField value={search} onChange={onSearch} label={t('locations.search')} />}
       fab={<EditFab label={t('locations.new')} onPress={() => nav.navigate('LocationEditor')} />}>
-      <PagedList list={list}
-        empty={q ? noMatches() : { icon: 'map-marker-outline', title: t('locations.empty'), hint: t('locations.emptyHint') }}
+      <PagedList
+        list={list}
+        empty={
+          q
+            ? noMatches()
+            : {
+                icon: 'map-marker-outline',
+                title: t('locations.empty'),
+                hint: t('locations.emptyHint'),
+              }
+        }
         renderItem={({ item }) => (
-          <Row icon="map-marker-outline" title={item.name}
-            description={[t('screens.count', { count: item.screen_count }), item.address || zoneLabel(item.time_zone), item.muted && t('locations.muted')].filter(Boolean).join(' · ')}
-            right={<MuteAction location={item} />} onPress={() => nav.navigate('LocationEditor', { id: item.id })} />
+          <Row
+            icon="map-marker-outline"
+            title={item.name}
+            description={[
+              t('screens.count', { count: item.screen_count }),
+              item.address || zoneLabel(item.time_zone),
+              item.muted && t('locations.muted'),
+            ]
+              .filter(Boolean)
+              .join(' · ')}
+            right={<MuteAction location={item} />}
+            onPress={() => nav.navigate('LocationEditor', { id: item.id })}
+          />
         )}
       />
     </Page>

@@ -9,9 +9,17 @@ import { t } from '../services/i18n';
 type Props = { location: Location };
 
 export function MuteAction({ location: { id, name, muted } }: Props): ReactElement {
-  const mute = useApiMutation(locationRoutes.mute, (saved) => toast.success(t(saved.muted ? 'locations.mutedNow' : 'locations.unmutedNow', { name: saved.name })));
+  const mute = useApiMutation(locationRoutes.mute, (saved) =>
+    toast.success(
+      t(saved.muted ? 'locations.mutedNow' : 'locations.unmutedNow', { name: saved.name }),
+    ),
+  );
   return (
-    <EditIconAction need="member" icon={muted ? 'bell-off' : 'bell-outline'} label={t(muted ? 'locations.unmute' : 'locations.mute', { name })}
-      onPress={() => mute.mutate({ params: { id }, body: { muted: !muted } })} />
+    <EditIconAction
+      need="member"
+      icon={muted ? 'bell-off' : 'bell-outline'}
+      label={t(muted ? 'locations.unmute' : 'locations.mute', { name })}
+      onPress={() => mute.mutate({ params: { id }, body: { muted: !muted } })}
+    />
   );
 }

@@ -14,13 +14,22 @@ type Props = { name?: string; onCreated: (location: Location) => void; onClose: 
 
 export function NewLocationSheet({ name, onCreated, onClose }: Props): ReactElement {
   const form = useLocationForm({ name });
-  const create = form.submit(async (body) => onCreated(await save(locationRoutes.create, { body })));
+  const create = form.submit(async (body) =>
+    onCreated(await save(locationRoutes.create, { body })),
+  );
   const close = async (): Promise<void> => {
     if (!form.dirty || (await confirmDiscard())) onClose();
   };
   return (
-    <Sheet title={t('locations.new')} onClose={close}
-      footer={<><FormError message={form.error} /><EditButton label={t('locations.create')} onPress={create} loading={form.saving} /></>}>
+    <Sheet
+      title={t('locations.new')}
+      onClose={close}
+      footer={
+        <>
+          <FormError message={form.error} />
+          <EditButton label={t('locations.create')} onPress={create} loading={form.saving} />
+        </>
+      }>
       <ScrollBody>
         <LocationFields form={form} />
       </ScrollBody>

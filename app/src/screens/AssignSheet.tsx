@@ -21,12 +21,22 @@ export function AssignSheet({ screen, onPick, onClose }: Props): ReactElement {
     onPick(changes, name);
   };
   return (
-    <ProgrammePicker title={t('screens.assign.title')} selectedId={screen?.assigned_id} initialType={screen?.assigned_type === 'layout' ? 'layout' : 'playlist'}
-      onPick={({ type, id, name }) => pick({ assigned_type: type, assigned_id: id }, name)} onClose={onClose}
+    <ProgrammePicker
+      title={t('screens.assign.title')}
+      selectedId={screen?.assigned_id}
+      initialType={screen?.assigned_type === 'layout' ? 'layout' : 'playlist'}
+      onPick={({ type, id, name }) => pick({ assigned_type: type, assigned_id: id }, name)}
+      onClose={onClose}
       footer={
         <View style={styles.others}>
           {(['schedule', 'none'] as const).map((type) => (
-            <Button key={type} mode="outlined" label={t(`screens.assign.${type}`)} style={styles.other} onPress={() => pick({ assigned_type: type }, t(`screens.assign.${type}`))} />
+            <Button
+              key={type}
+              mode="outlined"
+              label={t(`screens.assign.${type}`)}
+              style={styles.other}
+              onPress={() => pick({ assigned_type: type }, t(`screens.assign.${type}`))}
+            />
           ))}
         </View>
       }

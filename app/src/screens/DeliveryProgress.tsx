@@ -34,13 +34,20 @@ export function DeliveryProgress({ of, label, onDismiss }: Props): ReactElement 
   const nav = useNav();
   const { tones } = useTheme();
   const [listing, setListing] = useState(false);
-  const pending = useApiPages(screenRoutes.delivery, { body: of }, pendingIn, { alsoOn: [SCREEN_STATES], keepPrevious: false, live: true });
+  const pending = useApiPages(screenRoutes.delivery, { body: of }, pendingIn, {
+    alsoOn: [SCREEN_STATES],
+    keepPrevious: false,
+    live: true,
+  });
   if (!pending.firstPage?.total) return null;
 
   const { total, delivered } = pending.firstPage;
   const left = total - delivered;
   const tone = left === 0 ? 'good' : 'info';
-  const names = pending.items?.slice(0, NAMES_SHOWN).map((screen) => screen.name).join(', ');
+  const names = pending.items
+    ?.slice(0, NAMES_SHOWN)
+    .map((screen) => screen.name)
+    .join(', ');
   const open = ({ id }: Screen): void => {
     setListing(false);
     nav.push('ScreenDetail', { id });
@@ -50,25 +57,45 @@ export function DeliveryProgress({ of, label, onDismiss }: Props): ReactElement 
       <View style={styles.row}>
         <Icon name={left === 0 ? 'check-all' : 'progress-download'} color={tones[tone].main} />
         <View aria-live="polite" style={styles.words}>
-          <Text variant="titleSmall">{t('screens.delivery.progress', { delivered, count: total })}</Text>
-          {label && <Hint small lines={1}>{label}</Hint>}
+          <Text variant="titleSmall">
+            {t('screens.delivery.progress', { delivered, count: total })}
+          </Text>
+          {label && <Hint small>{label}</Hint>}
         </View>
-        {onDismiss && <IconAction icon="close" label={t('screens.delivery.dismiss')} onPress={onDismiss} />}
+        {onDismiss && (
+          <IconAction icon="close" label={t('screens.delivery.dismiss')} onPress={onDismiss} />
+        )}
       </View>
       {left > 0 && (
         <>
-          <View style={styles.meter}><Meter share={delivered / total} /></View>
+          <View style={styles.meter}>
+            <Meter share={delivered / total} />
+          </View>
           <View style={styles.row}>
             <View style={styles.words}>
-              <Hint small lines={2}>{t(left > NAMES_SHOWN ? 'screens.delivery.waitingMore' : 'screens.delivery.waiting', { names, more: left - NAMES_SHOWN })}</Hint>
+              <Hint small lines={2}>
+                {t(
+                  left > NAMES_SHOWN ? 'screens.delivery.waitingMore' : 'screens.delivery.waiting',
+                  { names, more: left - NAMES_SHOWN },
+                )}
+              </Hint>
             </View>
-            <Button mode="text" label={t('screens.delivery.show')} onPress={() => setListing(true)} />
+            <Button
+              mode="text"
+              label={t('screens.delivery.show')}
+              onPress={() => setListing(true)}
+            />
           </View>
         </>
       )}
       {listing && (
         <Sheet tall title={t('screens.delivery.pending')} onClose={() => setListing(false)}>
-          <PagedList cards list={pending} empty={{ icon: 'check-all', title: t('screens.delivery.none') }} renderItem={({ item }) => <ScreenCard withLocation screen={item} onPress={open} />} />
+          <PagedList
+            cards
+            list={pending}
+            empty={{ icon: 'check-all', title: t('screens.delivery.none') }}
+            renderItem={({ item }) => <ScreenCard withLocation screen={item} onPress={open} />}
+          />
         </Sheet>
       )}
     </TintedCard>
@@ -78,6 +105,6 @@ export function DeliveryProgress({ of, label, onDismiss }: Props): ReactElement 
 const styles = StyleSheet.create({
   card: { paddingVertical: space.xs, paddingRight: space.xs, gap: 0 },
   row: { minHeight: 44, flexDirection: 'row', alignItems: 'center', gap: space.md },
-  words: { flex: 1 },
+  words: { flex: 1, paddingVertical: space.xs },
   meter: { paddingRight: space.sm, paddingTop: space.xs },
 });

@@ -17,16 +17,25 @@ function patch<T>(queryKey: QueryKey, change: (data: T) => T): void {
   }
 }
 
-export function applyScreenNews({ screens, removed_ids: removed, partial }: MessageOf<'screens'>): void {
+export function applyScreenNews({
+  screens,
+  removed_ids: removed,
+  partial,
+}: MessageOf<'screens'>): void {
   const news = new Map(screens.map((screen) => [screen.id, screen]));
   patch<InfiniteData<Page<Screen>>>(keyOf(screenRoutes.list), (data) => ({
     ...data,
-    pages: data.pages.map((page) => ({ ...page, items: page.items.map((screen) => news.get(screen.id) ?? screen) })),
+    pages: data.pages.map((page) => ({
+      ...page,
+      items: page.items.map((screen) => news.get(screen.id) ?? screen),
+    })),
   }));
   patch<ScreenDetail>(keyOf(screenRoutes.get), (detail) => ({ ...detail, ...news.get(detail.id) }));
 
   // An answer on its way may be older than this news, and would undo it.
-  const racing = [screenRoutes.list, screenRoutes.get].some((route) => queryClient.isFetching({ queryKey: keyOf(route) }));
+  const racing = [screenRoutes.list, screenRoutes.get].some((route) =>
+    queryClient.isFetching({ queryKey: keyOf(route) }),
+  );
   if (partial || racing || removed.length > 0) refreshSoon('screens');
   refreshSoon(SCREEN_STATES);
 }

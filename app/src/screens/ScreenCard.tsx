@@ -12,10 +12,23 @@ type Props = {
   onLongPress?: (screen: Screen) => void;
 };
 
-export const ScreenCard = memo(function ScreenCard({ screen, withLocation, selected, onPress, onLongPress }: Props): ReactElement {
+export const ScreenCard = memo(function ScreenCard({
+  screen,
+  withLocation,
+  selected,
+  onPress,
+  onLongPress,
+}: Props): ReactElement {
   const state = screen.problem ?? describeDownload(screen) ?? describeAssigned(screen);
   return (
-    <StatusCard name={screen.name} detail={withLocation ? `${screen.location_name} · ${state}` : state} status={screen.status} since={screen.status_since} selected={selected}
-      onPress={onPress && (() => onPress(screen))} onLongPress={onLongPress && (() => onLongPress(screen))} />
+    <StatusCard
+      name={screen.name}
+      detail={withLocation ? `${screen.location_name} · ${state}` : state}
+      status={screen.status}
+      since={screen.status_since}
+      selected={selected}
+      onPress={onPress && (() => onPress(screen))}
+      onLongPress={onLongPress && (() => onLongPress(screen))}
+    />
   );
 });

@@ -22,8 +22,17 @@ export function ScreenPicker({ title = t('screens.choose'), ...sheet }: Props): 
   const { q, ...search } = useSearch();
   const list = useApiList(screenRoutes.list, { query: { q } });
   return (
-    <PickerSheet {...sheet} {...search} title={title} list={list}
-      describe={({ name, status, location_name: location }) => ({ title: name, description: `${location} · ${t(`screens.status.${status}`)}`, icon: STATUS_LOOK[status].icon })}
-      empty={{ icon: 'television', title: t('screens.empty'), hint: t('screens.emptyHint') }} />
+    <PickerSheet
+      {...sheet}
+      {...search}
+      title={title}
+      list={list}
+      describe={({ name, status, location_name: location }) => ({
+        title: name,
+        description: `${location} · ${t(`screens.status.${status}`)}`,
+        icon: STATUS_LOOK[status].icon,
+      })}
+      empty={{ icon: 'television', title: t('screens.empty'), hint: t('screens.emptyHint') }}
+    />
   );
 }

@@ -23,16 +23,28 @@ export type StatusCardProps = {
   onLongPress?: () => void;
 };
 
-export function StatusCard({ name, detail, status, since, ...card }: StatusCardProps): ReactElement {
+export function StatusCard({
+  name,
+  detail,
+  status,
+  since,
+  ...card
+}: StatusCardProps): ReactElement {
   const { icon, tone, label } = useStatusLook(status);
   const now = useNow();
   const state = status === 'online' ? label : `${label} · ${formatSince(since, now)}`;
   return (
-    <TintedCard {...card} tone={status === 'online' ? undefined : tone} accessibilityLabel={`${name}, ${state}, ${detail}`} style={styles.card}>
+    <TintedCard
+      {...card}
+      tone={status === 'online' ? undefined : tone}
+      accessibilityLabel={`${name}, ${state}, ${detail}`}
+      style={styles.card}>
       {card.selected !== undefined && <RowMark mark="checkbox" checked={card.selected} />}
       <View style={styles.words}>
         <View style={styles.top}>
-          <Text variant="titleMedium" numberOfLines={2} style={styles.name}>{name}</Text>
+          <Text variant="titleMedium" numberOfLines={2} style={styles.name}>
+            {name}
+          </Text>
           <Pill label={state} icon={icon} tone={tone} />
         </View>
         <Hint lines={2}>{detail}</Hint>
@@ -44,6 +56,12 @@ export function StatusCard({ name, detail, status, since, ...card }: StatusCardP
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center', gap: space.md, paddingVertical: 10 },
   words: { flex: 1, gap: 2 },
-  top: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm, rowGap: 2 },
+  top: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: space.sm,
+    rowGap: 2,
+  },
   name: { flexGrow: 1, flexShrink: 1, flexBasis: 110, letterSpacing: 0 },
 });

@@ -16,7 +16,11 @@ export const STATUS_LOOK: Record<ScreenStatus, Look> = {
   unpaired: { icon: 'link-variant-off', tone: 'neutral' },
 };
 
-export const COMMAND_ICONS: Record<CommandKind, string> = { restart: 'restart', refresh: 'cloud-sync-outline', identify: 'crosshairs-question' };
+export const COMMAND_ICONS: Record<CommandKind, string> = {
+  restart: 'restart',
+  refresh: 'cloud-sync-outline',
+  identify: 'crosshairs-question',
+};
 
 /** Grey while the app is offline, since the status may no longer be true. */
 export function useStatusLook(status: ScreenStatus): Look & { label: string } {
@@ -34,5 +38,12 @@ export function describeDownload(screen: Screen): string | null {
 }
 
 export function describeAssigned(screen: Screen): string {
-  return screen.assigned_name ?? t(screen.assigned_type === 'schedule' ? 'screens.assign.schedule' : 'screens.assign.nothingAssigned');
+  return (
+    screen.assigned_name ??
+    t(
+      screen.assigned_type === 'schedule'
+        ? 'screens.assign.schedule'
+        : 'screens.assign.nothingAssigned',
+    )
+  );
 }

@@ -17,8 +17,20 @@ export function TagFilter({ id, onChange }: Props): ReactElement {
   };
   return (
     <>
-      <FilterButton menu label={tag.data?.name ?? t('tags.filter')} active={Boolean(id)} onPress={() => setOpen(true)} />
-      {open && <TagPicker selectedIds={id ? [id] : []} onPick={(picked) => choose(picked.id)} onPickAll={choose} onClose={() => setOpen(false)} />}
+      <FilterButton
+        menu
+        label={tag.data?.name ?? t('tags.filter')}
+        active={Boolean(id)}
+        onPress={() => setOpen(true)}
+      />
+      {open && (
+        <TagPicker
+          selectedIds={id ? [id] : []}
+          onPick={(picked) => choose(picked.id)}
+          onPickAll={choose}
+          onClose={() => setOpen(false)}
+        />
+      )}
     </>
   );
 }

@@ -34,17 +34,44 @@ export function promptNewTag(initial: string, onCreated?: (tag: Tag) => void): P
   });
 }
 
-export function TagPicker({ title = t('tags.choose'), canCreate, onPickAll, ...sheet }: Props): ReactElement {
+export function TagPicker({
+  title = t('tags.choose'),
+  canCreate,
+  onPickAll,
+  ...sheet
+}: Props): ReactElement {
   const { q, ...search } = useSearch();
   const list = useApiList(tagRoutes.list, { query: { q } });
   return (
-    <PickerSheet {...sheet} {...search} title={title} list={list}
-      describe={(tag) => ({ title: tag.name, icon: 'tag-outline', value: t('screens.count', { count: tag.screen_count }) })}
+    <PickerSheet
+      {...sheet}
+      {...search}
+      title={title}
+      list={list}
+      describe={(tag) => ({
+        title: tag.name,
+        icon: 'tag-outline',
+        value: t('screens.count', { count: tag.screen_count }),
+      })}
       empty={{ icon: 'tag-outline', title: t('tags.empty'), hint: t('tags.emptyHint') }}
       header={
         <>
-          {onPickAll && <Row icon="tag-multiple-outline" title={t('tags.any')} mark="radio" checked={!sheet.selectedIds?.length} onPress={onPickAll} />}
-          {canCreate && <EditRow icon="plus" title={t('tags.new')} onPress={() => promptNewTag(search.search, sheet.onPick)} />}
+          {onPickAll && (
+            <Row
+              icon="tag-multiple-outline"
+              title={t('tags.any')}
+              mark="radio"
+              checked={!sheet.selectedIds?.length}
+              onPress={onPickAll}
+            />
+          )}
+          {canCreate && (
+            <EditRow
+              icon="plus"
+              title={t('tags.new')}
+              onPress={() => promptNewTag(search.search, sheet.onPick)}
+            />
+          )}
         </>
       }
     />

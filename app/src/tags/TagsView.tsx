@@ -16,12 +16,26 @@ function showTagActions({ id, name }: Tag): void {
   const params = { id };
   showActions(name, [
     {
-      label: t('common.action.rename'), icon: 'pencil-outline',
-      onPress: () => promptName({ title: t('tags.rename'), initial: name, schema: tagInput.shape.name, onSubmit: (next) => save(tagRoutes.update, { params, body: { name: next } }) }),
+      label: t('common.action.rename'),
+      icon: 'pencil-outline',
+      onPress: () =>
+        promptName({
+          title: t('tags.rename'),
+          initial: name,
+          schema: tagInput.shape.name,
+          onSubmit: (next) => save(tagRoutes.update, { params, body: { name: next } }),
+        }),
     },
     {
-      label: t('common.action.delete'), icon: 'trash-can-outline', destructive: true,
-      onPress: () => confirmDelete({ name, message: t('tags.deleteMessage'), remove: (query) => save(tagRoutes.remove, { params, query }) }),
+      label: t('common.action.delete'),
+      icon: 'trash-can-outline',
+      destructive: true,
+      onPress: () =>
+        confirmDelete({
+          name,
+          message: t('tags.deleteMessage'),
+          remove: (query) => save(tagRoutes.remove, { params, query }),
+        }),
     },
   ]);
 }
@@ -30,11 +44,27 @@ export function TagsView(): ReactElement {
   const nav = useNav();
   const list = useApiList(tagRoutes.list, { query: {} }, { alsoOn: ['screens'] });
   return (
-    <Page title={t('tags.title')} query={list} fab={<EditFab label={t('tags.new')} onPress={() => promptNewTag('')} />}>
-      <PagedList list={list} empty={{ icon: 'tag-outline', title: t('tags.empty'), hint: t('tags.emptyHint') }}
+    <Page
+      title={t('tags.title')}
+      query={list}
+      fab={<EditFab label={t('tags.new')} onPress={() => promptNewTag('')} />}>
+      <PagedList
+        list={list}
+        empty={{ icon: 'tag-outline', title: t('tags.empty'), hint: t('tags.emptyHint') }}
         renderItem={({ item }) => (
-          <Row icon="tag-outline" title={item.name} description={t('screens.count', { count: item.screen_count })} onPress={() => nav.push('Screens', { tag_id: item.id })}
-            right={<EditIconAction icon="dots-vertical" label={t('tags.actions', { name: item.name })} onPress={() => showTagActions(item)} />} />
+          <Row
+            icon="tag-outline"
+            title={item.name}
+            description={t('screens.count', { count: item.screen_count })}
+            onPress={() => nav.push('Screens', { tag_id: item.id })}
+            right={
+              <EditIconAction
+                icon="dots-vertical"
+                label={t('tags.actions', { name: item.name })}
+                onPress={() => showTagActions(item)}
+              />
+            }
+          />
         )}
       />
     </Page>

@@ -18,6 +18,13 @@ export function NotificationPermission({ onlyIfFixable }: Props): ReactElement |
   }, [check]);
   if (!state || (onlyIfFixable && (state === 'granted' || state === 'unavailable'))) return null;
   return (
-    <PermissionRow title={t('alerts.permission.title')} state={state} deniedHint={t(Platform.OS === 'web' ? 'alerts.permission.deniedWeb' : 'alerts.permission.denied')} onRequest={() => notifier.askPermission().then(check)} />
+    <PermissionRow
+      title={t('alerts.permission.title')}
+      state={state}
+      deniedHint={t(
+        Platform.OS === 'web' ? 'alerts.permission.deniedWeb' : 'alerts.permission.denied',
+      )}
+      onRequest={() => notifier.askPermission().then(check)}
+    />
   );
 }

@@ -20,7 +20,10 @@ function openSubject({ screen_id: id, location_id }: Push): void {
 }
 
 function showInApp(push: Push): void {
-  toast.info(`${push.title}\n${push.body}`, { label: t('alerts.open'), onPress: () => openSubject(push) });
+  toast.info(`${push.title}\n${push.body}`, {
+    label: t('alerts.open'),
+    onPress: () => openSubject(push),
+  });
 }
 
 type Props = { gateway?: PushGateway };
@@ -32,13 +35,16 @@ export function PushRelay(props: Props): null {
   useEffect(() => {
     const token = gateway.register();
     const platform = Platform.OS === 'web' ? 'web' : (Device.osName ?? Platform.OS);
-    const announce = async (): Promise<unknown> => call(alertRoutes.addPushToken, { body: { token: await token, platform } });
+    const announce = async (): Promise<unknown> =>
+      call(alertRoutes.addPushToken, { body: { token: await token, platform } });
     const stops = [
       gateway.onReceive(showInApp),
       notifier.onTap(openSubject),
       // Sent on each connection, so a start without network or a failure mends itself.
       onMessage('ready', () => void announce().catch(() => undefined)),
-      beforeSignOut(async () => call(alertRoutes.removePushToken, { params: { token: await token } })),
+      beforeSignOut(async () =>
+        call(alertRoutes.removePushToken, { params: { token: await token } }),
+      ),
     ];
     return () => {
       for (const stop of stops) stop();

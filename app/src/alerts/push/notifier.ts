@@ -12,16 +12,25 @@ async function setUp(): Promise<typeof ExpoNotifications> {
   const system = await import('expo-notifications');
   system.setNotificationHandler({
     // While the app is open it shows a toast, so a banner would say it twice.
-    handleNotification: async () => ({ shouldShowBanner: false, shouldShowList: true, shouldPlaySound: true, shouldSetBadge: false }),
+    handleNotification: async () => ({
+      shouldShowBanner: false,
+      shouldShowList: true,
+      shouldPlaySound: true,
+      shouldSetBadge: false,
+    }),
   });
   if (Platform.OS === 'android') {
-    await system.setNotificationChannelAsync(CHANNEL, { name: t('alerts.title'), importance: system.AndroidImportance.HIGH });
+    await system.setNotificationChannelAsync(CHANNEL, {
+      name: t('alerts.title'),
+      importance: system.AndroidImportance.HIGH,
+    });
   }
   return system;
 }
 
 let loading: Promise<typeof ExpoNotifications | null> | undefined;
-const load = (): Promise<typeof ExpoNotifications | null> => (loading ??= setUp().catch(() => null));
+const load = (): Promise<typeof ExpoNotifications | null> =>
+  (loading ??= setUp().catch(() => null));
 
 export const notifier: Notifier = {
   async permission() {
@@ -32,11 +41,18 @@ export const notifier: Notifier = {
   askPermission: async () => (await load())?.requestPermissionsAsync(),
   async show(push) {
     const content = { title: push.title, body: push.body, data: push };
-    await (await load())?.scheduleNotificationAsync({ content, trigger: Platform.OS === 'android' ? { channelId: CHANNEL } : null });
+    await (
+      await load()
+    )?.scheduleNotificationAsync({
+      content,
+      trigger: Platform.OS === 'android' ? { channelId: CHANNEL } : null,
+    });
   },
   onTap(handler) {
     const subscription = load().then((system) =>
-      system?.addNotificationResponseReceivedListener(({ notification }) => handler(notification.request.content.data as Push)),
+      system?.addNotificationResponseReceivedListener(({ notification }) =>
+        handler(notification.request.content.data as Push),
+      ),
     );
     return () => void subscription.then((listener) => listener?.remove());
   },

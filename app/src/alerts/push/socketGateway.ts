@@ -9,7 +9,9 @@ import type { PushGateway } from './PushGateway';
 const TOKEN_KEY = 'push-token';
 
 async function installationToken(): Promise<string> {
-  const token = (await AsyncStorage.getItem(TOKEN_KEY)) ?? Array.from(getRandomBytes(16), (byte) => byte.toString(16).padStart(2, '0')).join('');
+  const token =
+    (await AsyncStorage.getItem(TOKEN_KEY)) ??
+    Array.from(getRandomBytes(16), (byte) => byte.toString(16).padStart(2, '0')).join('');
   await AsyncStorage.setItem(TOKEN_KEY, token);
   return token;
 }

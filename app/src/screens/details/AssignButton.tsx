@@ -7,6 +7,7 @@ import { toast } from '../../services/feedback/toast';
 import { t } from '../../services/i18n';
 import { AssignSheet } from '../AssignSheet';
 import { DeliveryProgress } from '../DeliveryProgress';
+import { labelAssignment } from '../labelAssignment';
 import { changeScreen } from './useScreen';
 
 type Props = { screen: Screen };
@@ -14,14 +15,21 @@ type Props = { screen: Screen };
 export function AssignButton({ screen }: Props): ReactElement {
   const [picking, setPicking] = useState(false);
   const [sent, setSent] = useState<string>();
+  const of = { screen_ids: [screen.id] };
   const assign = (changes: ScreenChanges, name: string): void => {
     setSent(undefined);
-    changeScreen(screen.id, changes).then(() => setSent(name), toast.error);
+    changeScreen(screen.id, changes)
+      .then(() => labelAssignment(of, changes, name))
+      .then(setSent, toast.error);
   };
   return (
     <>
-      {sent && <DeliveryProgress of={{ screen_ids: [screen.id] }} label={sent} onDismiss={() => setSent(undefined)} />}
-      <EditButton icon="playlist-play" label={t('screens.assign.title')} onPress={() => setPicking(true)} />
+      {sent && <DeliveryProgress of={of} label={sent} onDismiss={() => setSent(undefined)} />}
+      <EditButton
+        icon="playlist-play"
+        label={t('screens.assign.title')}
+        onPress={() => setPicking(true)}
+      />
       {picking && <AssignSheet screen={screen} onPick={assign} onClose={() => setPicking(false)} />}
     </>
   );

@@ -25,8 +25,15 @@ export function CommandButtons({ screen: { id, time_zone: zone } }: Props): Reac
     <View>
       <View style={styles.buttons}>
         {commandKind.options.map((kind) => (
-          <EditButton key={kind} mode="tonal" icon={COMMAND_ICONS[kind]} label={t(`screens.command.${kind}`)} style={styles.button}
-            loading={send.isPending && send.variables.body.kind === kind} onPress={() => send.mutate({ params: { id }, body: { kind } })} />
+          <EditButton
+            key={kind}
+            mode="tonal"
+            icon={COMMAND_ICONS[kind]}
+            label={t(`screens.command.${kind}`)}
+            style={styles.button}
+            loading={send.isPending && send.variables.body.kind === kind}
+            onPress={() => send.mutate({ params: { id }, body: { kind } })}
+          />
         ))}
       </View>
       {isNews && <CommandRow command={latest} zone={zone} />}

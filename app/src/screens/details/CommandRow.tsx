@@ -17,8 +17,17 @@ const LOOK: Record<CommandState, { tone: Tone; icon: string }> = {
 
 type Props = { command: Command; zone: string };
 
-export function CommandRow({ command: { kind, state, created_at: at }, zone }: Props): ReactElement {
+export function CommandRow({
+  command: { kind, state, created_at: at },
+  zone,
+}: Props): ReactElement {
   return (
-    <Row flush icon={COMMAND_ICONS[kind]} title={t(`screens.command.${kind}`)} description={formatMoment(at, zone)} right={<Pill {...LOOK[state]} label={t(`screens.command.state.${state}`)} />} />
+    <Row
+      flush
+      icon={COMMAND_ICONS[kind]}
+      title={t(`screens.command.${kind}`)}
+      description={formatMoment(at, zone)}
+      right={<Pill {...LOOK[state]} label={t(`screens.command.state.${state}`)} />}
+    />
   );
 }

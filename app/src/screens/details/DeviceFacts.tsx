@@ -13,7 +13,11 @@ import { describeDownload } from '../status';
 
 function describeCache(screen: Screen): string | null {
   if (screen.cache_ok === null) return null;
-  const state = !screen.cache_ok ? 'cacheBroken' : screen.up_to_date ? 'cacheCurrent' : 'cacheBehind';
+  const state = !screen.cache_ok
+    ? 'cacheBroken'
+    : screen.up_to_date
+      ? 'cacheCurrent'
+      : 'cacheBehind';
   return describeDownload(screen) ?? t(`screens.facts.${state}`);
 }
 
@@ -25,7 +29,12 @@ export function DeviceFacts({ screen }: Props): ReactElement {
   const facts = [
     ['heartbeat', heardAt && formatAgo(heardAt, now)],
     ['cache', describeCache(screen)],
-    ['orientation', orientation && t(`screens.facts.${orientation}`) + (rotation ? t('screens.facts.turned', { rotation }) : '')],
+    [
+      'orientation',
+      orientation &&
+        t(`screens.facts.${orientation}`) +
+          (rotation ? t('screens.facts.turned', { rotation }) : ''),
+    ],
     ['resolution', screen.resolution?.replace('x', ' × ')],
     ['storage', freeMb === null ? null : formatBytes(freeMb * 1024 ** 2)],
     ['version', screen.player_version],

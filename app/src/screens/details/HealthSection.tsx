@@ -22,7 +22,9 @@ const COMMANDS_SHOWN = 10;
 
 type Props = { screen: ScreenDetail };
 
-export function HealthSection({ screen: { id, time_zone: zone, recent_errors: errors } }: Props): ReactElement {
+export function HealthSection({
+  screen: { id, time_zone: zone, recent_errors: errors },
+}: Props): ReactElement {
   const nav = useNav();
   const uptime = useApiQuery(screenRoutes.uptime, { params: { id } }, { alsoOn: [newsOf(id)] });
   const commands = useCommands(id);
@@ -39,19 +41,35 @@ export function HealthSection({ screen: { id, time_zone: zone, recent_errors: er
           )}
         </Loaded>
       </TintedCard>
-      <Row flush chevron icon="history" title={t('screens.detail.history')} onPress={() => nav.push('Alerts', { screen_id: id })} />
+      <Row
+        flush
+        chevron
+        icon="history"
+        title={t('screens.detail.history')}
+        onPress={() => nav.push('Alerts', { screen_id: id })}
+      />
       <View>
         <SectionTitle title={t('screens.detail.errors')} />
         {errors.length === 0 && <Hint>{t('screens.detail.noErrors')}</Hint>}
         {errors.map(({ message, first_at: first, last_at: last }) => (
-          <Row key={first + message} flush icon="alert-circle-outline" title={message} description={[...new Set([formatMoment(first, zone), formatMoment(last, zone)])].join(' – ')} />
+          <Row
+            key={first + message}
+            flush
+            icon="alert-circle-outline"
+            title={message}
+            description={[...new Set([formatMoment(first, zone), formatMoment(last, zone)])].join(
+              ' – ',
+            )}
+          />
         ))}
       </View>
       <View>
         <SectionTitle title={t('screens.detail.commands')} />
         {!commands.items && <NotLoaded query={commands} />}
         {commands.items?.length === 0 && <Hint>{t('screens.detail.noCommands')}</Hint>}
-        {commands.items?.slice(0, COMMANDS_SHOWN).map((command) => <CommandRow key={command.id} command={command} zone={zone} />)}
+        {commands.items?.slice(0, COMMANDS_SHOWN).map((command) => (
+          <CommandRow key={command.id} command={command} zone={zone} />
+        ))}
       </View>
     </>
   );

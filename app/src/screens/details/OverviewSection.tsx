@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { EditRow } from '../../components/EditControls';
 import { Row } from '../../components/lists/Row';
 import { useNav } from '../../navigation/useNav';
+import { NowPlayingCard } from '../../schedules/playing/NowPlayingCard';
 import { t } from '../../services/i18n';
 import { AssignButton } from './AssignButton';
 import { CommandButtons } from './CommandButtons';
@@ -24,10 +25,22 @@ export function OverviewSection({ screen }: Props): ReactElement {
       <AssignButton screen={screen} />
       {screen.has_device && <CommandButtons screen={screen} />}
       <DeviceFacts screen={screen} />
+      <NowPlayingCard screenId={id} />
       <View>
-        <Row flush chevron icon="calendar-clock-outline" title={t('screens.detail.schedule')} onPress={() => nav.push('Schedules', { screen_id: id })} />
-        <EditRow flush chevron icon="flash-outline" title={t('screens.detail.showNow')} onPress={() => nav.push('ShowNow', { screen_ids: [id] })} />
-        <Row flush chevron icon="lifebuoy" title={t('screens.detail.support')} onPress={() => nav.push('Support', { screen_id: id })} />
+        <EditRow
+          flush
+          chevron
+          icon="flash-outline"
+          title={t('screens.detail.showNow')}
+          onPress={() => nav.push('ShowNow', { screen_ids: [id] })}
+        />
+        <Row
+          flush
+          chevron
+          icon="lifebuoy"
+          title={t('screens.detail.support')}
+          onPress={() => nav.push('Support', { screen_id: id })}
+        />
       </View>
     </>
   );

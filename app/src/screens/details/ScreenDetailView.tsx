@@ -16,14 +16,38 @@ export function ScreenDetailView({ route }: ViewProps<'ScreenDetail'>): ReactEle
   const query = useScreen(route.params.id);
   const { visible: canEdit } = useEditGuard();
   return (
-    <Page title={query.data?.name ?? t('screens.detail.title')} subtitle={query.data?.location_name} query={query}>
+    <Page
+      title={query.data?.name ?? t('screens.detail.title')}
+      subtitle={query.data?.location_name}
+      query={query}>
       <Loaded query={query}>
         {(screen) => (
           <SectionTabs
             sections={[
-              { label: t('screens.detail.overview'), content: <ScrollBody query={query}><OverviewSection screen={screen} /></ScrollBody> },
-              { label: t('screens.detail.health'), content: <ScrollBody query={query}><HealthSection screen={screen} /></ScrollBody> },
-              canEdit && { label: t('screens.detail.manage'), content: <ScrollBody flush><ManageSection screen={screen} /></ScrollBody> },
+              {
+                label: t('screens.detail.overview'),
+                content: (
+                  <ScrollBody query={query}>
+                    <OverviewSection screen={screen} />
+                  </ScrollBody>
+                ),
+              },
+              {
+                label: t('screens.detail.health'),
+                content: (
+                  <ScrollBody query={query}>
+                    <HealthSection screen={screen} />
+                  </ScrollBody>
+                ),
+              },
+              canEdit && {
+                label: t('screens.detail.manage'),
+                content: (
+                  <ScrollBody flush>
+                    <ManageSection screen={screen} />
+                  </ScrollBody>
+                ),
+              },
             ]}
           />
         )}

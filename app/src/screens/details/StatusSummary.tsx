@@ -28,14 +28,34 @@ export function StatusSummary({ screen }: Props): ReactElement {
       <View style={styles.top}>
         <Icon name={icon} size={32} color={tones[tone].main} />
         <View style={styles.words}>
-          <Text variant="titleMedium" style={{ color: tones[tone].main }}>{label}</Text>
-          <Hint small>{t('screens.detail.since', { time: formatMoment(screen.status_since, screen.time_zone) })}</Hint>
+          <Text variant="titleMedium" style={{ color: tones[tone].main }}>
+            {label}
+          </Text>
+          <Hint small>
+            {t('screens.detail.since', {
+              time: formatMoment(screen.status_since, screen.time_zone),
+            })}
+          </Hint>
         </View>
-        {hasDevice && <Pill tone={connected ? tone : 'neutral'} icon={connected ? 'lan-connect' : 'lan-disconnect'} label={t(connected ? 'screens.detail.connected' : 'screens.detail.notConnected')} />}
+        {hasDevice && (
+          <Pill
+            tone={connected ? tone : 'neutral'}
+            icon={connected ? 'lan-connect' : 'lan-disconnect'}
+            label={t(connected ? 'screens.detail.connected' : 'screens.detail.notConnected')}
+          />
+        )}
       </View>
       {problem && <Text variant="bodyLarge">{problem.replaceAll('; ', '\n')}</Text>}
-      {hasDevice && (status === 'offline' || status === 'unpaired') && <Hint>{t(`screens.detail.advice.${status}`)}</Hint>}
-      {!hasDevice && <EditButton mode="outlined" label={t('screens.manage.pairDevice')} onPress={() => nav.navigate('ReplaceDevice', { id: screen.id })} />}
+      {hasDevice && (status === 'offline' || status === 'unpaired') && (
+        <Hint>{t(`screens.detail.advice.${status}`)}</Hint>
+      )}
+      {!hasDevice && (
+        <EditButton
+          mode="outlined"
+          label={t('screens.manage.pairDevice')}
+          onPress={() => nav.navigate('ReplaceDevice', { id: screen.id })}
+        />
+      )}
       {share !== null && (
         <>
           <Hint>{describeDownload(screen)}</Hint>
@@ -48,6 +68,12 @@ export function StatusSummary({ screen }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   card: { marginTop: space.sm },
-  top: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.md, rowGap: space.xs },
+  top: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: space.md,
+    rowGap: space.xs,
+  },
   words: { flexGrow: 1, flexShrink: 1, flexBasis: 90 },
 });

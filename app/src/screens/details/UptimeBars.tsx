@@ -9,11 +9,17 @@ import { t } from '../../services/i18n';
 import { space, useTheme } from '../../theme';
 import { STATUS_LOOK, STATUSES } from '../status';
 
-const HEIGHTS: Record<ScreenStatus, number> = { online: 32, attention: 22, offline: 12, unpaired: 3 };
+const HEIGHTS: Record<ScreenStatus, number> = {
+  online: 32,
+  attention: 22,
+  offline: 12,
+  unpaired: 3,
+};
 
 function Bar({ status, scale = 1 }: { status: ScreenStatus; scale?: number }): ReactElement {
   const { tones, colors } = useTheme();
-  const backgroundColor = status === 'unpaired' ? colors.outline : tones[STATUS_LOOK[status].tone].main;
+  const backgroundColor =
+    status === 'unpaired' ? colors.outline : tones[STATUS_LOOK[status].tone].main;
   return <View style={[styles.bar, { height: HEIGHTS[status] * scale, backgroundColor }]} />;
 }
 
@@ -21,7 +27,10 @@ type Props = { span: 'day' | 'month'; strip: UptimeStrip };
 
 export function UptimeBars({ span, strip: { uptime, buckets } }: Props): ReactElement {
   // Rounded down, so that any outage shows.
-  const figure = uptime === null ? t('screens.uptime.noData') : t('screens.uptime.percent', { percent: Math.floor(uptime * 1000) / 10 });
+  const figure =
+    uptime === null
+      ? t('screens.uptime.noData')
+      : t('screens.uptime.percent', { percent: Math.floor(uptime * 1000) / 10 });
   return (
     <View style={styles.strip}>
       <View style={styles.ends}>
@@ -29,7 +38,9 @@ export function UptimeBars({ span, strip: { uptime, buckets } }: Props): ReactEl
         <Text variant="titleSmall">{figure}</Text>
       </View>
       <View aria-hidden style={styles.bars}>
-        {buckets.map(({ start, status }) => <Bar key={start} status={status} />)}
+        {buckets.map(({ start, status }) => (
+          <Bar key={start} status={status} />
+        ))}
       </View>
       <View aria-hidden style={styles.ends}>
         <Hint small>{t(`screens.uptime.${span}Start`)}</Hint>
@@ -44,8 +55,12 @@ export function UptimeKey(): ReactElement {
     <View aria-hidden style={styles.key}>
       {STATUSES.map((status) => (
         <View key={status} style={styles.entry}>
-          <View style={styles.sample}><Bar status={status} scale={0.5} /></View>
-          <Hint small>{t(status === 'unpaired' ? 'screens.uptime.noData' : `screens.status.${status}`)}</Hint>
+          <View style={styles.sample}>
+            <Bar status={status} scale={0.5} />
+          </View>
+          <Hint small>
+            {t(status === 'unpaired' ? 'screens.uptime.noData' : `screens.status.${status}`)}
+          </Hint>
         </View>
       ))}
     </View>

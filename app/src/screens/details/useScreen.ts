@@ -20,7 +20,11 @@ export function useScreen(id: string): UseQueryResult<ScreenDetail> {
   useMessage('commands', ({ screen_ids: ids }) => {
     if (ids.includes(id)) refreshSoon(newsOf(id));
   });
-  return useApiQuery(screenRoutes.get, { params: { id } }, { pollMs: POLL_MS, alsoOn: [newsOf(id), 'locations', 'tags'] });
+  return useApiQuery(
+    screenRoutes.get,
+    { params: { id } },
+    { pollMs: POLL_MS, alsoOn: [newsOf(id), 'locations', 'tags'] },
+  );
 }
 
 export async function changeScreen(id: string, body: ScreenChanges): Promise<void> {

@@ -15,10 +15,23 @@ export function LocationHeading({ name, count, selected, onToggle }: Props): Rea
   return (
     <View style={styles.heading}>
       <View style={styles.words}>
-        <Text role="heading" aria-level={2} variant="titleSmall" numberOfLines={2} style={styles.name}>{name}</Text>
+        <Text
+          role="heading"
+          aria-level={2}
+          variant="titleSmall"
+          numberOfLines={2}
+          style={styles.name}>
+          {name}
+        </Text>
         <Hint>{formatCount(count)}</Hint>
       </View>
-      <EditButton mode="text" label={t(`screens.list.${action}`)} accessibilityLabel={t(`screens.list.${action}At`, { name })} onPress={onToggle} style={styles.button} />
+      <EditButton
+        mode="text"
+        label={t(`screens.list.${action}`)}
+        accessibilityLabel={t(`screens.list.${action}At`, { name })}
+        onPress={onToggle}
+        style={styles.button}
+      />
     </View>
   );
 }

@@ -8,12 +8,25 @@ import { t } from '../../services/i18n';
 import { TagFilter } from '../../tags/TagFilter';
 import { STATUS_LOOK, STATUSES } from '../status';
 
-type Props = { filter: ScreenFilter; counts: ScreenCounts | undefined; onChange: (change: ScreenFilter) => void };
+type Props = {
+  filter: ScreenFilter;
+  counts: ScreenCounts | undefined;
+  onChange: (change: ScreenFilter) => void;
+};
 
-export function ScreenFilters({ filter: { status, location_id, tag_id }, counts, onChange }: Props): ReactElement {
+export function ScreenFilters({
+  filter: { status, location_id, tag_id },
+  counts,
+  onChange,
+}: Props): ReactElement {
   const chooseStatus = (): void =>
     showActions(t('screens.list.status'), [
-      { label: t('screens.list.anyStatus'), icon: 'television', selected: !status, onPress: () => onChange({ status: undefined }) },
+      {
+        label: t('screens.list.anyStatus'),
+        icon: 'television',
+        selected: !status,
+        onPress: () => onChange({ status: undefined }),
+      },
       ...STATUSES.map((choice) => ({
         label: t(`screens.status.${choice}`),
         hint: counts && t('screens.count', { count: counts.by_status[choice] }),
@@ -24,7 +37,14 @@ export function ScreenFilters({ filter: { status, location_id, tag_id }, counts,
     ]);
   return (
     <FilterBar>
-      <FilterButton menu label={t(status ? `screens.status.${status}` : 'screens.list.status')} count={counts?.matching} total={counts?.matching === counts?.total ? undefined : counts?.total} active={Boolean(status)} onPress={chooseStatus} />
+      <FilterButton
+        menu
+        label={t(status ? `screens.status.${status}` : 'screens.list.status')}
+        count={counts?.matching}
+        total={counts?.matching === counts?.total ? undefined : counts?.total}
+        active={Boolean(status)}
+        onPress={chooseStatus}
+      />
       <LocationFilter compact id={location_id} onChange={(id) => onChange({ location_id: id })} />
       <TagFilter id={tag_id} onChange={(id) => onChange({ tag_id: id })} />
     </FilterBar>

@@ -12,7 +12,13 @@ import { ScreenCard } from '../ScreenCard';
 import { groupByLocation } from './groupByLocation';
 import { LocationHeading } from './LocationHeading';
 
-type Props = { list: ApiList<Screen>; filter: ScreenFilter; counts: ScreenCounts | undefined; selection: Selection; empty: EmptyStateProps };
+type Props = {
+  list: ApiList<Screen>;
+  filter: ScreenFilter;
+  counts: ScreenCounts | undefined;
+  selection: Selection;
+  empty: EmptyStateProps;
+};
 
 export function ScreenGroups({ list, filter, counts, selection, empty }: Props): ReactElement {
   const nav = useNav();
@@ -21,16 +27,32 @@ export function ScreenGroups({ list, filter, counts, selection, empty }: Props):
   const rows = useMemo(() => list.items && groupByLocation(list.items), [list.items]);
   const open = useCallback(({ id }: Screen) => nav.navigate('ScreenDetail', { id }), [nav]);
   return (
-    <PagedList cards key={JSON.stringify(filter)} list={{ ...list, items: rows }} empty={empty}
+    <PagedList
+      cards
+      key={JSON.stringify(filter)}
+      list={{ ...list, items: rows }}
+      empty={empty}
       getItemType={(row) => ('screens' in row ? 'heading' : 'screen')}
       renderItem={({ item }) => {
         if (!('screens' in item)) {
-          return <ScreenCard screen={item} selected={chosen ? isChosen(chosen, item) : undefined} onPress={chosen ? toggle : open} onLongPress={allowed ? toggle : undefined} />;
+          return (
+            <ScreenCard
+              screen={item}
+              selected={chosen ? isChosen(chosen, item) : undefined}
+              onPress={chosen ? toggle : open}
+              onLongPress={allowed ? toggle : undefined}
+            />
+          );
         }
-        const selected = chosen !== null && item.screens.every((screen) => isChosen(chosen, screen));
+        const selected =
+          chosen !== null && item.screens.every((screen) => isChosen(chosen, screen));
         return (
-          <LocationHeading name={item.name} count={counts?.by_location[item.id] ?? item.screens.length} selected={selected}
-            onToggle={() => toggleLocation({ ...filter, location_id: item.id }, !selected)} />
+          <LocationHeading
+            name={item.name}
+            count={counts?.by_location[item.id] ?? item.screens.length}
+            selected={selected}
+            onToggle={() => toggleLocation({ ...filter, location_id: item.id }, !selected)}
+          />
         );
       }}
     />

@@ -23,10 +23,21 @@ export function ScreensView({ route }: ViewProps<'Screens'>): ReactElement {
   const nav = useNav();
   const { search, onSearch, q } = useSearch();
   const { status, location_id, tag_id } = route.params ?? {};
-  const filter = useMemo(() => ({ q, status, location_id, tag_id }), [q, status, location_id, tag_id]);
+  const filter = useMemo(
+    () => ({ q, status, location_id, tag_id }),
+    [q, status, location_id, tag_id],
+  );
   // Unfiltered by status, rows are patched where they stand and the list never shifts.
-  const list = useApiList(screenRoutes.list, { query: filter }, { alsoOn: status ? ['locations', SCREEN_STATES] : ['locations'] });
-  const counts = useApiQuery(screenRoutes.counts, { query: filter }, { alsoOn: [SCREEN_STATES] }).data;
+  const list = useApiList(
+    screenRoutes.list,
+    { query: filter },
+    { alsoOn: status ? ['locations', SCREEN_STATES] : ['locations'] },
+  );
+  const counts = useApiQuery(
+    screenRoutes.counts,
+    { query: filter },
+    { alsoOn: [SCREEN_STATES] },
+  ).data;
 
   const selection = useSelection();
   const { chosen, forgetFilter } = selection;
@@ -35,7 +46,11 @@ export function ScreensView({ route }: ViewProps<'Screens'>): ReactElement {
 
   const matching = counts?.matching ?? 0;
   const chosenLocation = chosen?.filter?.location_id;
-  const count = !chosen?.filter ? (chosen?.ids.size ?? 0) : chosenLocation ? (counts?.by_location[chosenLocation] ?? 0) : matching;
+  const count = !chosen?.filter
+    ? (chosen?.ids.size ?? 0)
+    : chosenLocation
+      ? (counts?.by_location[chosenLocation] ?? 0)
+      : matching;
 
   const pair = (): void => nav.navigate('PairScreen', { location_id });
   const clearFilters = (): void => {
@@ -43,33 +58,68 @@ export function ScreensView({ route }: ViewProps<'Screens'>): ReactElement {
     nav.setParams(NO_FILTER);
   };
   const empty = Object.values(filter).some(Boolean)
-    ? { icon: 'magnify', title: t('screens.list.noMatches'), action: { label: t('screens.list.clear'), onPress: clearFilters } }
+    ? {
+        icon: 'magnify',
+        title: t('screens.list.noMatches'),
+        action: { label: t('screens.list.clear'), onPress: clearFilters },
+      }
     : { icon: 'television', title: t('screens.empty'), hint: t('screens.emptyHint') };
 
   return (
-    <Page title={t('screens.title')} query={list}
+    <Page
+      title={t('screens.title')}
+      query={list}
       actions={
         <>
-          <IconAction icon="tag-multiple-outline" label={t('tags.title')} onPress={() => nav.navigate('Tags')} />
-          <EditIconAction icon="checkbox-multiple-marked-outline" label={t('screens.list.selectScreens')} onPress={chosen ? selection.stop : selection.start} />
+          <IconAction
+            icon="tag-multiple-outline"
+            label={t('tags.title')}
+            onPress={() => nav.navigate('Tags')}
+          />
+          <EditIconAction
+            icon="checkbox-multiple-marked-outline"
+            label={t('screens.list.selectScreens')}
+            onPress={chosen ? selection.stop : selection.start}
+          />
         </>
       }
       toolbar={
         <>
           <SearchField value={search} onChange={onSearch} label={t('screens.list.search')} />
-          <ScreenFilters filter={filter} counts={counts} onChange={(change) => nav.setParams(change)} />
+          <ScreenFilters
+            filter={filter}
+            counts={counts}
+            onChange={(change) => nav.setParams(change)}
+          />
           {sent && <DeliveryProgress {...sent} onDismiss={() => setSent(undefined)} />}
         </>
       }
       fab={!chosen && <EditFab label={t('screens.pair.title')} onPress={pair} />}
       footer={
         chosen && (
-          <BulkBar selection={toRequest(chosen)} count={count}
-            extend={count < matching ? { label: t('screens.list.selectAll', { count: matching }), onPress: () => selection.selectAll(filter) } : undefined}
-            onAssigned={(label) => setSent({ of: toRequest(chosen), label })} onDone={selection.stop} />
+          <BulkBar
+            selection={toRequest(chosen)}
+            count={count}
+            extend={
+              count < matching
+                ? {
+                    label: t('screens.list.selectAll', { count: matching }),
+                    onPress: () => selection.selectAll(filter),
+                  }
+                : undefined
+            }
+            onAssigned={(label) => setSent({ of: toRequest(chosen), label })}
+            onDone={selection.stop}
+          />
         )
       }>
-      <ScreenGroups list={list} filter={filter} counts={counts} selection={selection} empty={empty} />
+      <ScreenGroups
+        list={list}
+        filter={filter}
+        counts={counts}
+        selection={selection}
+        empty={empty}
+      />
     </Page>
   );
 }

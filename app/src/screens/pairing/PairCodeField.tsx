@@ -13,19 +13,32 @@ type Props = { value: string; error?: string; onChange: (code: string) => void }
 
 export function PairCodeField({ value, error, onChange }: Props): ReactElement {
   const { colors } = useTheme();
+  const ink = { color: colors.onSurface };
   const boxes = useRef<OTPTextView>(null);
 
   /** The library keeps several letters in one box, so they are spread from that box on. */
   const spread = (text: string, index: number): void => {
-    const code = text.length >= PAIR_CODE_LENGTH ? text.slice(-PAIR_CODE_LENGTH) : value.slice(0, index) + text;
+    const code =
+      text.length >= PAIR_CODE_LENGTH
+        ? text.slice(-PAIR_CODE_LENGTH)
+        : value.slice(0, index) + text;
     boxes.current?.setValue(code.slice(0, PAIR_CODE_LENGTH));
   };
 
   return (
     <View role="group" aria-label={t('screens.pair.code')} style={styles.field}>
       <Text variant="titleSmall">{t('screens.pair.code')}</Text>
-      <OTPTextView ref={boxes} inputCount={PAIR_CODE_LENGTH} defaultValue={value} autoFocus={value === ''} aria-label={t('screens.pair.code')}
-        keyboardType="ascii-capable" autoCapitalize="characters" autoComplete="off" selectTextOnFocus maxLength={40}
+      <OTPTextView
+        ref={boxes}
+        inputCount={PAIR_CODE_LENGTH}
+        defaultValue={value}
+        autoFocus={value === ''}
+        aria-label={t('screens.pair.code')}
+        keyboardType="default"
+        autoCapitalize="characters"
+        autoComplete="off"
+        selectTextOnFocus
+        maxLength={40}
         handleTextChange={onChange}
         handleCellTextChange={(text, index) => text.length > 1 && spread(text, index)}
         // The library ignores a paste that holds a space or a dash.
@@ -33,8 +46,11 @@ export function PairCodeField({ value, error, onChange }: Props): ReactElement {
           const tidy = tidyPairCode(text);
           if (tidy && tidy.length < text.length) spread(tidy, 0);
         }}
-        tintColor={error ? colors.error : colors.primary} offTintColor={error ? colors.error : colors.outline}
-        containerStyle={styles.boxes} textInputStyle={StyleSheet.flatten([styles.box, { color: colors.onSurface }])} />
+        tintColor={error ? colors.error : colors.primary}
+        offTintColor={error ? colors.error : colors.outline}
+        containerStyle={styles.boxes}
+        textInputStyle={{ ...styles.box, ...ink }}
+      />
       <FieldNote error={error} hint={t('screens.pair.codeHint', { url: serverUrl('/player') })} />
     </View>
   );
@@ -43,5 +59,16 @@ export function PairCodeField({ value, error, onChange }: Props): ReactElement {
 const styles = StyleSheet.create({
   field: { gap: space.sm },
   boxes: { gap: 4, maxWidth: 420 },
-  box: { flex: 1, width: 0, height: 60, margin: 0, borderWidth: 1, borderBottomWidth: 3, borderRadius: radius.sm, fontSize: 26, fontWeight: '600', textTransform: 'uppercase' },
+  box: {
+    flex: 1,
+    width: 0,
+    height: 60,
+    margin: 0,
+    borderWidth: 1,
+    borderBottomWidth: 3,
+    borderRadius: radius.sm,
+    fontSize: 26,
+    fontWeight: '600',
+    textTransform: 'uppercase',
+  },
 });

@@ -24,7 +24,11 @@ import { PairCodeField } from './PairCodeField';
 type Props = { code?: string; locationId?: string; onPaired: (screen: Screen) => void };
 
 export function PairForm({ code = '', locationId = '', onPaired }: Props): ReactElement {
-  const form = useSchemaForm(newScreen, { pair_code: tidyPairCode(code).slice(0, PAIR_CODE_LENGTH), name: '', location_id: locationId });
+  const form = useSchemaForm(newScreen, {
+    pair_code: tidyPairCode(code).slice(0, PAIR_CODE_LENGTH),
+    name: '',
+    location_id: locationId,
+  });
   const { control, setValue } = form;
   const pairCode = useController({ control, name: 'pair_code' });
   const place = useController({ control, name: 'location_id' });
@@ -44,17 +48,46 @@ export function PairForm({ code = '', locationId = '', onPaired }: Props): React
     setPicking(false);
   };
   const close = (): void => setPicking(false);
-  const pair = form.submit(async (body) => onPaired(await save(screenRoutes.create, { body }).catch(blameCode)));
+  const pair = form.submit(async (body) =>
+    onPaired(await save(screenRoutes.create, { body }).catch(blameCode)),
+  );
 
   return (
-    <Page title={t('screens.pair.title')}
-      footer={<><FormError message={form.error} /><EditButton label={t('screens.pair.submit')} onPress={pair} loading={form.saving} /></>}>
+    <Page
+      title={t('screens.pair.title')}
+      footer={
+        <>
+          <FormError message={form.error} />
+          <EditButton label={t('screens.pair.submit')} onPress={pair} loading={form.saving} />
+        </>
+      }>
       <ScrollBody>
-        <PairCodeField value={pairCode.field.value} onChange={pairCode.field.onChange} error={pairCode.fieldState.error?.message} />
-        <TextField control={control} name="name" label={t('screens.pair.name')} placeholder={t('screens.pair.namePlaceholder')} autoFocus={code !== ''} />
-        <ChoiceField label={t('locations.field')} value={chosen?.name} placeholder={known?.length === 0 ? t('screens.pair.firstLocation') : undefined} error={place.fieldState.error?.message} onPress={() => setPicking(true)} />
+        <PairCodeField
+          value={pairCode.field.value}
+          onChange={pairCode.field.onChange}
+          error={pairCode.fieldState.error?.message}
+        />
+        <TextField
+          control={control}
+          name="name"
+          label={t('screens.pair.name')}
+          placeholder={t('screens.pair.namePlaceholder')}
+          autoFocus={code !== ''}
+        />
+        <ChoiceField
+          label={t('locations.field')}
+          value={chosen?.name}
+          placeholder={known?.length === 0 ? t('screens.pair.firstLocation') : undefined}
+          error={place.fieldState.error?.message}
+          onPress={() => setPicking(true)}
+        />
       </ScrollBody>
-      {picking && (known?.length === 0 ? <NewLocationSheet onCreated={choose} onClose={close} /> : <LocationPicker canCreate selectedId={chosenId} onPick={choose} onClose={close} />)}
+      {picking &&
+        (known?.length === 0 ? (
+          <NewLocationSheet onCreated={choose} onClose={close} />
+        ) : (
+          <LocationPicker canCreate selectedId={chosenId} onPick={choose} onClose={close} />
+        ))}
     </Page>
   );
 }

@@ -23,7 +23,11 @@ export function PairView({ route }: ViewProps<'PairScreen'>): ReactElement {
   if (!visible) {
     return (
       <Page title={t('screens.pair.title')}>
-        <EmptyState icon="lock-outline" title={t('screens.pair.viewer')} hint={t('screens.pair.viewerHint')} />
+        <EmptyState
+          icon="lock-outline"
+          title={t('screens.pair.viewer')}
+          hint={t('screens.pair.viewerHint')}
+        />
       </Page>
     );
   }
@@ -40,10 +44,20 @@ function Paired({ first, onAnother }: { first: Screen; onAnother: () => void }):
   const nav = useNav();
   const screen = useScreen(first.id).data ?? first;
   return (
-    <Page title={t('screens.pair.title')} footer={<Button mode="text" label={t('common.action.done')} onPress={nav.goBack} />}>
+    <Page
+      title={t('screens.pair.title')}
+      footer={<Button mode="text" label={t('common.action.done')} onPress={nav.goBack} />}>
       <ScrollBody>
-        <EmptyState icon="check-decagram-outline" title={t('screens.pair.done', { name: screen.name })} hint={t('screens.pair.doneHint')} />
-        <ScreenCard withLocation screen={screen} onPress={({ id }) => nav.replace('ScreenDetail', { id })} />
+        <EmptyState
+          icon="check-decagram-outline"
+          title={t('screens.pair.done', { name: screen.name })}
+          hint={t('screens.pair.doneHint')}
+        />
+        <ScreenCard
+          withLocation
+          screen={screen}
+          onPress={({ id }) => nav.replace('ScreenDetail', { id })}
+        />
         <AssignButton screen={screen} />
         <Button mode="outlined" icon="plus" label={t('screens.pair.another')} onPress={onAnother} />
       </ScrollBody>

@@ -17,7 +17,11 @@ import { useScreen } from '../details/useScreen';
 import { blameCode } from './blameCode';
 import { PairCodeField } from './PairCodeField';
 
-export function ReplaceDeviceView({ route: { params: { id } } }: ViewProps<'ReplaceDevice'>): ReactElement {
+export function ReplaceDeviceView({
+  route: {
+    params: { id },
+  },
+}: ViewProps<'ReplaceDevice'>): ReactElement {
   const nav = useNav();
   const screen = useScreen(id).data;
   const form = useSchemaForm(screenRoutes.pair.body, { pair_code: '' });
@@ -28,11 +32,27 @@ export function ReplaceDeviceView({ route: { params: { id } } }: ViewProps<'Repl
     nav.goBack();
   });
   return (
-    <Page title={t(screen?.has_device === false ? 'screens.manage.pairDevice' : 'screens.manage.replace')} subtitle={screen?.name}
-      footer={<><FormError message={form.error} /><EditButton label={t('screens.pair.submit')} onPress={pair} loading={form.saving} /></>}>
+    <Page
+      title={t(
+        screen?.has_device === false ? 'screens.manage.pairDevice' : 'screens.manage.replace',
+      )}
+      subtitle={screen?.name}
+      footer={
+        <>
+          <FormError message={form.error} />
+          <EditButton label={t('screens.pair.submit')} onPress={pair} loading={form.saving} />
+        </>
+      }>
       <ScrollBody>
-        <PairCodeField value={field.value} onChange={field.onChange} error={fieldState.error?.message} />
-        <Notice text={t('screens.pair.takesOver')} detail={screen?.has_device ? t('screens.pair.wipesOld') : undefined} />
+        <PairCodeField
+          value={field.value}
+          onChange={field.onChange}
+          error={fieldState.error?.message}
+        />
+        <Notice
+          text={t('screens.pair.takesOver')}
+          detail={screen?.has_device ? t('screens.pair.wipesOld') : undefined}
+        />
       </ScrollBody>
     </Page>
   );

@@ -46,7 +46,13 @@ type ItemOf<R extends Route> = RouteResponse<R> extends Page<infer T> ? T : neve
 
 function useReadOptions({ enabled, alsoOn, pollMs, live }: ReadOptions) {
   // A view that is covered, or in another tab, catches up when it returns.
-  return { enabled, meta: { alsoOn }, refetchInterval: pollMs, subscribed: useInView(), ...(live && { gcTime: 0 }) };
+  return {
+    enabled,
+    meta: { alsoOn },
+    refetchInterval: pollMs,
+    subscribed: useInView(),
+    ...(live && { gcTime: 0 }),
+  };
 }
 
 export function useApiQuery<R extends Route>(
@@ -96,14 +102,22 @@ export function useApiPages<R extends Route, T>(
     loadMore: () => {
       if (hasNextPage && !isFetching) void result.fetchNextPage();
     },
-    isFetching, isPaused, error, dataUpdatedAt, refetch,
+    isFetching,
+    isPaused,
+    error,
+    dataUpdatedAt,
+    refetch,
   };
 }
 
 const wholeAnswer = <T>(answer: unknown): Page<T> => answer as Page<T>;
 
 /** A list that the server gives in pages. */
-export function useApiList<R extends Route>(route: R, input: RouteInput<R>, options?: ReadOptions): Paged<R, ItemOf<R>> {
+export function useApiList<R extends Route>(
+  route: R,
+  input: RouteInput<R>,
+  options?: ReadOptions,
+): Paged<R, ItemOf<R>> {
   return useApiPages(route, input, wholeAnswer<ItemOf<R>>, options);
 }
 

@@ -46,7 +46,9 @@ export function storedCacheOptions(
     }),
     maxAge: Infinity,
     buster: Constants.expoConfig?.version,
-    dehydrateOptions: { shouldDehydrateQuery: (query) => query.state.data !== undefined && query.gcTime > 0 },
+    dehydrateOptions: {
+      shouldDehydrateQuery: (query) => query.state.data !== undefined && query.gcTime > 0,
+    },
   };
 }
 
