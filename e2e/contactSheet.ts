@@ -3,7 +3,7 @@
 import { fileURLToPath } from 'node:url';
 import { catalogue } from '@signage/content-apps/catalogue';
 import { openRenderer } from './contentApps/renderer';
-import { sampleOf } from './contentApps/samples';
+import { startSamples } from './contentApps/samples';
 
 const PICTURE = fileURLToPath(new URL('../docs/images/content-apps.jpg', import.meta.url));
 const SCREENS = [
@@ -16,14 +16,15 @@ const STYLE = `<style>
   img { height: 243px; margin: 0 6px 4px 0; border-radius: 6px }
 </style>`;
 
-const { page, show, close } = await openRenderer({ executablePath: process.env.CHROMIUM_PATH });
+const { page, play, close } = await openRenderer({ executablePath: process.env.CHROMIUM_PATH });
+const samples = await startSamples();
 try {
   const figures = [];
   for (const app of catalogue) {
-    const sample = await sampleOf(app);
+    const sample = await samples.of(app);
     let pictures = '';
     for (const screen of SCREENS) {
-      await show(sample, screen);
+      await play([sample], screen);
       await page.waitForLoadState('networkidle');
       pictures += `<img src="data:image/png;base64,${(await page.screenshot()).toString('base64')}">`;
     }
@@ -35,5 +36,5 @@ try {
   await page.screenshot({ path: PICTURE, fullPage: true, quality: 82 });
   console.log(`Drew ${figures.length} apps in ${PICTURE}`);
 } finally {
-  await close();
+  await Promise.all([close(), samples.close()]);
 }

@@ -20,6 +20,6 @@ export default {
   schema,
   sample_config: {
     label: 'Today',
-    messages: ['Free coffee refills until eleven', 'Ask about our loyalty card'],
+    messages: ['Free refills', 'Quiz night is on Friday', 'Ask about our loyalty card'],
   },
 } satisfies AppDefinition<typeof schema>;
