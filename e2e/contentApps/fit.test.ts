@@ -60,7 +60,9 @@ describe('no text is clipped, in any shape of zone, with usual settings or the l
     const sample = await samples.of(app);
     for (const config of [sample.config, fullest(z.toJSONSchema(app.schema), sample.config)]) {
       await renderer.play([{ ...sample, config }], SCREEN, { zones: ZONES });
-expect(await renderer.page.locator('[data-role=shown] [data-app]:not(:empty)').count()).toBe(ZONES.length);
+      expect(await renderer.page.locator('[data-role=shown] [data-app]:not(:empty)').count()).toBe(
+        ZONES.length,
+      );
       expect(
         await renderer.page.locator('[data-role=shown] div[dir=auto]').count(),
       ).toBeGreaterThan(0);

@@ -9,7 +9,15 @@ function slotOf({ key, config }, screen, { zones, duration_s = 600 }) {
   const layout = { kind: 'layout', id: key, name: key, ...screen, background: '#000000' };
   const inZone = (zone) => ({ x: 0, y: 0, ...zone, background: null, fit: 'fit', content: app });
   const content = zones ? { ...layout, zones: zones.map(inZone) } : app;
-  return { id: key, start_date: null, end_date: null, duration_s, fit: 'fit', sound: false, content };
+  return {
+    id: key,
+    start_date: null,
+    end_date: null,
+    duration_s,
+    fit: 'fit',
+    sound: false,
+    content,
+  };
 }
 
 export async function openRenderer(launchOptions) {
@@ -31,7 +39,9 @@ export async function openRenderer(launchOptions) {
     const preview = {
       programme: { type: 'playlist', id: key, name: key, transition: 'cut', slots },
       file_urls: {},
-      app_data: Object.fromEntries(samples.map(({ key, data }) => [key, { data, fetched_at: at, error: null }])),
+      app_data: Object.fromEntries(
+        samples.map(({ key, data }) => [key, { data, fetched_at: at, error: null }]),
+      ),
     };
     await page.setViewportSize(screen);
     await page.goto(new URL(PREVIEW_PATH, server.resolvedUrls.local[0]).href);
