@@ -340,12 +340,40 @@ CREATE TABLE "screens" (
 	"created_at" timestamp(3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "tickets" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"org_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"client_id" uuid,
+	"screen_id" uuid,
+	"screen_name" text,
+	"diagnostics" text,
+	"message" text NOT NULL,
+	"state" text NOT NULL,
+	"answers" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"created_at" timestamp(3) with time zone NOT NULL,
+	CONSTRAINT "tickets_user_id_client_id_unique" UNIQUE("user_id","client_id")
+);
+--> statement-breakpoint
 CREATE TABLE "tags" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"org_id" uuid NOT NULL,
 	"name" text NOT NULL,
 	"folded_name" text collate "C" NOT NULL,
 	CONSTRAINT "tags_org_id_folded_name_unique" UNIQUE("org_id","folded_name")
+);
+--> statement-breakpoint
+CREATE TABLE "invitations" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"org_id" uuid NOT NULL,
+	"email" text collate "C" NOT NULL,
+	"role" text NOT NULL,
+	"token" text NOT NULL,
+	"invited_by" uuid NOT NULL,
+	"expires_at" timestamp(3) with time zone NOT NULL,
+	"created_at" timestamp(3) with time zone NOT NULL,
+	CONSTRAINT "invitations_token_unique" UNIQUE("token"),
+	CONSTRAINT "invitations_org_id_email_unique" UNIQUE("org_id","email")
 );
 --> statement-breakpoint
 ALTER TABLE "links" ADD CONSTRAINT "links_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -386,7 +414,12 @@ ALTER TABLE "takeovers" ADD CONSTRAINT "takeovers_org_id_organizations_id_fk" FO
 ALTER TABLE "commands" ADD CONSTRAINT "commands_screen_id_screens_id_fk" FOREIGN KEY ("screen_id") REFERENCES "public"."screens"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "screens" ADD CONSTRAINT "screens_org_id_organizations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organizations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "screens" ADD CONSTRAINT "screens_location_id_locations_id_fk" FOREIGN KEY ("location_id") REFERENCES "public"."locations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "tickets" ADD CONSTRAINT "tickets_org_id_organizations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organizations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "tickets" ADD CONSTRAINT "tickets_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "tickets" ADD CONSTRAINT "tickets_screen_id_screens_id_fk" FOREIGN KEY ("screen_id") REFERENCES "public"."screens"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tags" ADD CONSTRAINT "tags_org_id_organizations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organizations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invitations" ADD CONSTRAINT "invitations_org_id_organizations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organizations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invitations" ADD CONSTRAINT "invitations_invited_by_users_id_fk" FOREIGN KEY ("invited_by") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "links_user_id_index" ON "links" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "members_user_id_index" ON "members" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
@@ -423,4 +456,6 @@ CREATE INDEX "commands_screen_id_sequence_index" ON "commands" USING btree ("scr
 CREATE INDEX "commands_queued" ON "commands" USING btree ("screen_id") WHERE state = 'queued';--> statement-breakpoint
 CREATE INDEX "screens_in_order" ON "screens" USING btree ("org_id","folded_location","location_id","folded_name","id");--> statement-breakpoint
 CREATE INDEX "screens_org_id_status_index" ON "screens" USING btree ("org_id","status");--> statement-breakpoint
-CREATE INDEX "screens_location_id_status_index" ON "screens" USING btree ("location_id","status");
+CREATE INDEX "screens_location_id_status_index" ON "screens" USING btree ("location_id","status");--> statement-breakpoint
+CREATE INDEX "tickets_org_id_created_at_id_index" ON "tickets" USING btree ("org_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "tickets_screen_id_index" ON "tickets" USING btree ("screen_id");

@@ -4,12 +4,15 @@ import { Argument, Command } from 'commander';
 import type { PlanChange } from './accounts/plan';
 import { serve } from './operator/serve';
 import { runCommand } from './operator/socket';
-import { OperatorError } from './platform/errors';
+import { OperatorError, rootCause } from './platform/errors';
 import { readSettings } from './platform/settings';
 
 const MAX_EXTENSION_DAYS = 3650;
 
 const settings = () => readSettings(process.env);
+/** Users wrote parts of this, and control characters in it could drive the terminal. */
+const printable = (text: string) => text.replace(/[^\P{Cc}\n\t]/gu, '');
+const print = (text: string) => console.log(printable(text));
 const program = new Command('signage').description(
   'The signage server, and its operator’s commands.',
 );
@@ -38,13 +41,30 @@ program
       if (action !== 'extend' && given)
         throw new OperatorError(`${action} takes no number of days.`);
       const change = action === 'extend' ? { action, days } : { action };
-      console.log(await runCommand(settings(), 'changePlan', email, change, options.organization));
+      print(await runCommand(settings(), 'changePlan', email, change, options.organization));
     },
   );
+
+const tickets = program.command('tickets').description('the support desk');
+tickets
+  .command('list')
+  .description('show the open tickets')
+  .option('--all', 'show answered and closed ones too', false)
+  .action(async ({ all }) => print(await runCommand(settings(), 'listTickets', all)));
+tickets
+  .command('answer <id> <text...>')
+  .description('answer in the app and by email')
+  .action(async (id: string, words: string[]) =>
+    print(await runCommand(settings(), 'answerTicket', id, words.join(' '))),
+  );
+tickets
+  .command('close <id>')
+  .description('close a ticket')
+  .action(async (id: string) => print(await runCommand(settings(), 'closeTicket', id)));
 
 try {
   await program.parseAsync();
 } catch (error) {
-  console.error(error instanceof OperatorError ? error.message : error);
+  console.error(error instanceof OperatorError ? printable(error.message) : rootCause(error));
   process.exit(1);
 }

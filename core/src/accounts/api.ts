@@ -52,7 +52,13 @@ export const organization = z.object({
 export type Organization = z.infer<typeof organization>;
 
 export const me = z.object({
-  user: z.object({ id, email: z.string(), email_confirmed: z.boolean() }),
+  user: z.object({
+    id,
+    email: z.string(),
+    email_confirmed: z.boolean(),
+    /** False once a magic link has confirmed the address. A reset link sets a new one. */
+    has_password: z.boolean(),
+  }),
   /** These three are null after leaving or being removed, until the user switches or creates one. */
   organization: organization.nullable(),
   role: role.nullable(),
@@ -129,6 +135,13 @@ export const accountRoutes = defineRoutes({
     access: 'public',
     body: z.strictObject({ token: linkToken, password: newPassword }),
     response: session,
+  },
+  handOver: {
+    method: 'POST',
+    path: '/auth/handover',
+    summary: 'A token for /auth/magic/verify, with which the sign-up page opens the app',
+    access: 'user',
+    response: z.object({ token: z.string() }),
   },
   requestConfirmation: {
     method: 'POST',

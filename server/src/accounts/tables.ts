@@ -27,7 +27,7 @@ export const users = pgTable('users', {
   created_at: instant().notNull(),
 });
 
-const ofUser = {
+export const ofUser = {
   user_id: uuid()
     .notNull()
     .references(() => users.id, { onDelete: 'cascade' }),

@@ -1,8 +1,9 @@
 // What the operator can ask for. Arguments cross a socket as JSON, and each command returns text.
 import { changePlan } from '../accounts/plan';
 import type { Services } from '../platform/services';
+import { answerTicket, closeTicket, listTickets } from '../support/desk';
 
-export const COMMANDS = { changePlan };
+export const COMMANDS = { changePlan, listTickets, answerTicket, closeTicket };
 
 export type CommandName = keyof typeof COMMANDS;
 

@@ -23,7 +23,7 @@ export type Context<R extends Route> = RouteRequest<R> & {
 };
 
 type Answer<R extends Route> =
-  (R extends { response: z.ZodType } ? RouteResponse<R> : void) | RawAnswer;
+  (R extends { response: z.ZodType } ? RouteResponse<R> : unknown) | RawAnswer;
 
 type Options = {
   /** In bytes. The default is 1 MiB. */

@@ -7,9 +7,10 @@ import type { FastifyInstance, FastifyReply } from 'fastify';
 import { ApiError, notFound } from '../errors';
 import { openToAll } from '../http/openToAll';
 
-const FOR_EVER = 'public, max-age=31536000, immutable';
+/** Decades, because a TV may have cached a file while its clock was years behind. */
+const FOR_EVER = 'public, max-age=1000000000, immutable';
 /** Without a service worker, only a long max-age lets a TV start its page while offline. */
-const PLAYER_PAGE = 'public, max-age=31536000';
+const PLAYER_PAGE = 'public, max-age=1000000000';
 const HASHED = /^(assets|_expo\/static)\//;
 
 const OWN = ["'self'", 'blob:', 'data:'];
@@ -56,7 +57,9 @@ export async function servePages(http: FastifyInstance, distDir: string): Promis
 
   await openToAll(http, async (scope) => {
     const media = [...OWN, ...ANY_SITE];
-    await protect(scope, { imgSrc: media, mediaSrc: media, frameSrc: ANY_SITE });
+    // The page has one inline script, and its own policy narrows this to that script's hash.
+    const scriptSrc = ["'self'", "'unsafe-inline'"];
+    await protect(scope, { scriptSrc, imgSrc: media, mediaSrc: media, frameSrc: ANY_SITE });
     const send = await serveFolder(scope, join(distDir, 'player'));
     scope.get('/player', (_, reply) => send(reply, 'index.html', PLAYER_PAGE));
     scope.get<{ Params: { '*': string } }>('/player/*', ({ params }, reply) => {
