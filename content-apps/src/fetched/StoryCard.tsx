@@ -6,6 +6,7 @@ import { FitText } from '../kit/FitText';
 import { Column, Split } from '../kit/Flex';
 import { PageMarks } from '../kit/PageMarks';
 import { itemAt, useTurn, type Showing } from '../kit/paging';
+import { paint } from '../kit/themes';
 import { Picture } from './Picture';
 import type { Story } from './stories';
 
@@ -32,11 +33,17 @@ export function StoryCard({ view, box, stories, bold }: StoryCardProps): VNode |
           style={{ borderRadius: unit * 1.5 }}
         />
       )}
-      <Column grow={1.15} gap={unit}>
-        <FitText size={Math.min(unit * 9, box.height * 0.3)} max={unit * 4.5} tone="accent" bold>
-          {byline}
-        </FitText>
-        <FitText max={unit * 9} bold={bold} anchor="top">
+      <Column grow={1.15}>
+        <FitText max={unit * (story.picture ? 9 : 12)} bold={bold}>
+          <div
+            style={{
+              marginBottom: '0.6em',
+              fontSize: '0.55em',
+              fontWeight: 700,
+              color: paint('accent'),
+            }}>
+            {byline}
+          </div>
           {story.text}
           {story.detail && box.height > unit * 60 && (
             <div

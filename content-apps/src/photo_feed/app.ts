@@ -7,7 +7,7 @@ const schema = z.strictObject({
   url: addressField('Feed address', 'A feed with Media RSS pictures or enclosures.'),
   seconds: secondsEachField,
   captions: toggle('Show captions', true),
-  fill: toggle('Crop to fill the screen', false),
+  fill: toggle('Crop to fill the screen', true),
   theme: themeField('charcoal'),
 });
 export type Config = z.output<typeof schema>;

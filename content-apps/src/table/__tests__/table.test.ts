@@ -24,3 +24,13 @@ test('names the columns when one is not found, and warns of rows left out', asyn
   );
   expect((await load({ url })).warning).toBe('Only the first 500 rows are shown');
 });
+
+test('a table too wide for its zone labels each value instead', async () => {
+  const url = feeds.put(
+    '/wide',
+    'Class,Studio,Note\nYoga,Garden room,Bring your own mat and a towel',
+  );
+  expect(await read({ url }, { width: 1080, height: 1920 })).toBe(
+    'Yoga Studio Garden room Note Bring your own mat and a towel',
+  );
+});
