@@ -8,9 +8,8 @@ import type { Asset } from './asset';
 import { asset, assetDetail, assetKind, assetState, folder, folderDetail } from './asset';
 import { MAX_SELECTION } from './rules';
 
-/** On `/realtime`. Uploading and converting send their progress about once a second. */
-export type MediaMessage =
-  { type: 'assets'; assets: Asset[]; deleted_ids: string[] } | { type: 'folders' };
+/** On `/realtime`. Uploading and converting send their progress every second or two. */
+export type MediaMessage = { type: 'assets'; assets: Asset[]; deleted_ids: string[] };
 
 export const assetName = text(255).min(1, 'Enter a name');
 

@@ -36,3 +36,10 @@ export function secondsLeft({ clock, keys }: Signer, file: SignedFile): number {
   if (!keys.verify(PURPOSE, `${org}/${hash}/${expires}`, String(signature))) return 0;
   return Math.max(0, Math.floor(Number(expires) - clock.now() / 1000));
 }
+
+export const UPLOADS_PATH = '/uploads';
+
+/** Unlike the others it is not signed: it takes an editor's token. */
+export function uploadUrl(uploadId: string): string {
+  return `${UPLOADS_PATH}/${uploadId}`;
+}

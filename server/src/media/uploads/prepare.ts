@@ -1,0 +1,60 @@
+// One run of the processors over an upload: stores what they make, and shows the thumbnail at once.
+import { and, eq, isNull } from 'drizzle-orm';
+import type { Services } from '../../platform/services';
+import { announceAssets } from '../library/live';
+import { lookOf } from '../processing/pictures';
+import { processFile } from '../processing/processFile';
+import type { Picture, Work } from '../processing/work';
+import { measure, storeDerived } from '../storedFiles';
+import { assets, mediaFiles, uploads, type MediaFileRow } from '../tables';
+import type { Outcome } from './publish';
+import { requireRoom, whilePending, type Pending } from './states';
+
+export async function prepare(
+  services: Services,
+  upload: Pending & { run_id: string },
+  work: Pick<Work, 'path' | 'scratch' | 'signal' | 'report'>,
+): Promise<Outcome> {
+  const { id: upload_id, org_id, asset_id, bytes } = upload;
+  const files: MediaFileRow[] = [];
+  let thumbnail: (Picture & { hash: string }) | undefined;
+
+  async function showThumbnail(picture: Picture): Promise<void> {
+    const { data, mime } = picture;
+    const file = await storeDerived(services.files, { upload_id, role: 'thumbnail', mime }, data);
+    thumbnail = { ...picture, hash: file.hash };
+    await whilePending(services, upload, eq(uploads.run_id, upload.run_id), async (tx) => {
+      await tx.insert(mediaFiles).values(file).onConflictDoNothing();
+      // A replacement's thumbnail waits until screens play the replacement too.
+      await tx
+        .update(assets)
+        .set({ thumbnail_hash: file.hash })
+        .where(and(eq(assets.id, asset_id), isNull(assets.playable)));
+      announceAssets(services, tx, org_id, [asset_id]);
+    });
+  }
+
+  const keep: Work['keep'] = async (source, mime) => {
+    work.signal.throwIfAborted();
+    await requireRoom(services, typeof source === 'string' ? 0 : source.length);
+    const file = await storeDerived(services.files, { upload_id, role: 'screen', mime }, source);
+    files.push(file);
+    return { hash: file.hash, bytes: file.bytes, mime };
+  };
+
+  await requireRoom(services, bytes);
+  const processed = await processFile({ ...work, showThumbnail, keep }, bytes);
+  const [original, look] = await Promise.all([
+    measure(work.path),
+    thumbnail && !thumbnail.standIn ? lookOf(thumbnail.data) : null,
+  ]);
+  return {
+    facts: {
+      ...processed,
+      look,
+      thumbnail_hash: thumbnail?.hash ?? null,
+      original_hash: original.hash,
+    },
+    files: [...files, { upload_id, role: 'original', mime: processed.mime, ...original }],
+  };
+}
