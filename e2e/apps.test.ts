@@ -3,7 +3,7 @@ import { layoutRoutes } from '@signage/core/layouts/api';
 import { locationRoutes } from '@signage/core/locations/api';
 import { screenRoutes } from '@signage/core/screens/api';
 import { afterAll, expect, test } from 'vitest';
-import { button, fill, openApp, see, tap } from './support/app';
+import { fill, openApp, see, tap } from './support/app';
 import { screenshot } from './support/browser';
 import { openPlayer, pairCodeOn } from './support/player';
 import { startSampleFeeds } from './support/sampleFeeds';
@@ -55,7 +55,7 @@ test('an app set up on the phone plays on a screen, and an edit reaches it', asy
   await fill(phone, 'Feed address', feeds.configs.rss.url);
   await previewed(phone, 'Night ferry returns');
   await tap(phone, 'Save');
-  await button(phone, 'Add an app').waitFor();
+  await see(phone, /^Added/);
   await screenshot(phone, 'apps-list');
 
   const player = await playerShowing(owner, (await savedBy(owner)).id);
@@ -82,7 +82,7 @@ test('weather: a city is picked among its namesakes, and previewed either way up
   await tap(phone, 'Preview in portrait');
   await screenshot(phone, 'apps-weather');
   await tap(phone, 'Save');
-  await button(phone, 'Add an app').waitFor();
+  await see(phone, /^Added/);
   expect((await savedBy(owner)).config.city).toMatchObject({
     country: 'Spain',
     time_zone: 'Europe/Madrid',
@@ -109,7 +109,7 @@ test('a menu is typed into nested lists, with each fault beside its field', asyn
   await tap(phone, 'Actions for Brownie');
   await tap(phone, 'Move up');
   await tap(phone, 'Save');
-  await button(phone, 'Add an app').waitFor();
+  await see(phone, /^Added/);
   expect((await savedBy(owner)).config.sections).toMatchObject([
     { name: 'Cakes', items: [{ name: 'Brownie', sold_out: true }, { name: 'Scone' }] },
   ]);

@@ -32,6 +32,9 @@ export function AppEditor({ app, instance, query }: Props): ReactElement {
   const leave = useDiscardGuard(form.dirty);
   const [previewing, setPreviewing] = useState(true);
 
+  // Emptying the form also drops the example's preview, and which entries were unfolded.
+  const [emptied, setEmptied] = useState(0);
+
   const submit = form.submit(async (body) => {
     if (instance) await save(appRoutes.update, { params: { id: instance.id }, body });
     else await save(appRoutes.create, { body: { ...body, app_key: app.key } });
@@ -77,6 +80,7 @@ export function AppEditor({ app, instance, query }: Props): ReactElement {
       toolbar={
         previewing && (
           <ContentPreview
+            key={emptied}
             source={(allowed ? draft : saved) ?? null}
             maxHeight={height * 0.27}
             placeholder={t('apps.preview.incomplete')}
@@ -105,11 +109,17 @@ export function AppEditor({ app, instance, query }: Props): ReactElement {
         {startEmpty && (
           <Notice
             text={t('apps.example')}
-            action={{ label: t('apps.startEmpty'), onPress: startEmpty }}
+            action={{
+              label: t('apps.startEmpty'),
+              onPress: () => {
+                startEmpty();
+                setEmptied(emptied + 1);
+              },
+            }}
           />
         )}
         <TextField control={form.control} name="name" label={t('common.field.name')} />
-        <Setting {...settings} />
+        <Setting key={emptied} {...settings} />
       </ScrollBody>
     </Page>
   );

@@ -41,7 +41,10 @@ export function ContentPreview(props: Props): ReactElement {
   const [room, setRoom] = useState(0);
 
   const screen = SCREENS[props.orientation ?? (turned ? 'portrait' : 'landscape')];
-  const scale = Math.min(room / screen.width, maxHeight / screen.height);
+  const scale = Math.min(
+    Math.max(0, room - (props.orientation ? 0 : TOUCH)) / screen.width,
+    maxHeight / screen.height,
+  );
   const request = useMemo(
     () =>
       preview &&
@@ -84,15 +87,12 @@ export function ContentPreview(props: Props): ReactElement {
             />
           )}
         </View>
-        {request && !props.orientation && (
-          <View style={[styles.turn, { backgroundColor: stage.scrim }]}>
-            <IconAction
-              icon="screen-rotation"
-              color={stage.text}
-              label={t(turned ? 'apps.preview.landscape' : 'apps.preview.portrait')}
-              onPress={() => setTurned(!turned)}
-            />
-          </View>
+        {!props.orientation && (
+          <IconAction
+            icon="screen-rotation"
+            label={t(turned ? 'apps.preview.landscape' : 'apps.preview.portrait')}
+            onPress={() => setTurned(!turned)}
+          />
         )}
       </View>
       {error && (
@@ -110,7 +110,13 @@ export function ContentPreview(props: Props): ReactElement {
 
 const styles = StyleSheet.create({
   preview: { gap: space.sm },
-  stand: { alignItems: 'center', borderRadius: radius.md, overflow: 'hidden' },
+  stand: {
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    justifyContent: 'center',
+    borderRadius: radius.md,
+    overflow: 'hidden',
+  },
   screen: { overflow: 'hidden', justifyContent: 'center' },
   renderer: {
     position: 'absolute',
@@ -121,5 +127,4 @@ const styles = StyleSheet.create({
   },
   words: { textAlign: 'center', padding: space.lg },
   busy: { position: 'absolute', alignSelf: 'center' },
-  turn: { position: 'absolute', right: space.xs, bottom: space.xs, borderRadius: TOUCH / 2 },
 });

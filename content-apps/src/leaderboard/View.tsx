@@ -22,7 +22,7 @@ export default function LeaderboardView(view: ViewProps<Config, Standings>): VNo
                 <FitText size={text * 1.6} max={text} bold line tone={podium ? 'accent' : 'muted'}>
                   {tied ? `${place}=` : place}
                 </FitText>
-                <FitText grow={2} max={text} bold={podium}>
+                <FitText grow={1.2} max={text} bold={podium}>
                   {name}
                 </FitText>
                 <FitText max={text} bold line align="right" tone={podium ? 'accent' : 'ink'}>

@@ -43,7 +43,7 @@ export default function PublicWarningsView(view: ViewProps<Config, Warnings>): V
                 {until}
               </FitText>
             </Row>
-            <FitText max={unit * 10} bold>
+            <FitText max={unit * 13} bold>
               {shown.headline}
               {box.height > unit * 40 && (
                 <div style={{ fontSize: '0.55em', fontWeight: 400, lineHeight: 1.3 }}>
