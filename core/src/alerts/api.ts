@@ -56,6 +56,8 @@ export type Webhook = z.infer<typeof webhook>;
 export type Push = {
   title: string;
   body: string;
+  /** A user's pushes come from all of their organisations. */
+  organization_id: string;
   location_id: string;
   /** Set when the push is about one screen. */
   screen_id: string | null;

@@ -31,9 +31,9 @@ const memberId = () =>
 /** A member without a row has the defaults. */
 export const alertSettings = pgTable('alert_settings', {
   member_id: memberId().primaryKey(),
-  push: boolean().notNull().default(true),
-  email: boolean().notNull().default(false),
-  recoveries: boolean().notNull().default(false),
+  push: boolean().notNull(),
+  email: boolean().notNull(),
+  recoveries: boolean().notNull(),
   /** Alerts up to this sequence number are read. */
   read_through: bigint({ mode: 'number' }).notNull().default(0),
 });

@@ -40,6 +40,8 @@ export const heartbeats = pgTable(
   {
     ...ofScreen,
     slot: integer().notNull(),
+    /** Counts the device's heartbeats, to order those of one millisecond. */
+    serial: integer().notNull(),
     received_at: instant().notNull(),
     /** As the player wrote it. A wrong clock may name a year that a timestamp cannot hold. */
     sent_at: text().notNull(),

@@ -3,12 +3,13 @@ import { fold } from '@signage/core/api/search';
 import type { ScreenFilter, ScreenSelection } from '@signage/core/screens/api';
 import type { SQL } from 'drizzle-orm';
 import { and, eq, or, sql } from 'drizzle-orm';
+import { among } from '../platform/database/among';
 import type { Db } from '../platform/database/db';
 import { matches } from '../platform/database/search';
 import { notFound } from '../platform/errors';
 import { screens } from './tables';
 
-export const withIds = (ids: string[]): SQL => sql`${screens.id} = any(${sql.param(ids)}::uuid[])`;
+export const withIds = (ids: string[]): SQL => among(screens.id, ids);
 
 const withTag = (tagId: string): SQL => sql`${tagId}::uuid = any(${screens.tag_ids})`;
 
@@ -29,8 +30,7 @@ export function reachedByTakeover(takeover: {
   location_ids: string[];
 }): SQL {
   if (takeover.all_screens) return sql`true`;
-  const locations = sql.param(takeover.location_ids);
-  return sql`(${withIds(takeover.screen_ids)} or ${screens.location_id} = any(${locations}::uuid[]))`;
+  return sql`(${withIds(takeover.screen_ids)} or ${among(screens.location_id, takeover.location_ids)})`;
 }
 
 export function matchingFilter({ q, status, location_id, tag_id }: ScreenFilter): SQL | undefined {

@@ -5,6 +5,7 @@ import type { PgUpdateSetSource } from 'drizzle-orm/pg-core';
 import type { Db } from '../platform/database/db';
 import type { Services } from '../platform/services';
 import { manifestsChanged, screensChanged } from './events';
+import { lockScreens } from './locks';
 import { screens } from './tables';
 
 /**
@@ -18,13 +19,7 @@ export async function touchScreens(
   where?: SQL,
   set?: PgUpdateSetSource<typeof screens>,
 ): Promise<string[]> {
-  // Every writer of many screens locks them in this order, so that none deadlocks with another.
-  const locked = tx
-    .select({ id: screens.id })
-    .from(screens)
-    .where(and(eq(screens.org_id, orgId), where))
-    .orderBy(screens.id)
-    .for('no key update');
+  const locked = lockScreens(tx, and(eq(screens.org_id, orgId), where));
   const rows = await tx
     .update(screens)
     .set({ ...set, manifest_version: sql`${screens.manifest_version} + 1` })
