@@ -48,9 +48,9 @@ CREATE TABLE "alert_reads" (
 --> statement-breakpoint
 CREATE TABLE "alert_settings" (
 	"member_id" uuid PRIMARY KEY NOT NULL,
-	"push" boolean DEFAULT true NOT NULL,
-	"email" boolean DEFAULT false NOT NULL,
-	"recoveries" boolean DEFAULT false NOT NULL,
+	"push" boolean NOT NULL,
+	"email" boolean NOT NULL,
+	"recoveries" boolean NOT NULL,
 	"read_through" bigint DEFAULT 0 NOT NULL
 );
 --> statement-breakpoint
@@ -149,6 +149,7 @@ CREATE TABLE "devices" (
 CREATE TABLE "heartbeats" (
 	"screen_id" uuid NOT NULL,
 	"slot" integer NOT NULL,
+	"serial" integer NOT NULL,
 	"received_at" timestamp(3) with time zone NOT NULL,
 	"sent_at" text NOT NULL,
 	"playing_item_id" uuid,

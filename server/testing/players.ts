@@ -4,7 +4,11 @@ import { locationRoutes, type LocationInput } from '@signage/core/locations/api'
 import { screenRoutes } from '@signage/core/screens/api';
 import type { Account, Client, TestServer } from './server';
 
-const DETAILS = { resolution: '1920x1080', orientation: 'landscape', player_version: '1.0.0' } as const;
+const DETAILS = {
+  resolution: '1920x1080',
+  orientation: 'landscape',
+  player_version: '1.0.0',
+} as const;
 
 /** As a `Client`, it has the device's token: `player.connect('/device/socket')`. */
 export type Player = Client & { token: string; pairCode: string };
@@ -54,5 +58,10 @@ export async function pairScreen(
   const { id: screenId } = await editor.call(screenRoutes.create, {
     body: { pair_code: player.pairCode, name, location_id: locationId },
   });
-  return { ...player, screenId, locationId, beat: (fields) => sendHeartbeat(player, screenId, fields) };
+  return {
+    ...player,
+    screenId,
+    locationId,
+    beat: (fields) => sendHeartbeat(player, screenId, fields),
+  };
 }

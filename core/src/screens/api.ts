@@ -21,7 +21,7 @@ export const screenFilter = z.strictObject({
 });
 export type ScreenFilter = z.infer<typeof screenFilter>;
 
-const locationId = z.uuid('Choose a location');
+const locationId = z.uuid('Choose a location').toLowerCase();
 const tagIds = z.array(id).max(MAX_TAGS_PER_SCREEN, `Use at most ${MAX_TAGS_PER_SCREEN} tags`);
 
 export const newScreen = z.strictObject({ pair_code: pairCode, name, location_id: locationId });

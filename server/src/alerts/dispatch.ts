@@ -45,7 +45,9 @@ async function quietestAt(db: Db, locationId: string, status: Status): Promise<n
     .select({ heard: min(devices.last_heartbeat_at) })
     .from(screens)
     .innerJoin(devices, eq(devices.screen_id, screens.id))
-    .where(and(eq(screens.location_id, locationId), inArray(screens.status, [...MAY_JOIN[status]])));
+    .where(
+      and(eq(screens.location_id, locationId), inArray(screens.status, [...MAY_JOIN[status]])),
+    );
   return row?.heard ? Date.parse(row.heard) : null;
 }
 
@@ -66,7 +68,10 @@ async function send(services: Services, tx: Db, place: Place, status: Status): P
     .for('update', { of: notices, skipLocked: true });
   if (due.length === 0) return;
 
-  const told = among(notices.screen_id, due.map((screen) => screen.id));
+  const told = among(
+    notices.screen_id,
+    due.map((screen) => screen.id),
+  );
   if (status === 'online') await tx.delete(notices).where(told);
   else await tx.update(notices).set({ due_at: null, reported: true }).where(told);
   await tellPeople(services, tx, { status, place, screens: due });

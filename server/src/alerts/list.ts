@@ -69,8 +69,13 @@ export async function countUnread(db: Db, orgId: string, reader: Reader): Promis
   return db.$count(alerts, and(eq(alerts.org_id, orgId), unreadBy(reader)));
 }
 
-export async function markRead(tx: Db, orgId: string, reader: Reader, ids: string[]): Promise<void> {
-  const wanted = new Set(ids.map((id) => id.toLowerCase()));
+export async function markRead(
+  tx: Db,
+  orgId: string,
+  reader: Reader,
+  ids: string[],
+): Promise<void> {
+  const wanted = new Set(ids);
   const owned = await tx.$count(alerts, and(eq(alerts.org_id, orgId), among(alerts.id, wanted)));
   if (owned < wanted.size) throw notFound('Alert');
   const rows = [...wanted].map((alert_id) => ({ alert_id, member_id: reader.member_id }));
@@ -79,7 +84,10 @@ export async function markRead(tx: Db, orgId: string, reader: Reader, ids: strin
 
 export async function markAllRead(tx: Db, orgId: string, { member_id }: Reader): Promise<void> {
   const { last } = only(
-    await tx.select({ last: max(alerts.sequence) }).from(alerts).where(eq(alerts.org_id, orgId)),
+    await tx
+      .select({ last: max(alerts.sequence) })
+      .from(alerts)
+      .where(eq(alerts.org_id, orgId)),
   );
   await saveSettings(tx, member_id, { read_through: last ?? 0 });
   await tx.delete(alertReads).where(eq(alertReads.member_id, member_id));

@@ -38,7 +38,10 @@ export async function noteChanges(
     .from(alerts)
     .where(
       and(
-        among(alerts.screen_id, failures.map((change) => change.id)),
+        among(
+          alerts.screen_id,
+          failures.map((change) => change.id),
+        ),
         inArray(alerts.to_status, ['offline', 'attention']),
         gt(alerts.at, clock.iso(-FLAP_WINDOW_MS)),
       ),

@@ -38,6 +38,8 @@ export function registerPushTokens({ services: { db, clock }, mount }: Feature):
   });
 
   mount(alertRoutes.removePushToken, async ({ caller, params }) => {
-    await db.delete(pushTokens).where(and(ofUser(caller.userId), eq(pushTokens.token, params.token)));
+    await db
+      .delete(pushTokens)
+      .where(and(ofUser(caller.userId), eq(pushTokens.token, params.token)));
   });
 }

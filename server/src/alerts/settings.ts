@@ -22,7 +22,13 @@ export async function readerOf(db: Db, caller: Member): Promise<Reader> {
     .leftJoin(alertSettings, eq(alertSettings.member_id, members.id))
     .where(isCaller(caller));
   const { id, muted, chosen } = found(rows, 'Member');
-  return { ...DEFAULT_SWITCHES, read_through: 0, ...chosen, member_id: id, muted_location_ids: muted };
+  return {
+    ...DEFAULT_SWITCHES,
+    read_through: 0,
+    ...chosen,
+    member_id: id,
+    muted_location_ids: muted,
+  };
 }
 
 export async function saveSettings(

@@ -22,7 +22,8 @@ const postWebhook = defineJob<{ orgId: string; json: string }>('post-webhook', {
 /** `text` is what chat services show of an incoming webhook. */
 type Message = { event: string; text: string } & Record<string, unknown>;
 
-const hookOf = (db: Db, orgId: string) => db.select().from(webhooks).where(eq(webhooks.org_id, orgId));
+const hookOf = (db: Db, orgId: string) =>
+  db.select().from(webhooks).where(eq(webhooks.org_id, orgId));
 
 /** The id lets a receiver drop a retry of what it has already handled. */
 const toJson = ({ clock }: Services, organization_id: string, message: Message): string =>

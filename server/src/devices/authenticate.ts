@@ -1,6 +1,7 @@
 // Who a device token belongs to. Every `device` route passes through here.
 import { eq, sql } from 'drizzle-orm';
 import { LRUCache } from 'lru-cache';
+import { organizationDeleted } from '../accounts/deleteAccount';
 import { batched } from '../platform/database/batched';
 import { ApiError } from '../platform/errors';
 import { defineEvent } from '../platform/events/events';
@@ -16,12 +17,8 @@ const CACHED_MS = 10 * 60_000;
 /** `screenId` and `orgId` are null until it is paired. */
 export type Device = { deviceId: string; screenId: string | null; orgId: string | null };
 
-/** A device was paired with this screen or, if there is none, revoked. */
-export const deviceChanged = defineEvent<{
-  deviceId: string;
-  tokenHash: string;
-  screenId: string | null;
-}>('device-changed');
+/** A device was paired or, if it has no screen, revoked. */
+export const deviceChanged = defineEvent<Device & { tokenHash: string }>('device-changed');
 
 export function revoked(): ApiError {
   return new ApiError(401, 'device_revoked', 'This player has been unpaired');
@@ -34,10 +31,12 @@ const lookupOf = perServer(({ db, events }) => {
     changes++;
     cache.delete(tokenHash);
   });
-  events.onResync(() => {
+  const forgetAll = (): void => {
     changes++;
     cache.clear();
-  });
+  };
+  events.onResync(forgetAll);
+  events.on(organizationDeleted, forgetAll);
 
   const load = batched(async (hashes: string[]) => {
     const changesBefore = changes;

@@ -44,7 +44,7 @@ export function createHeartbeatTaker(
 
   return async ({ deviceId, screenId }, beat) => {
     if (!screenId) throw new ApiError(403, 'not_paired', 'This player has not been paired yet');
-    if (beat.screen_id.toLowerCase() !== screenId) {
+    if (beat.screen_id !== screenId) {
       throw new ApiError(403, 'wrong_screen', 'This player belongs to another screen');
     }
     const arrival = { deviceId, screenId, beat };

@@ -55,7 +55,12 @@ async function lockAndRead(tx: Db, batch: Beats[]) {
     })
     .from(devices)
     .innerJoin(screens, eq(screens.id, devices.screen_id))
-    .where(among(devices.id, batch.map((beats) => beats.deviceId)))
+    .where(
+      among(
+        devices.id,
+        batch.map((beats) => beats.deviceId),
+      ),
+    )
     .orderBy(devices.id)
     .for('no key update', { of: devices });
   return new Map(rows.map((row) => [row.device, row]));
@@ -114,9 +119,18 @@ export async function reviewHeartbeats(
         routine !== known.routine ||
         beat.download?.done_bytes !== known.download?.done_bytes,
     );
-    announce(events, tx, screensChanged, visible.map(({ known }) => known));
+    announce(
+      events,
+      tx,
+      screensChanged,
+      visible.map(({ known }) => known),
+    );
 
-    const commands = await takeCommands(services, tx, reviews.map(({ known }) => known.id));
+    const commands = await takeCommands(
+      services,
+      tx,
+      reviews.map(({ known }) => known.id),
+    );
     return new Map(
       reviews.map(({ known: { id, device, manifest_version } }) => [
         device,

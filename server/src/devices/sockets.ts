@@ -2,6 +2,7 @@
 import type { DeviceMessage } from '@signage/core/device/api';
 import { SOCKET_PING_MS } from '@signage/core/device/timing';
 import type { WebSocket } from 'ws';
+import { organizationDeleted } from '../accounts/deleteAccount';
 import { batched } from '../platform/database/batched';
 import { closeFor, sendText } from '../platform/realtime/sockets';
 import { perServer } from '../platform/services';
@@ -17,10 +18,8 @@ const textOf = (message: DeviceMessage): string => JSON.stringify(message);
 const PING = textOf({ type: 'ping' });
 const MANIFEST = textOf({ type: 'manifest' });
 
-type Line = {
+type Line = Device & {
   socket: WebSocket;
-  deviceId: string;
-  screenId: string | null;
   awaitsPong: boolean;
   hasCommands: boolean;
 };
@@ -40,6 +39,7 @@ export const playerSocketsOf = perServer((services): PlayerSockets => {
   let opened = 0;
   let pinged = 0;
 
+  const everyLine = (): Line[] => slices.flatMap((slice) => [...slice]);
   const linesOf = (id: string): Iterable<Line> => lines.get(id) ?? [];
   function file(line: Line, id: string | null): void {
     if (id) lines.set(id, (lines.get(id) ?? new Set<Line>()).add(line));
@@ -50,7 +50,11 @@ export const playerSocketsOf = perServer((services): PlayerSockets => {
 
   const deliver = batched(async (ready: Line[]) => {
     const open = ready.filter(({ socket }) => socket.readyState === socket.OPEN);
-    const taken = await takeCommands(services, db, open.flatMap((line) => line.screenId ?? []));
+    const taken = await takeCommands(
+      services,
+      db,
+      open.flatMap((line) => line.screenId ?? []),
+    );
     for (const { socket, screenId } of open) {
       for (const command of taken.get(screenId ?? '')?.splice(0) ?? []) {
         sendText(socket, textOf({ type: 'command', command }));
@@ -89,23 +93,29 @@ export const playerSocketsOf = perServer((services): PlayerSockets => {
   events.on(commandsQueued, (ids) => {
     for (const id of ids) for (const line of linesOf(id)) offerCommands(line);
   });
-  events.on(deviceChanged, ({ deviceId, screenId }) => {
-    for (const line of linesOf(deviceId)) {
-      unfile(line, line.screenId);
-      file(line, (line.screenId = screenId));
-      sendText(line.socket, MANIFEST);
-      if (!screenId) closeFor(line.socket, revoked(), log);
-    }
+  function reassign(line: Line, screenId: string | null, orgId: string | null): void {
+    unfile(line, line.screenId);
+    Object.assign(line, { screenId, orgId });
+    file(line, screenId);
+    sendText(line.socket, MANIFEST);
+    if (!screenId) closeFor(line.socket, revoked(), log);
+  }
+  events.on(deviceChanged, ({ deviceId, screenId, orgId }) => {
+    for (const line of linesOf(deviceId)) reassign(line, screenId, orgId);
+  });
+  events.on(organizationDeleted, ({ orgId }) => {
+    for (const line of everyLine()) if (line.orgId === orgId) reassign(line, null, null);
   });
   // Any of those events may have been missed. A player that reconnects catches up on them all.
   events.onResync(() => {
-    for (const slice of slices) for (const line of slice) line.socket.terminate();
+    for (const line of everyLine()) line.socket.terminate();
   });
 
   return {
     pingSlice,
-    open(socket, { deviceId, screenId }) {
-      const line: Line = { socket, deviceId, screenId, awaitsPong: false, hasCommands: false };
+    open(socket, device) {
+      const { deviceId, screenId } = device;
+      const line: Line = { ...device, socket, awaitsPong: false, hasCommands: false };
       const slice = slices[opened++ % PING_SLICES];
       slice?.add(line);
       file(line, deviceId);

@@ -6,7 +6,7 @@ import { and, eq, inArray, sql } from 'drizzle-orm';
 import { members } from '../accounts/tables';
 import { isCaller } from '../alerts/settings';
 import { lockContent } from '../content/lock';
-import type { Db } from '../platform/database/db';
+import type { Db, Tx } from '../platform/database/db';
 import { conflict, found } from '../platform/errors';
 import type { Member } from '../platform/http/access';
 import type { Services } from '../platform/services';
@@ -18,11 +18,12 @@ import { touchScreens } from '../screens/touch';
 import { requireLocation } from './lookup';
 import { locations } from './tables';
 
-const mutesWithout = (id: string): SQL => sql`array_remove(${members.muted_location_ids}, ${id}::uuid)`;
+const mutesWithout = (id: string): SQL =>
+  sql`array_remove(${members.muted_location_ids}, ${id}::uuid)`;
 
 export async function updateLocation(
   services: Services,
-  tx: Db,
+  tx: Tx,
   orgId: string,
   id: string,
   changes: Partial<LocationInput>,
@@ -31,7 +32,10 @@ export async function updateLocation(
   const isIt = and(eq(locations.org_id, orgId), eq(locations.id, id));
   const before = found(await tx.select().from(locations).where(isIt), 'Location');
   const { name = before.name, time_zone = before.time_zone } = changes;
-  await tx.update(locations).set({ ...changes, folded_name: fold(name) }).where(isIt);
+  await tx
+    .update(locations)
+    .set({ ...changes, folded_name: fold(name) })
+    .where(isIt);
 
   const isThere = eq(screens.location_id, id);
   const set = { folded_location: fold(name) };
@@ -48,7 +52,7 @@ export async function updateLocation(
 
 export async function deleteLocation(
   services: Services,
-  tx: Db,
+  tx: Tx,
   orgId: string,
   id: string,
   force = false,

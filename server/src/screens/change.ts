@@ -7,7 +7,7 @@ import { lockContent } from '../content/lock';
 import { requireContent } from '../content/lookup';
 import { requireLocation } from '../locations/lookup';
 import { among } from '../platform/database/among';
-import type { Db } from '../platform/database/db';
+import type { Tx } from '../platform/database/db';
 import { invalid, notFound } from '../platform/errors';
 import type { Services } from '../platform/services';
 import { tags } from '../tags/tables';
@@ -18,7 +18,7 @@ import { touchScreens } from './touch';
 /** Returns the ids of the screens that were changed. */
 export async function changeScreens(
   services: Services,
-  tx: Db,
+  tx: Tx,
   orgId: string,
   where: SQL | undefined,
   changes: ScreenChanges,
@@ -43,13 +43,13 @@ export async function changeScreens(
 }
 
 async function changedTags(
-  tx: Db,
+  tx: Tx,
   orgId: string,
   { tag_ids, add_tag_ids, remove_tag_ids }: ScreenChanges,
 ): Promise<SQL | undefined> {
   const named = [tag_ids, add_tag_ids, remove_tag_ids].filter((ids) => ids !== undefined);
   if (named.length === 0) return undefined;
-  const wanted = new Set(named.flat().map((id) => id.toLowerCase()));
+  const wanted = new Set(named.flat());
   const owned = await tx.$count(tags, and(eq(tags.org_id, orgId), among(tags.id, wanted)));
   if (owned < wanted.size) throw notFound('Tag');
   const list = (ids: string[] = []): SQL => sql`${sql.param(ids)}::uuid[]`;

@@ -1,4 +1,5 @@
 // One screen with its tags, its recent errors and what it is showing.
+import type { Slot } from '@signage/core/content/programme';
 import type { Playing, ScreenDetail } from '@signage/core/screens/screen';
 import { and, eq } from 'drizzle-orm';
 import { cardsOf } from '../content/cards';
@@ -35,8 +36,17 @@ export async function screenDetail(
       .orderBy(tags.folded_name),
   ]);
   const { recent_errors, contentId, sourceId } = found(reports, 'Screen');
-  const shown = { contentId: contentId ?? screen.assigned_id, slotId: screen.current_item_id, sourceId };
-  return { ...screen, tags: itsTags, recent_errors, playing: await describe(services, orgId, shown) };
+  const shown = {
+    contentId: contentId ?? screen.assigned_id,
+    slotId: screen.current_item_id,
+    sourceId,
+  };
+  return {
+    ...screen,
+    tags: itsTags,
+    recent_errors,
+    playing: await describe(services, orgId, shown),
+  };
 }
 
 /** The ids come from a player, so each is looked for within the organisation only. */
@@ -47,8 +57,9 @@ async function describe(
 ): Promise<Playing | null> {
   if (!shown.slotId) return null;
   const compiled = await programmesOf(services, orgId, shown.contentId ? [shown.contentId] : []);
-  const programme = compiled.get(shown.contentId ?? '')?.programme;
-  const slot = programme?.slots.find(({ id }) => id === shown.slotId);
-  const [card] = await cardsOf(services, orgId, [shown.sourceId ?? slot?.content.id ?? shown.slotId]);
+  const programme = compiled.get(shown.contentId ?? '');
+  const slots = (): Slot[] => (programme ? JSON.parse(String(programme.json)).slots : []);
+  const sourceId = shown.sourceId ?? slots().find(({ id }) => id === shown.slotId)?.content.id;
+  const [card] = await cardsOf(services, orgId, [sourceId ?? shown.slotId]);
   return card ? { ...card, content_name: programme?.name ?? null } : null;
 }

@@ -57,7 +57,9 @@ export async function uptimeOf(
   // Older alerts are gone, but the oldest that is kept says what came before it.
   const changes = [
     { at: Date.parse(first.created), status: first.alert?.from_status ?? first.now },
-    ...rows.flatMap(({ alert }) => (alert ? { at: Date.parse(alert.since), status: alert.to_status } : [])),
+    ...rows.flatMap(({ alert }) =>
+      alert ? { at: Date.parse(alert.since), status: alert.to_status } : [],
+    ),
   ];
   const end = clock.now();
   return {

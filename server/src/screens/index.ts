@@ -57,7 +57,9 @@ export function register({ services, mount }: Feature): void {
   });
 
   mount(screenRoutes.update, async ({ caller: { orgId }, params, body }) => {
-    await db.transaction((tx) => changeScreens(services, tx, orgId, eq(screens.id, params.id), body));
+    await db.transaction((tx) =>
+      changeScreens(services, tx, orgId, eq(screens.id, params.id), body),
+    );
     return screenDetail(services, orgId, params.id);
   });
 
@@ -68,7 +70,13 @@ export function register({ services, mount }: Feature): void {
   mount(screenRoutes.sendCommand, ({ caller: { orgId }, params, body }) =>
     db.transaction(async (tx) => {
       await requireScreens(tx, orgId, [params.id]);
-      const [command] = await queueCommands(services, tx, orgId, eq(screens.id, params.id), body.kind);
+      const [command] = await queueCommands(
+        services,
+        tx,
+        orgId,
+        eq(screens.id, params.id),
+        body.kind,
+      );
       if (!command) throw conflict('no_device', 'This screen has no device. Pair one first');
       return command;
     }),

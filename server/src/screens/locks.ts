@@ -8,7 +8,12 @@ import { screens } from './tables';
 type Locked = PromiseLike<{ id: string }[]> & SQLWrapper;
 
 function lock(tx: Db, table: typeof screens | typeof devices, where: SQL | undefined): Locked {
-  return tx.select({ id: table.id }).from(table).where(where).orderBy(table.id).for('no key update');
+  return tx
+    .select({ id: table.id })
+    .from(table)
+    .where(where)
+    .orderBy(table.id)
+    .for('no key update');
 }
 
 export const lockScreens = (tx: Db, where: SQL | undefined): Locked => lock(tx, screens, where);

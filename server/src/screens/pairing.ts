@@ -7,7 +7,7 @@ import { lockContent } from '../content/lock';
 import { deviceChanged } from '../devices/authenticate';
 import { devices } from '../devices/tables';
 import { requireLocation } from '../locations/lookup';
-import type { Db } from '../platform/database/db';
+import type { Tx } from '../platform/database/db';
 import { ApiError, found, only } from '../platform/errors';
 import type { Member } from '../platform/http/access';
 import type { Services } from '../platform/services';
@@ -28,9 +28,9 @@ async function pairWith(
   { db, clock, events, limits }: Services,
   { orgId, userId }: Member,
   code: string,
-  prepare: (tx: Db, device: Device) => Promise<string>,
+  prepare: (tx: Tx, device: Device) => Promise<string>,
 ): Promise<string> {
-  const attempt = async (tx: Db): Promise<string | null> => {
+  const attempt = async (tx: Tx): Promise<string | null> => {
     await lockContent(tx, orgId);
     const [device] = await tx
       .select()
@@ -43,7 +43,12 @@ async function pairWith(
       .update(devices)
       .set({ screen_id: screenId, pair_code: null, code_expires_at: null })
       .where(eq(devices.id, device.id));
-    events.publish(tx, deviceChanged, { deviceId: device.id, tokenHash: device.token_hash, screenId });
+    events.publish(tx, deviceChanged, {
+      deviceId: device.id,
+      tokenHash: device.token_hash,
+      screenId,
+      orgId,
+    });
     events.publish(tx, screensChanged, { orgId, ids: [screenId] });
     return screenId;
   };
@@ -93,7 +98,7 @@ export function replaceDevice(
 /** Revokes the screen's device, if it has one. */
 export async function unpair(
   services: Services,
-  tx: Db,
+  tx: Tx,
   orgId: string,
   screenId: string,
 ): Promise<void> {
@@ -107,20 +112,32 @@ export async function unpair(
     'Screen',
   );
   for (const device of await tx.delete(devices).where(eq(devices.screen_id, id)).returning()) {
-    const change = { deviceId: device.id, tokenHash: device.token_hash, screenId: null };
+    const change = {
+      deviceId: device.id,
+      tokenHash: device.token_hash,
+      screenId: null,
+      orgId: null,
+    };
     events.publish(tx, deviceChanged, change);
   }
   await cancelCommands(services, tx, id);
   events.publish(tx, screensChanged, { orgId, ids: [id] });
   if (status === 'unpaired') return;
   await recordTransitions(services, tx, [
-    { id, org_id: orgId, from_status: status, to_status: 'unpaired', reason: null, since: clock.iso() },
+    {
+      id,
+      org_id: orgId,
+      from_status: status,
+      to_status: 'unpaired',
+      reason: null,
+      since: clock.iso(),
+    },
   ]);
 }
 
 export async function deleteScreen(
   services: Services,
-  tx: Db,
+  tx: Tx,
   orgId: string,
   id: string,
   force = false,

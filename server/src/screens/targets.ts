@@ -52,5 +52,5 @@ export function inSelection({ screen_ids, filter }: ScreenSelection): SQL | unde
 /** 404 unless every one of these is the organisation's. */
 export async function requireScreens(db: Db, orgId: string, ids: string[]): Promise<void> {
   const owned = await db.$count(screens, and(eq(screens.org_id, orgId), withIds(ids)));
-  if (owned < new Set(ids.map((id) => id.toLowerCase())).size) throw notFound('Screen');
+  if (owned < new Set(ids).size) throw notFound('Screen');
 }

@@ -29,7 +29,7 @@ export function register({ services, mount }: Feature): void {
       .select()
       .from(tags)
       .where(and(eq(tags.org_id, orgId), eq(tags.folded_name, folded_name)));
-    if (!taken || taken.id === ownId?.toLowerCase()) return { name, folded_name };
+    if (!taken || taken.id === ownId) return { name, folded_name };
     const message = `There is already a tag called ${taken.name}`;
     throw conflict('name_taken', message, { fields: { name: message } });
   }
@@ -44,7 +44,10 @@ export function register({ services, mount }: Feature): void {
         .orderBy(...order)
         .limit(limit),
     );
-    return { ...page, items: page.items.map((tag) => ({ ...tag, screen_count: counts[tag.id] ?? 0 })) };
+    return {
+      ...page,
+      items: page.items.map((tag) => ({ ...tag, screen_count: counts[tag.id] ?? 0 })),
+    };
   });
 
   mount(tagRoutes.get, async ({ caller, params }) =>
@@ -58,7 +61,9 @@ export function register({ services, mount }: Feature): void {
 
   mount(tagRoutes.update, async ({ caller: { orgId }, params: { id }, body }) => {
     const names = await freeName(orgId, body.name, id);
-    return withCount(found(await db.update(tags).set(names).where(isTag(orgId, id)).returning(), 'Tag'));
+    return withCount(
+      found(await db.update(tags).set(names).where(isTag(orgId, id)).returning(), 'Tag'),
+    );
   });
 
   mount(tagRoutes.remove, ({ caller: { orgId }, params: { id }, query }) =>
