@@ -3,7 +3,7 @@ import { date, id, idParams, instant, text } from '../api/fields';
 import { pageOf, pageQuery } from '../api/page';
 import { defineRoutes } from '../api/route';
 import { timeZone } from '../locations/timeZone';
-import { MAX_SELECTED_SCREENS, screenFilter } from '../screens/api';
+import { screenSelection } from '../screens/api';
 import {
   assignmentEffect,
   conflictReport,
@@ -59,12 +59,7 @@ const previewRequest = z
   .refine((body) => !body.screen_id !== !body.location_id, 'Send either screen_id or location_id');
 export type PreviewRequest = z.output<typeof previewRequest>;
 
-const selection = z
-  .strictObject({
-    screen_ids: z.array(id).min(1).max(MAX_SELECTED_SCREENS).optional(),
-    filter: screenFilter.optional(),
-  })
-  .refine((body) => !body.screen_ids !== !body.filter, 'Send either screen_ids or filter');
+const selection = screenSelection.refine((body) => !body.screen_ids !== !body.filter, 'Send either screen_ids or filter');
 
 export const ruleRoutes = defineRoutes({
   list: {
@@ -205,3 +200,5 @@ export const takeoverRoutes = defineRoutes({
     params: idParams,
   },
 });
+
+export type AssignmentRequest = z.output<typeof forecastRoutes.assignment.body>;

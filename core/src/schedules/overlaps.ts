@@ -23,10 +23,22 @@ const sharedDays = (a: Days, b: Days): Days => ({
   last: Math.min(a.last, b.last),
 });
 
+/** Ranges that overlap or touch become one. */
+function unite(ranges: Days[]): Days[] {
+  const united: Days[] = [];
+  for (const range of [...ranges].sort((a, b) => (a.first === b.first ? 0 : a.first - b.first))) {
+    const previous = united.at(-1);
+    if (previous && range.first <= previous.last + 1) previous.last = Math.max(previous.last, range.last);
+    else united.push({ ...range });
+  }
+  return united;
+}
+
 /** Only on those days. */
 export function during(windows: DailyWindow[], days: Days[]): DailyWindow[] {
+  const ranges = unite(days);
   return windows.flatMap((window) =>
-    days.flatMap((range) => trim({ ...window, ...sharedDays(window, range) })),
+    ranges.flatMap((range) => trim({ ...window, ...sharedDays(window, range) })),
   );
 }
 

@@ -115,3 +115,8 @@ export const scheduleRule = timing.extend({
   created_at: instant,
 });
 export type ScheduleRule = z.infer<typeof scheduleRule>;
+
+const anyFields = z.object(fields.shape);
+
+/** The part of a saved rule that can be sent back. */
+export const inputOf = (rule: ScheduleRule): RuleInput => anyFields.parse(rule);

@@ -70,6 +70,17 @@ it('warns of content that runs out before the rule does', () => {
   expect(study([rule('ours')], { playable })).toMatchObject({ sometimes_empty: true, never: null });
 });
 
+it('counts a day once when several dated items cover it', () => {
+  const playable = {
+    'strong-content': [
+      { start_date: '2027-03-01', end_date: null },
+      { start_date: null, end_date: '2027-06-01' },
+    ],
+  };
+  const found = study([rule('strong', { priority: 9 }), rule('ours')], { playable });
+  expect(found.hidden_by).toMatchObject([{ when: [{ end_date: null }], whole: true }]);
+});
+
 describe('a rule that can never play', () => {
   const oneDay = (date, more) => rule('ours', { start_date: date, end_date: date, ...more });
 
