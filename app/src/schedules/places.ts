@@ -1,6 +1,7 @@
 // The screen or location whose calendar is on show.
 import { locationRoutes } from '@signage/core/locations/api';
 import { screenRoutes } from '@signage/core/screens/api';
+import { useLocation } from '../locations/useLocation';
 import { useApiQuery, type Loadable } from '../services/api/hooks';
 
 export type Place = { type: 'screen' | 'location'; id: string; name: string; time_zone: string };
@@ -17,7 +18,10 @@ export const PLACE_ICONS = {
 export const idsOf = ({ type, id }: Place): PlaceIds =>
   type === 'screen' ? { screen_id: id } : { location_id: id };
 
-export const placeOf = (type: Place['type'], { id, name, time_zone }: Omit<Place, 'type'>): Place => ({
+export const placeOf = (
+  type: Place['type'],
+  { id, name, time_zone }: Omit<Place, 'type'>,
+): Place => ({
   type,
   id,
   name,
@@ -33,14 +37,15 @@ export function usePlace({ screen_id, location_id }: PlaceIds): Loadable & {
     { params: { id: screen_id ?? '' } },
     { enabled: !!screen_id, alsoOn: ['locations'] },
   );
-  const location = useApiQuery(
-    locationRoutes.get,
-    { params: { id: location_id ?? '' } },
-    { enabled: !screen_id && !!location_id },
+  const location = useLocation(location_id);
+  const all = useApiQuery(
+    locationRoutes.list,
+    { query: {} },
+    { enabled: !screen_id && !location_id },
   );
-  const all = useApiQuery(locationRoutes.list, { query: {} }, { enabled: !screen_id && !location_id });
   if (screen_id) return { ...screen, data: screen.data && placeOf('screen', screen.data) };
-  if (location_id) return { ...location, data: location.data && placeOf('location', location.data) };
+  if (location_id)
+    return { ...location, data: location.data && placeOf('location', location.data) };
   const first = all.data?.items[0];
   return { ...all, data: first ? placeOf('location', first) : all.data && null };
 }

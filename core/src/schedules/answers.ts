@@ -58,6 +58,8 @@ const conflictList = z.object({ count: z.int(), items: z.array(conflict) });
 
 export const conflictReport = z.object({
   screen_count: z.int(),
+  /** A screen to preview it on: one with the first conflict listed, if there is any. */
+  sample_screen_id: id.nullable(),
   hides: conflictList,
   hidden_by: conflictList,
   /** Why it will never play on any screen. */

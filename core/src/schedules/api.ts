@@ -59,7 +59,10 @@ const previewRequest = z
   .refine((body) => !body.screen_id !== !body.location_id, 'Send either screen_id or location_id');
 export type PreviewRequest = z.output<typeof previewRequest>;
 
-const selection = screenSelection.refine((body) => !body.screen_ids !== !body.filter, 'Send either screen_ids or filter');
+const selection = screenSelection.refine(
+  (body) => !body.screen_ids !== !body.filter,
+  'Send either screen_ids or filter',
+);
 
 export const ruleRoutes = defineRoutes({
   list: {

@@ -28,7 +28,8 @@ function unite(ranges: Days[]): Days[] {
   const united: Days[] = [];
   for (const range of [...ranges].sort((a, b) => (a.first === b.first ? 0 : a.first - b.first))) {
     const previous = united.at(-1);
-    if (previous && range.first <= previous.last + 1) previous.last = Math.max(previous.last, range.last);
+    if (previous && range.first <= previous.last + 1)
+      previous.last = Math.max(previous.last, range.last);
     else united.push({ ...range });
   }
   return united;

@@ -15,7 +15,11 @@ import { rulesWithIds } from './ruleViews';
 import type { TargetColumns } from './targets';
 
 /** Stands in for the first screen of a target that has none yet. */
-async function futureScreen(db: Db, orgId: string, { location_id, tag_id }: TargetColumns): Promise<Place> {
+async function futureScreen(
+  db: Db,
+  orgId: string,
+  { location_id, tag_id }: TargetColumns,
+): Promise<Place> {
   if (location_id) return barePlace(db, orgId, location_id);
   const [somewhere] = await db
     .select({ zone: locations.time_zone })
@@ -29,15 +33,23 @@ async function futureScreen(db: Db, orgId: string, { location_id, tag_id }: Targ
 }
 
 /** A paused draft is judged as it would play once resumed. */
-export async function reportConflicts(services: Services, orgId: string, input: DraftRule): Promise<ConflictReport> {
+export async function reportConflicts(
+  services: Services,
+  orgId: string,
+  input: DraftRule,
+): Promise<ConflictReport> {
   const { db, clock } = services;
   const now = clock.now();
   const draft = await loadDraft(services, orgId, { ...input, paused: false });
   const reached = await screenPlaces(db, orgId, reachedByRule(draft.target));
   const places: (Place & { name: string | null })[] =
-    reached.length > 0 ? reached : [{ ...(await futureScreen(db, orgId, draft.target)), name: null }];
+    reached.length > 0
+      ? reached
+      : [{ ...(await futureScreen(db, orgId, draft.target)), name: null }];
   const { planned } = await withPlans(services, orgId, places, now, draft);
   const findings = findConflicts(draft.rule, planned, now);
+  const worst = (findings.hidden_by[0] ?? findings.hides[0])?.rule_id ?? draft.rule.id;
+  const sample = planned.find(({ plan }) => plan.rules.some(({ id }) => id === worst));
 
   const list = async (clashes: Clash[]): Promise<ConflictReport['hides']> => {
     const listed = new Map(clashes.slice(0, LISTED_RULES).map((clash) => [clash.rule_id, clash]));
@@ -51,6 +63,7 @@ export async function reportConflicts(services: Services, orgId: string, input: 
   return {
     ...findings,
     screen_count: reached.length,
+    sample_screen_id: sample?.id ?? null,
     hides: await list(findings.hides),
     hidden_by: await list(findings.hidden_by),
   };

@@ -18,7 +18,11 @@ export type Draft = {
   applyTo: (plan: Plan, place: Place) => Plan;
 };
 
-async function newerThan({ db }: Services, orgId: string, id: string | undefined): Promise<Set<string>> {
+async function newerThan(
+  { db }: Services,
+  orgId: string,
+  id: string | undefined,
+): Promise<Set<string>> {
   if (!id) return new Set();
   const saved = found(await db.select().from(rules).where(ruleWithId(orgId, id)), 'Rule');
   const rows = await db
@@ -28,8 +32,16 @@ async function newerThan({ db }: Services, orgId: string, id: string | undefined
   return new Set(rows.map((row) => row.id));
 }
 
-export async function loadDraft(services: Services, orgId: string, { id, ...input }: DraftRule): Promise<Draft> {
-  const { screen_id, location_id, tag_id, content_type, paused, ...fields } = await columnsOf(services.db, orgId, input);
+export async function loadDraft(
+  services: Services,
+  orgId: string,
+  { id, ...input }: DraftRule,
+): Promise<Draft> {
+  const { screen_id, location_id, tag_id, content_type, paused, ...fields } = await columnsOf(
+    services.db,
+    orgId,
+    input,
+  );
   const rule = { ...fields, id: id ?? DRAFT_ID };
   const newer = await newerThan(services, orgId, id);
   const programmes = await programmesOf(services, orgId, [rule.content_id]);
@@ -38,7 +50,8 @@ export async function loadDraft(services: Services, orgId: string, { id, ...inpu
 
   const applyTo = (plan: Plan, place: Place): Plan => {
     const others = plan.rules.filter((other) => other.id !== rule.id);
-    const reaches = target === null || [place.id, place.location_id, ...place.tag_ids].includes(target);
+    const reaches =
+      target === null || [place.id, place.location_id, ...place.tag_ids].includes(target);
     if (paused || !reaches) return { ...plan, rules: others };
     const age = others.findLastIndex((other) => !newer.has(other.id)) + 1;
     const content = { ...plan.content, [rule.content_id]: programme.entry };

@@ -1,5 +1,9 @@
 // What an assignment, a move or a change of zone would do. Nothing is changed here.
-import { LISTED_RULES, type AssignmentEffect, type MoveEffect } from '@signage/core/schedules/answers';
+import {
+  LISTED_RULES,
+  type AssignmentEffect,
+  type MoveEffect,
+} from '@signage/core/schedules/answers';
 import type { AssignmentRequest } from '@signage/core/schedules/api';
 import { changesOf, waitsForAssigned } from '@signage/core/schedules/effects';
 import { localDate } from '@signage/core/schedules/wallClock';
@@ -27,12 +31,17 @@ export async function effectOfAssigning(
 ): Promise<AssignmentEffect> {
   const now = services.clock.now();
   await requireContent(services.db, orgId, [{ type, id }]);
-  const places = (await selected(services.db, orgId, selection)).map((place) => ({ ...place, assigned_id: id }));
+  const places = (await selected(services.db, orgId, selection)).map((place) => ({
+    ...place,
+    assigned_id: id,
+  }));
   const { planned, describe } = await withPlans(services, orgId, places, now);
   const waits = waitsForAssigned(planned, now);
   const [longest] = waits;
   const canPlay = ({ plan }: (typeof planned)[number]): boolean | undefined =>
-    plan.content[id]?.playable.some(({ end_date }) => !end_date || end_date >= localDate(now, plan.time_zone));
+    plan.content[id]?.playable.some(
+      ({ end_date }) => !end_date || end_date >= localDate(now, plan.time_zone),
+    );
   return {
     screen_count: places.length,
     empty: places.length > 0 && !planned.some(canPlay),
@@ -77,7 +86,9 @@ async function effectOfPlacing(
     time_zone,
     shift_minutes,
     switch_count: switches.length,
-    first_switch: first ? { screen_name: first.name, from: nameOf(first.from), to: nameOf(first.to) } : null,
+    first_switch: first
+      ? { screen_name: first.name, from: nameOf(first.from), to: nameOf(first.to) }
+      : null,
   };
 }
 
@@ -87,7 +98,12 @@ export async function effectOfMoving(
   { location_id, ...selection }: ScreenSelection & { location_id: string },
 ): Promise<MoveEffect> {
   const destination = await barePlace(services.db, orgId, location_id);
-  return effectOfPlacing(services, orgId, await selected(services.db, orgId, selection), destination);
+  return effectOfPlacing(
+    services,
+    orgId,
+    await selected(services.db, orgId, selection),
+    destination,
+  );
 }
 
 export async function effectOfRezoning(

@@ -21,7 +21,11 @@ export async function explainScreen(
   const changeAt = firstWhen(plan, at, ({ content_id }) => content_id !== current.content_id);
 
   const show = async ({ source, source_id, content_id }: Playing): Promise<Showing> => {
-    const [rule = null] = await rulesWithIds(services, orgId, source === 'rule' && source_id ? [source_id] : []);
+    const [rule = null] = await rulesWithIds(
+      services,
+      orgId,
+      source === 'rule' && source_id ? [source_id] : [],
+    );
     return { source, content: describe(content_id), rule };
   };
   const empty = new Set(current.empty_rule_ids);

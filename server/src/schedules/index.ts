@@ -18,19 +18,29 @@ export function register({ services, mount }: Feature): void {
   }
   mount(ruleRoutes.remove, ({ caller, params }) => deleteRule(services, caller.orgId, params.id));
 
-  mount(forecastRoutes.preview, ({ caller, body }) => previewSchedule(services, caller.orgId, body));
-  mount(forecastRoutes.conflicts, ({ caller, body }) => reportConflicts(services, caller.orgId, body.draft));
+  mount(forecastRoutes.preview, ({ caller, body }) =>
+    previewSchedule(services, caller.orgId, body),
+  );
+  mount(forecastRoutes.conflicts, ({ caller, body }) =>
+    reportConflicts(services, caller.orgId, body.draft),
+  );
   mount(forecastRoutes.explain, ({ caller, query: { screen_id, at } }) =>
     explainScreen(services, caller.orgId, screen_id, at ? Date.parse(at) : services.clock.now()),
   );
-  mount(forecastRoutes.assignment, ({ caller, body }) => effectOfAssigning(services, caller.orgId, body));
+  mount(forecastRoutes.assignment, ({ caller, body }) =>
+    effectOfAssigning(services, caller.orgId, body),
+  );
   mount(forecastRoutes.move, ({ caller, body }) => effectOfMoving(services, caller.orgId, body));
-  mount(forecastRoutes.zoneChange, ({ caller, body }) => effectOfRezoning(services, caller.orgId, body));
+  mount(forecastRoutes.zoneChange, ({ caller, body }) =>
+    effectOfRezoning(services, caller.orgId, body),
+  );
 
   mount(takeoverRoutes.list, async ({ caller }) => ({
     items: await runningTakeovers(services, caller.orgId),
     next_cursor: null,
   }));
   mount(takeoverRoutes.create, ({ caller, body }) => startTakeover(services, caller.orgId, body));
-  mount(takeoverRoutes.stop, ({ caller, params }) => stopTakeover(services, caller.orgId, params.id));
+  mount(takeoverRoutes.stop, ({ caller, params }) =>
+    stopTakeover(services, caller.orgId, params.id),
+  );
 }

@@ -9,7 +9,11 @@ import { screens } from '../screens/tables';
 export type ScreenPlace = Place & { id: string; name: string };
 
 /** By location, then by name. */
-export function screenPlaces(db: Db, orgId: string, where: SQL | undefined): Promise<ScreenPlace[]> {
+export function screenPlaces(
+  db: Db,
+  orgId: string,
+  where: SQL | undefined,
+): Promise<ScreenPlace[]> {
   const { id, name, location_id, tag_ids, assigned_id } = screens;
   return db
     .select({ id, name, location_id, tag_ids, assigned_id, time_zone: locations.time_zone })

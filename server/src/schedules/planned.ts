@@ -28,7 +28,9 @@ export async function withPlans<P extends Place>(
     }),
     describe: (contentId) => {
       const programme = programmes.get(contentId ?? '');
-      return programme ? { type: programme.entry.type, id: programme.entry.id, name: programme.name } : null;
+      return programme
+        ? { type: programme.entry.type, id: programme.entry.id, name: programme.name }
+        : null;
     },
   };
 }

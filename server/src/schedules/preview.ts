@@ -1,6 +1,10 @@
 // The timeline of a screen, or of what a whole location shares.
 import type { SchedulePreview } from '@signage/core/schedules/answers';
-import { MAX_PREVIEW_DAYS, MAX_PREVIEW_RULE_DAYS, type PreviewRequest } from '@signage/core/schedules/api';
+import {
+  MAX_PREVIEW_DAYS,
+  MAX_PREVIEW_RULE_DAYS,
+  type PreviewRequest,
+} from '@signage/core/schedules/api';
 import { DAY_MS } from '@signage/core/schedules/calendar';
 import { timeline } from '@signage/core/schedules/engine';
 import { instantAt } from '@signage/core/schedules/wallClock';
@@ -15,7 +19,11 @@ import { barePlace, screenPlace, screenPlaces, sharedPlace } from './places';
 import { withPlans } from './planned';
 
 /** The place to draw, then the screens that it stands for. */
-async function placesFor(db: Db, orgId: string, request: PreviewRequest): Promise<[Place, ...Place[]]> {
+async function placesFor(
+  db: Db,
+  orgId: string,
+  request: PreviewRequest,
+): Promise<[Place, ...Place[]]> {
   const { screen_id, location_id = '' } = request;
   if (screen_id) return [await screenPlace(db, orgId, screen_id)];
   const bare = await barePlace(db, orgId, location_id);
@@ -30,7 +38,8 @@ function spanOf(request: PreviewRequest, zone: string): { from: number; to: numb
   const to = instantOf(request.to, '24:00');
   const days = Math.round((to - from) / DAY_MS);
   if (to <= from) throw invalid('The end must be later than the start', 'to');
-  if (days > MAX_PREVIEW_DAYS) throw invalid(`Preview at most ${MAX_PREVIEW_DAYS} days at a time`, 'to');
+  if (days > MAX_PREVIEW_DAYS)
+    throw invalid(`Preview at most ${MAX_PREVIEW_DAYS} days at a time`, 'to');
   return { from, to, days };
 }
 

@@ -13,7 +13,11 @@ import { targetId, targetType } from './targets';
 const MAX_WORDS = 8;
 
 function mentions(orgId: string, word: string): SQL | undefined {
-  const named = (...tables: (typeof playlists | typeof layouts | typeof screens | typeof locations | typeof tags)[]): SQL =>
+  const named = (
+    ...tables: (
+      typeof playlists | typeof layouts | typeof screens | typeof locations | typeof tags
+    )[]
+  ): SQL =>
     sql.join(
       tables.map(
         (table) =>

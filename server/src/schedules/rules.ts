@@ -1,5 +1,11 @@
 // Creates, changes and deletes rules, and tells the screens that they reach.
-import { MAX_RULES, inputOf, ruleInput, type RuleInput, type ScheduleRule } from '@signage/core/schedules/rule';
+import {
+  MAX_RULES,
+  inputOf,
+  ruleInput,
+  type RuleInput,
+  type ScheduleRule,
+} from '@signage/core/schedules/rule';
 import { and, eq, or, type SQL } from 'drizzle-orm';
 import { withContentLock } from '../content/lock';
 import { requireContent } from '../content/lookup';
@@ -26,13 +32,20 @@ export async function columnsOf(db: Db, orgId: string, input: RuleInput): Promis
   return { ...rest, ...target };
 }
 
-export async function createRule(services: Services, orgId: string, input: RuleInput): Promise<ScheduleRule> {
+export async function createRule(
+  services: Services,
+  orgId: string,
+  input: RuleInput,
+): Promise<ScheduleRule> {
   const { db, clock } = services;
   return withContentLock(db, orgId, async (tx) => {
     const columns = await columnsOf(tx, orgId, input);
     if ((await tx.$count(rules, eq(rules.org_id, orgId))) >= MAX_RULES) {
       const most = MAX_RULES.toLocaleString('en');
-      throw conflict('too_many_rules', `An organisation can have ${most} rules. Delete some that have ended`);
+      throw conflict(
+        'too_many_rules',
+        `An organisation can have ${most} rules. Delete some that have ended`,
+      );
     }
     const values = { ...columns, org_id: orgId, created_at: clock.iso() };
     const { id } = only(await tx.insert(rules).values(values).returning({ id: rules.id }));

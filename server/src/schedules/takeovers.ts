@@ -44,7 +44,10 @@ export function runningTakeovers({ db, clock }: Services, orgId: string): Promis
 }
 
 async function requireLocations(db: Db, orgId: string, ids: string[]): Promise<void> {
-  const owned = await db.$count(locations, and(eq(locations.org_id, orgId), among(locations.id, ids)));
+  const owned = await db.$count(
+    locations,
+    and(eq(locations.org_id, orgId), among(locations.id, ids)),
+  );
   if (owned < new Set(ids).size) throw notFound('Location');
 }
 
@@ -72,7 +75,12 @@ export async function startTakeover(
       starts_at: new Date(now).toISOString(),
       ends_at: minutes === null ? null : new Date(now + minutes * MINUTE_MS).toISOString(),
     };
-    const { id } = only(await tx.insert(takeovers).values({ ...input, ...times, org_id: orgId }).returning());
+    const { id } = only(
+      await tx
+        .insert(takeovers)
+        .values({ ...input, ...times, org_id: orgId })
+        .returning(),
+    );
     await touchScreens(services, tx, orgId, reachedByTakeover(input));
     return only(await selectTakeovers(tx, eq(takeovers.id, id)));
   });

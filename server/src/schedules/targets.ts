@@ -36,7 +36,8 @@ export async function requireTarget(db: Db, orgId: string, target: Target): Prom
     return none;
   }
   const [table, noun] = OWNERS[type];
-  const exists = id !== null && (await db.$count(table, and(eq(table.org_id, orgId), eq(table.id, id))));
+  const exists =
+    id !== null && (await db.$count(table, and(eq(table.org_id, orgId), eq(table.id, id))));
   if (!exists) throw notFound(noun);
   return { ...none, [`${type}_id`]: id };
 }

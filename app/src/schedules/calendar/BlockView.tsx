@@ -41,7 +41,8 @@ export function BlockView(props: Props): ReactElement {
   for (let minute = 0; minute < block.end - 60; minute += REPEAT_MINUTES) {
     if (minute >= block.start + REPEAT_MINUTES / 2) labelsAt.push(minute);
   }
-  const addRule = (y: number): void => onGap?.(date, windowAt(block, block.start + y / heightOf(1)));
+  const addRule = (y: number): void =>
+    onGap?.(date, windowAt(block, block.start + y / heightOf(1)));
 
   return (
     <Spot
@@ -73,7 +74,11 @@ export function BlockView(props: Props): ReactElement {
               {nameOf(block)}
             </Text>
             {!narrow && (
-              <Text variant="bodySmall" numberOfLines={1} maxFontSizeMultiplier={1.3} style={[styles.detail, { color }]}>
+              <Text
+                variant="bodySmall"
+                numberOfLines={1}
+                maxFontSizeMultiplier={1.3}
+                style={[styles.detail, { color }]}>
                 {detailOf(block)}
               </Text>
             )}

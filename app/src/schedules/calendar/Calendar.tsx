@@ -14,14 +14,14 @@ import { Legend } from './Legend';
 import { MonthGrid } from './MonthGrid';
 import { datesOf, type Span } from './spans';
 import { tintsFor } from './tints';
-import type { PreviewQuery } from './usePreview';
+import type { TimelineQuery } from './useTimeline';
 import { WeekHeader } from './WeekHeader';
 
 type Props = CalendarTaps & {
   span: Span;
   date: string;
   now: WallTime;
-  preview: PreviewQuery;
+  preview: TimelineQuery;
   /** The time to bring into view. Now, unless given. */
   focus?: string;
   onDate: (date: string) => void;

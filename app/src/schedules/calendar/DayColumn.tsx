@@ -42,7 +42,10 @@ export function DayColumn({ day, now, ...shared }: Props): ReactElement {
           accessible
           role="img"
           aria-label={t('schedules.calendar.now', { time: now.time })}
-          style={[styles.now, { top: heightOf(minuteOf(now.time)), backgroundColor: colors.error }]}>
+          style={[
+            styles.now,
+            { top: heightOf(minuteOf(now.time)), backgroundColor: colors.error },
+          ]}>
           <View style={[styles.dot, { backgroundColor: colors.error }]} />
         </View>
       )}

@@ -25,7 +25,11 @@ export function HourGrid({ openAt, children }: Props): ReactElement {
     scroller.current?.scrollTo({ y: heightOf(openAt), animated: false });
   };
   return (
-    <ScrollView ref={scroller} tabIndex={0} onContentSizeChange={open} contentContainerStyle={styles.body}>
+    <ScrollView
+      ref={scroller}
+      tabIndex={0}
+      onContentSizeChange={open}
+      contentContainerStyle={styles.body}>
       <View>
         {HOURS.map((minute) => (
           <View key={minute} aria-hidden style={[styles.hour, { top: heightOf(minute) - 8 }]}>
@@ -47,8 +51,20 @@ export function HourGrid({ openAt, children }: Props): ReactElement {
 const styles = StyleSheet.create({
   // The last hours scroll clear of the floating button.
   body: { paddingTop: space.md, paddingBottom: 88, paddingRight: space.sm },
-  hour: { position: 'absolute', left: 0, right: 0, height: 16, flexDirection: 'row', alignItems: 'center' },
-  time: { width: RULER_WIDTH, textAlign: 'center', letterSpacing: 0, fontVariant: ['tabular-nums'] },
+  hour: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    height: 16,
+    flexDirection: 'row',
+    alignItems: 'center',
+  },
+  time: {
+    width: RULER_WIDTH,
+    textAlign: 'center',
+    letterSpacing: 0,
+    fontVariant: ['tabular-nums'],
+  },
   line: { flex: 1, height: 1 },
   columns: { flexDirection: 'row', marginLeft: RULER_WIDTH },
 });

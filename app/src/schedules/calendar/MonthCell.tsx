@@ -58,7 +58,10 @@ export function MonthCell({ date, today, outside, day, tintOf, onPress }: Props)
             numberOfLines={1}
             ellipsizeMode="clip"
             maxFontSizeMultiplier={1.2}
-            style={[styles.name, { color: tintOf(id).main, backgroundColor: tintOf(id).container }]}>
+            style={[
+              styles.name,
+              { color: tintOf(id).main, backgroundColor: tintOf(id).container },
+            ]}>
             {name}
           </Text>
         ))}

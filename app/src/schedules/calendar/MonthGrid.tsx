@@ -21,7 +21,9 @@ type Props = {
 
 export function MonthGrid({ date: shown, days, onOpenDay, ...shared }: Props): ReactElement {
   const dates = datesOf(shown, 'month');
-  const weeks = Array.from({ length: dates.length / 7 }, (_, week) => dates.slice(week * 7, week * 7 + 7));
+  const weeks = Array.from({ length: dates.length / 7 }, (_, week) =>
+    dates.slice(week * 7, week * 7 + 7),
+  );
   return (
     <ScrollView contentContainerStyle={styles.month}>
       <View aria-hidden style={styles.week}>

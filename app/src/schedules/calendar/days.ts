@@ -41,7 +41,9 @@ function merge(parts: (Minutes & { rule: Loser })[]): Shadow[] {
 export function layOut(preview: SchedulePreview): Map<string, CalendarDay> {
   const { segments, time_zone } = preview;
   const names = new Map(preview.content.map(({ id, name }) => [id, name]));
-  const rules = new Map(preview.rules.map((rule) => [rule.id, { ...rule, windows: windowsOf(rule) }]));
+  const rules = new Map(
+    preview.rules.map((rule) => [rule.id, { ...rule, windows: windowsOf(rule) }]),
+  );
   const timed = segments.map((segment) => ({
     segment,
     from: Date.parse(segment.start),
@@ -63,7 +65,13 @@ export function layOut(preview: SchedulePreview): Map<string, CalendarDay> {
       if (last?.segment === segment) last.end = end;
       else {
         const name = names.get(segment.content_id ?? '') ?? null;
-        day.blocks.push({ start, end, segment, name, priority: rules.get(segment.rule_id ?? '')?.priority });
+        day.blocks.push({
+          start,
+          end,
+          segment,
+          name,
+          priority: rules.get(segment.rule_id ?? '')?.priority,
+        });
       }
 
       const addLoser = (id: string, empty: boolean): void => {
@@ -71,14 +79,19 @@ export function layOut(preview: SchedulePreview): Map<string, CalendarDay> {
         for (const window of rule?.windows ?? []) {
           const part = { start: Math.max(start, window.start), end: Math.min(end, window.end) };
           if (part.start >= part.end || !opensOn(window, stretch.day)) continue;
-          day.losers.push({ ...part, rule: { id, empty, name: names.get(rule?.content_id ?? '') ?? '' } });
+          day.losers.push({
+            ...part,
+            rule: { id, empty, name: names.get(rule?.content_id ?? '') ?? '' },
+          });
         }
       };
       for (const id of segment.empty_rule_ids) addLoser(id, true);
       for (const id of segment.hidden_rule_ids) addLoser(id, false);
     }
   }
-  return new Map([...days].map(([date, { blocks, losers }]) => [date, { blocks, shadows: merge(losers) }]));
+  return new Map(
+    [...days].map(([date, { blocks, losers }]) => [date, { blocks, shadows: merge(losers) }]),
+  );
 }
 
 /** Whether nothing is scheduled there, so the assigned content or the idle image fills in. */

@@ -13,7 +13,12 @@ const LEAST_HEIGHT = 6;
 export function frameOf({ start, end }: Minutes): ViewStyle & { height: number } {
   const height = Math.max(heightOf(end - start) - 1, LEAST_HEIGHT);
   // A short block lies above the longer one that its least height runs into.
-  return { position: 'absolute', top: heightOf(start), height, zIndex: height > LEAST_HEIGHT ? 0 : 1 };
+  return {
+    position: 'absolute',
+    top: heightOf(start),
+    height,
+    zIndex: height > LEAST_HEIGHT ? 0 : 1,
+  };
 }
 
 /** Each is absent where the calendar is only looked at. */

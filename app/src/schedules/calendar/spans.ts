@@ -8,7 +8,9 @@ export const SPANS = ['day', 'week', 'month'] as const;
 export type Span = (typeof SPANS)[number];
 
 export const step = (date: string, span: Span, by: number): string =>
-  DateTime.fromISO(date, { zone: 'utc' }).plus({ [span]: by }).toISODate() ?? date;
+  DateTime.fromISO(date, { zone: 'utc' })
+    .plus({ [span]: by })
+    .toISODate() ?? date;
 
 /** The whole weeks around a span. A day fetches its week, so that its neighbours open at once. */
 export function weeksAround(date: string, span: Span): { from: string; to: string } {

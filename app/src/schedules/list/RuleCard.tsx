@@ -41,7 +41,10 @@ export function RuleCard({ rule }: Props): ReactElement {
           ) : (
             <Pill {...LOOKS[state]} label={t(`schedules.list.${state}`)} />
           )}
-          <Pill icon={PLACE_ICONS[rule.target_type]} label={rule.target_name ?? t('schedules.allScreens')} />
+          <Pill
+            icon={PLACE_ICONS[rule.target_type]}
+            label={rule.target_name ?? t('schedules.allScreens')}
+          />
           <Pill label={t('schedules.priority', { priority })} />
         </View>
       </TintedCard>

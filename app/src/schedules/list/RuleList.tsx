@@ -11,20 +11,32 @@ import { RuleCard } from './RuleCard';
 import type { RuleListState } from './useRuleList';
 
 type Props = RuleListState & {
-  /** Narrows the list to the place or the content that it was opened for. */
-  only: { name: string; active: boolean; toggle: () => void } | undefined;
+  /** Narrows the list to the place whose calendar is on show. */
+  only?: { name: string; active: boolean; toggle: () => void };
 };
 
 export function RuleList({ list, counts, only, ...filters }: Props): ReactElement {
   const { search, state } = filters;
   const empty =
     search || state
-      ? { icon: 'magnify', title: t('schedules.list.noneMatch'), hint: t('schedules.list.noneMatchHint') }
-      : { icon: 'calendar-clock', title: t('schedules.list.empty'), hint: t('schedules.list.emptyHint') };
+      ? {
+          icon: 'magnify',
+          title: t('schedules.list.noneMatch'),
+          hint: t('schedules.list.noneMatchHint'),
+        }
+      : {
+          icon: 'calendar-clock',
+          title: t('schedules.list.empty'),
+          hint: t('schedules.list.emptyHint'),
+        };
   return (
     <>
       <View style={styles.toolbar}>
-        <SearchField label={t('schedules.list.search')} value={search} onChange={filters.setSearch} />
+        <SearchField
+          label={t('schedules.list.search')}
+          value={search}
+          onChange={filters.onSearch}
+        />
         <FilterBar>
           {only && (
             <FilterButton
@@ -44,7 +56,12 @@ export function RuleList({ list, counts, only, ...filters }: Props): ReactElemen
           ))}
         </FilterBar>
       </View>
-      <PagedList cards list={list} empty={empty} renderItem={({ item }) => <RuleCard rule={item} />} />
+      <PagedList
+        cards
+        list={list}
+        empty={empty}
+        renderItem={({ item }) => <RuleCard rule={item} />}
+      />
     </>
   );
 }

@@ -6,15 +6,19 @@ import { idsOf, type Place } from '../places';
 import { SCHEDULE_INPUTS } from '../resources';
 import { weeksAround, type Span } from './spans';
 
-export type PreviewQuery = Loadable & { data: SchedulePreview | undefined };
+export type TimelineQuery = Loadable & { data: SchedulePreview | undefined };
 
 /** What plays at a place in the weeks around a date. Asks nothing until there is a place. */
-export function usePreview(
+export function useTimeline(
   place: Place | null | undefined,
   span: Span,
   date: string,
   draft?: DraftRule,
-): PreviewQuery {
+): TimelineQuery {
   const body = { ...(place && idsOf(place)), ...weeksAround(date, span), draft };
-  return useApiQuery(forecastRoutes.preview, { body }, { enabled: !!place, alsoOn: SCHEDULE_INPUTS });
+  return useApiQuery(
+    forecastRoutes.preview,
+    { body },
+    { enabled: !!place, alsoOn: SCHEDULE_INPUTS },
+  );
 }
