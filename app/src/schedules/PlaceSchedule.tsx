@@ -39,16 +39,23 @@ export function PlaceSchedule(ids: PlaceIds): ReactElement {
   useEffect(() => forgetLastSaved, []);
 
   const addRule = (): void =>
-    nav.push('ScheduleRule', { ...(place && idsOf(place)), date: date > now.date ? date : undefined });
+    nav.push('ScheduleRule', {
+      ...(place && idsOf(place)),
+      date: date > now.date ? date : undefined,
+    });
   const showNow = (): void =>
     nav.push('ShowNow', place?.type === 'screen' ? { screen_ids: [place.id] } : undefined);
-  const only = place ? { name: place.name, active: onlyHere, toggle: () => setOnlyHere(!onlyHere) } : undefined;
+  const only = place
+    ? { name: place.name, active: onlyHere, toggle: () => setOnlyHere(!onlyHere) }
+    : undefined;
   const calendars = SPANS.map((each) => ({
     label: t(`schedules.tab.${each}`),
     content: (
       <View style={styles.section}>
         <Loaded query={placeQuery}>
-          {(shown) => <CalendarSection place={shown} span={each} date={date} now={now} onDate={setDate} />}
+          {(shown) => (
+            <CalendarSection place={shown} span={each} date={date} now={now} onDate={setDate} />
+          )}
         </Loaded>
       </View>
     ),
@@ -68,18 +75,37 @@ export function PlaceSchedule(ids: PlaceIds): ReactElement {
         <>
           <View style={styles.controls}>
             <PlaceButton place={place} onChange={(next) => nav.setParams(next)} />
-            <EditButton mode="text" icon="lightning-bolt" label={t('schedules.now.title')} onPress={showNow} />
+            <EditButton
+              mode="text"
+              icon="lightning-bolt"
+              label={t('schedules.now.title')}
+              onPress={showNow}
+            />
           </View>
-          {saved && <DeliveryProgress of={screensOf(saved)} label={saved.content_name} onDismiss={forgetLastSaved} />}
+          {saved && (
+            <DeliveryProgress
+              of={screensOf(saved)}
+              label={saved.content_name}
+              onDismiss={forgetLastSaved}
+            />
+          )}
         </>
       }
       fab={<EditFab label={t('schedules.addRule')} onPress={addRule} />}>
-      <SectionTabs onChange={setTab} sections={[...calendars, { label: t('schedules.tab.rules'), content: list }]} />
+      <SectionTabs
+        onChange={setTab}
+        sections={[...calendars, { label: t('schedules.tab.rules'), content: list }]}
+      />
     </Page>
   );
 }
 
 const styles = StyleSheet.create({
-  controls: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: space.sm },
+  controls: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: space.sm,
+  },
   section: { flex: 1 },
 });

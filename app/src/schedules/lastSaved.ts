@@ -7,7 +7,10 @@ export const useLastSaved = create<{ rule?: ScheduleRule }>(() => ({}));
 
 export const forgetLastSaved = (): void => useLastSaved.setState({ rule: undefined });
 
-export function screensOf({ target_type, target_id }: Pick<RuleInput, 'target_type' | 'target_id'>): ScreenSelection {
+export function screensOf({
+  target_type,
+  target_id,
+}: Pick<RuleInput, 'target_type' | 'target_id'>): ScreenSelection {
   if (target_id === null) return { filter: {} };
   if (target_type === 'screen') return { screen_ids: [target_id] };
   return { filter: target_type === 'tag' ? { tag_id: target_id } : { location_id: target_id } };

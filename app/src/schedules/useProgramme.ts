@@ -8,6 +8,8 @@ import { useApiQuery, type Loadable } from '../services/api/hooks';
 export function useProgramme(id = ''): Loadable & { data: PickedProgramme | undefined } {
   const playlist = useApiQuery(playlistRoutes.get, { params: { id } }, { enabled: id !== '' });
   const layout = useApiQuery(layoutRoutes.get, { params: { id } }, { enabled: isGone(playlist) });
-  const [type, query] = layout.isFetched ? (['layout', layout] as const) : (['playlist', playlist] as const);
+  const [type, query] = layout.isFetched
+    ? (['layout', layout] as const)
+    : (['playlist', playlist] as const);
   return { ...query, data: query.data && { type, id, name: query.data.name } };
 }

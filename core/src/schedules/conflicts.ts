@@ -12,7 +12,10 @@ import { type DailyWindow, windowsOf } from './windows';
 const NAMED_SCREENS = 3;
 
 export type Clash = Omit<Conflict, 'rule'> & { rule_id: string };
-export type Findings = Omit<ConflictReport, 'screen_count' | 'sample_screen_id' | 'hides' | 'hidden_by'> & {
+export type Findings = Omit<
+  ConflictReport,
+  'screen_count' | 'sample_screen_id' | 'hides' | 'hidden_by'
+> & {
   hides: Clash[];
   hidden_by: Clash[];
 };

@@ -19,6 +19,6 @@ export function useTimeline(
   return useApiQuery(
     forecastRoutes.preview,
     { body },
-    { enabled: !!place, alsoOn: SCHEDULE_INPUTS },
+    { enabled: !!place, live: !!draft, alsoOn: SCHEDULE_INPUTS },
   );
 }

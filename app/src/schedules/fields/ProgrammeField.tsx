@@ -15,7 +15,12 @@ export function ProgrammeField({ value, onChange, ...field }: Props): ReactEleme
   const [open, setOpen] = useState(false);
   return (
     <>
-      <ChoiceField {...field} label={t('schedules.rule.content')} value={value?.name} onPress={() => setOpen(true)} />
+      <ChoiceField
+        {...field}
+        label={t('schedules.rule.content')}
+        value={value?.name}
+        onPress={() => setOpen(true)}
+      />
       {open && (
         <ProgrammePicker
           selectedId={value?.id}

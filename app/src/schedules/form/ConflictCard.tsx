@@ -21,28 +21,43 @@ const TIMES_SHOWN = 3;
 export function ConflictCard({ conflict, priority, loses }: Props): ReactElement {
   const nav = useNav();
   const { rule, when, whole, screen_count, screen_names } = conflict;
-  const ranks = { winner: Math.max(priority, rule.priority), loser: Math.min(priority, rule.priority) };
+  const ranks = {
+    winner: Math.max(priority, rule.priority),
+    loser: Math.min(priority, rule.priority),
+  };
   return (
     <TintedCard
       tone={loses || whole ? 'warning' : undefined}
       onPress={() => nav.push('ScheduleRule', { id: rule.id })}
       style={styles.card}>
       <Text variant="titleSmall">
-        {t(loses ? 'schedules.conflicts.hiddenByOne' : 'schedules.conflicts.hidesOne', { name: rule.content_name })}
+        {t(loses ? 'schedules.conflicts.hiddenByOne' : 'schedules.conflicts.hidesOne', {
+          name: rule.content_name,
+        })}
       </Text>
-      {when.slice(0, TIMES_SHOWN).map(sayTiming).map((time) => (
-        <Text key={time} variant="bodyMedium">
-          {time}
-        </Text>
-      ))}
+      {when
+        .slice(0, TIMES_SHOWN)
+        .map(sayTiming)
+        .map((time) => (
+          <Text key={time} variant="bodyMedium">
+            {time}
+          </Text>
+        ))}
       {when.length > TIMES_SHOWN && (
         <Hint>{t('schedules.conflicts.moreTimes', { count: when.length - TIMES_SHOWN })}</Hint>
       )}
       {screen_count > 0 && (
-        <Hint small>{t('schedules.conflicts.on', { screens: sayList(screen_names, screen_count) })}</Hint>
+        <Hint small>
+          {t('schedules.conflicts.on', { screens: sayList(screen_names, screen_count) })}
+        </Hint>
       )}
       <Hint small>
-        {t(priority === rule.priority ? 'schedules.conflicts.byAge' : 'schedules.conflicts.byPriority', ranks)}
+        {t(
+          priority === rule.priority
+            ? 'schedules.conflicts.byAge'
+            : 'schedules.conflicts.byPriority',
+          ranks,
+        )}
       </Hint>
       {whole && (
         <Text variant="labelLarge">

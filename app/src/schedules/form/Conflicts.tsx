@@ -23,7 +23,10 @@ function sayStart({ first_play, screen_count }: ConflictReport): string | null {
   const screens = t('schedules.screens', { count: screen_count });
   return Date.parse(first_play.at) < now + AT_ONCE_MS
     ? t('schedules.conflicts.playsNow', { screens })
-    : t('schedules.conflicts.firstPlay', { screens, moment: sayMoment(first_play.at, first_play.time_zone, now) });
+    : t('schedules.conflicts.firstPlay', {
+        screens,
+        moment: sayMoment(first_play.at, first_play.time_zone, now),
+      });
 }
 
 export function Conflicts({ draft, query }: Props): ReactElement {
@@ -51,8 +54,12 @@ export function Conflicts({ draft, query }: Props): ReactElement {
       ) : (
         <Hint>{sayStart(report)}</Hint>
       )}
-      {shut_out_count > 0 && <Notice {...warning} text={t('schedules.conflicts.shutOut', { count: shut_out_count })} />}
-      {report.sometimes_empty && <Notice {...warning} text={t('schedules.conflicts.sometimesEmpty')} />}
+      {shut_out_count > 0 && (
+        <Notice {...warning} text={t('schedules.conflicts.shutOut', { count: shut_out_count })} />
+      )}
+      {report.sometimes_empty && (
+        <Notice {...warning} text={t('schedules.conflicts.sometimesEmpty')} />
+      )}
       {[...hidden_by.items, ...hides.items].map((conflict, index) => (
         <ConflictCard
           key={conflict.rule.id}

@@ -28,13 +28,19 @@ export function DraftPreview({ draft, report, onClose }: Props): ReactElement {
 
   const now = wallTime(useNow(), place?.time_zone ?? phoneZone());
   const [overlap] = clash?.when ?? [];
-  const first = report.first_play && wallTime(Date.parse(report.first_play.at), report.first_play.time_zone);
+  const first =
+    report.first_play && wallTime(Date.parse(report.first_play.at), report.first_play.time_zone);
   const [date, setDate] = useState(overlap?.start_date ?? first?.date ?? draft.start_date);
   const [span, setSpan] = useState<Span>('day');
   const timeline = useTimeline(place, span, date, draft);
 
   return (
-    <Sheet tall title={place ? t('schedules.rule.previewOn', { name: place.name }) : t('schedules.rule.preview')} onClose={onClose}>
+    <Sheet
+      tall
+      title={
+        place ? t('schedules.rule.previewOn', { name: place.name }) : t('schedules.rule.preview')
+      }
+      onClose={onClose}>
       {place === undefined && <NotLoaded query={placeQuery} />}
       {place === null && (
         <EmptyState
@@ -72,4 +78,6 @@ export function DraftPreview({ draft, report, onClose }: Props): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ spans: { paddingHorizontal: space.lg, paddingBottom: space.xs } });
+const styles = StyleSheet.create({
+  spans: { paddingHorizontal: space.lg, paddingBottom: space.xs },
+});

@@ -10,7 +10,11 @@ import { radius, useTheme } from '../../theme';
 import { FieldGroup } from '../fields/FieldGroup';
 import type { RuleFieldProps } from './ruleValues';
 
-export function PriorityField({ values: { priority }, disabled, onChange }: RuleFieldProps): ReactElement {
+export function PriorityField({
+  values: { priority },
+  disabled,
+  onChange,
+}: RuleFieldProps): ReactElement {
   const { colors } = useTheme();
   const stepper = (
     <View style={[styles.stepper, { borderColor: colors.outline }]}>

@@ -20,7 +20,14 @@ type Props = {
   onSave: () => void;
 };
 
-export function RuleFooter({ sentence, problem, report, saving, onPreview, onSave }: Props): ReactElement {
+export function RuleFooter({
+  sentence,
+  problem,
+  report,
+  saving,
+  onPreview,
+  onSave,
+}: Props): ReactElement {
   return (
     <>
       {problem ? (
@@ -41,7 +48,12 @@ export function RuleFooter({ sentence, problem, report, saving, onPreview, onSav
           onPress={() => onPreview?.()}
           style={styles.button}
         />
-        <EditButton label={t('common.action.save')} loading={saving} onPress={onSave} style={styles.button} />
+        <EditButton
+          label={t('common.action.save')}
+          loading={saving}
+          onPress={onSave}
+          style={styles.button}
+        />
       </View>
     </>
   );

@@ -59,7 +59,9 @@ export function RuleForm({ start, saved }: Props): ReactElement {
         />
       }>
       <ScrollBody>
-        {saved?.paused && <Notice tone="warning" icon="pause" text={t('schedules.rule.pausedNotice')} />}
+        {saved?.paused && (
+          <Notice tone="warning" icon="pause" text={t('schedules.rule.pausedNotice')} />
+        )}
         <ProgrammeField
           value={content}
           error={errors.content_id}

@@ -14,7 +14,11 @@ import { startAfresh, startFromRule } from './ruleValues';
 export function RuleView({ route }: ViewProps<'ScheduleRule'>): ReactElement {
   const params = route.params ?? {};
   const sourceId = params.id ?? params.copy_of;
-  const rule = useApiQuery(ruleRoutes.get, { params: { id: sourceId ?? '' } }, { enabled: !!sourceId });
+  const rule = useApiQuery(
+    ruleRoutes.get,
+    { params: { id: sourceId ?? '' } },
+    { enabled: !!sourceId },
+  );
   const place = usePlace(params);
   const content = useProgramme(params.content_id);
 

@@ -11,9 +11,19 @@ import { ChoiceChips } from '../fields/ChoiceChips';
 import { FieldGroup } from '../fields/FieldGroup';
 import type { RuleFieldProps, TargetLabel } from './ruleValues';
 
-type Props = RuleFieldProps & { name: string | undefined; onLabel: (label: TargetLabel | undefined) => void };
+type Props = RuleFieldProps & {
+  name: string | undefined;
+  onLabel: (label: TargetLabel | undefined) => void;
+};
 
-export function TargetField({ values, errors, disabled, name, onChange, onLabel }: Props): ReactElement {
+export function TargetField({
+  values,
+  errors,
+  disabled,
+  name,
+  onChange,
+  onLabel,
+}: Props): ReactElement {
   const { target_type: type, target_id } = values;
   // The type changes only once something is picked, so closing a picker loses nothing.
   const [picking, setPicking] = useState<TargetType>();

@@ -16,7 +16,9 @@ const DAYPART_NAMES = Object.keys(DAYPARTS) as (keyof typeof DAYPARTS)[];
 
 export function TimingFields({ values, errors, disabled, onChange }: RuleFieldProps): ReactElement {
   const daypart = DAYPART_NAMES.find(
-    (name) => DAYPARTS[name].start_time === values.start_time && DAYPARTS[name].end_time === values.end_time,
+    (name) =>
+      DAYPARTS[name].start_time === values.start_time &&
+      DAYPARTS[name].end_time === values.end_time,
   );
   const bind = <K extends 'start_time' | 'end_time' | 'start_date' | 'end_date'>(field: K) => ({
     value: values[field],
@@ -35,7 +37,11 @@ export function TimingFields({ values, errors, disabled, onChange }: RuleFieldPr
           disabled={disabled}
           onChange={(name) => onChange({ weekdays: DAY_PRESETS[name] })}
         />
-        <WeekdayChips value={values.weekdays} disabled={disabled} onChange={(weekdays) => onChange({ weekdays })} />
+        <WeekdayChips
+          value={values.weekdays}
+          disabled={disabled}
+          onChange={(weekdays) => onChange({ weekdays })}
+        />
         <FieldNote error={errors.weekdays} />
       </FieldGroup>
       <FieldGroup title={t('schedules.rule.time')}>
@@ -60,10 +66,19 @@ export function TimingFields({ values, errors, disabled, onChange }: RuleFieldPr
       <FieldGroup title={t('schedules.rule.dates')}>
         <FieldPair>
           <DateField label={t('schedules.rule.startDate')} {...bind('start_date')} />
-          <DateField label={t('schedules.rule.endDate')} placeholder={t('schedules.rule.noEnd')} {...bind('end_date')} />
+          <DateField
+            label={t('schedules.rule.endDate')}
+            placeholder={t('schedules.rule.noEnd')}
+            {...bind('end_date')}
+          />
         </FieldPair>
         {values.end_date !== null && !disabled && (
-          <Button mode="text" icon="close" label={t('schedules.rule.clearEnd')} onPress={() => onChange({ end_date: null })} />
+          <Button
+            mode="text"
+            icon="close"
+            label={t('schedules.rule.clearEnd')}
+            onPress={() => onChange({ end_date: null })}
+          />
         )}
       </FieldGroup>
     </>

@@ -1,5 +1,11 @@
 // What the rule form starts from.
-import { EVERY_DAY, inputOf, USUAL_PRIORITY, type RuleInput, type ScheduleRule } from '@signage/core/schedules/rule';
+import {
+  EVERY_DAY,
+  inputOf,
+  USUAL_PRIORITY,
+  type RuleInput,
+  type ScheduleRule,
+} from '@signage/core/schedules/rule';
 import { localDate } from '@signage/core/schedules/wallClock';
 import type { PickedProgramme } from '../../content/ProgrammePicker';
 import { phoneZone } from '../../services/format';
@@ -43,7 +49,11 @@ export function startFromRule(rule: ScheduleRule): RuleStart {
   };
 }
 
-export function startAfresh(params: RuleParams, place: Place | null, content: PickedProgramme | undefined): RuleStart {
+export function startAfresh(
+  params: RuleParams,
+  place: Place | null,
+  content: PickedProgramme | undefined,
+): RuleStart {
   return {
     values: {
       target_type: place?.type ?? 'organization',

@@ -10,6 +10,6 @@ export function useConflicts(draft: DraftRule | undefined): UseQueryResult<Confl
   return useApiQuery(
     forecastRoutes.conflicts,
     { body: { draft: draft as DraftRule } },
-    { enabled: draft !== undefined, keepPrevious: true, alsoOn: SCHEDULE_INPUTS },
+    { enabled: draft !== undefined, keepPrevious: true, live: true, alsoOn: SCHEDULE_INPUTS },
   );
 }

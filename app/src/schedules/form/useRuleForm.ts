@@ -32,7 +32,9 @@ export function useRuleForm(initial: RuleInput, id: string | undefined): RuleFor
   const parsed = ruleInput.safeParse(values);
   const { isSubmitted } = form.formState;
 
-  const issues = (parsed.error?.issues ?? []).filter(({ path }) => isSubmitted || !NOT_YET.includes(path[0]));
+  const issues = (parsed.error?.issues ?? []).filter(
+    ({ path }) => isSubmitted || !NOT_YET.includes(path[0]),
+  );
   const close = (): void => leave(() => nav.goBack());
   return {
     values,
@@ -50,7 +52,9 @@ export function useRuleForm(initial: RuleInput, id: string | undefined): RuleFor
     },
     // Pausing is an action of its own, which saving must not undo.
     submit: form.submit(async ({ paused: _, ...body }) => {
-      const rule = await (id ? save(ruleRoutes.update, { params: { id }, body }) : save(ruleRoutes.create, { body }));
+      const rule = await (id
+        ? save(ruleRoutes.update, { params: { id }, body })
+        : save(ruleRoutes.create, { body }));
       useLastSaved.setState({ rule });
       toast.success(t('schedules.rule.saved'));
       close();

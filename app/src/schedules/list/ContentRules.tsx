@@ -19,7 +19,12 @@ export function ContentRules({ contentId: content_id }: Props): ReactElement {
       title={t('schedules.title')}
       subtitle={programme.data?.name}
       query={rules.list}
-      fab={<EditFab label={t('schedules.addRule')} onPress={() => nav.push('ScheduleRule', { content_id })} />}>
+      fab={
+        <EditFab
+          label={t('schedules.addRule')}
+          onPress={() => nav.push('ScheduleRule', { content_id })}
+        />
+      }>
       <RuleList {...rules} />
     </Page>
   );

@@ -45,8 +45,16 @@ export function ScreenForecastView({ route }: ViewProps<'ScreenForecast'>): Reac
           return (
             <ScrollBody>
               <FieldPair>
-                <DateField label={t('schedules.why.date')} value={shown.date} onChange={(date) => go({ date })} />
-                <TimeField label={t('schedules.why.time')} value={shown.time} onChange={(time) => go({ time })} />
+                <DateField
+                  label={t('schedules.why.date')}
+                  value={shown.date}
+                  onChange={(date) => go({ date })}
+                />
+                <TimeField
+                  label={t('schedules.why.time')}
+                  value={shown.time}
+                  onChange={(time) => go({ time })}
+                />
               </FieldPair>
               <ContentPreview
                 key={content?.id}
@@ -60,7 +68,12 @@ export function ScreenForecastView({ route }: ViewProps<'ScreenForecast'>): Reac
                 <Reason explanation={explanation} />
               </TintedCard>
               {next && (
-                <Button mode="tonal" icon="skip-next" label={t('schedules.why.skip')} onPress={() => setAt(next.at)} />
+                <Button
+                  mode="tonal"
+                  icon="skip-next"
+                  label={t('schedules.why.skip')}
+                  onPress={() => setAt(next.at)}
+                />
               )}
               {rule && (
                 <Button

@@ -18,7 +18,8 @@ const NOWHERE = { all_screens: false, screen_ids: [], location_ids: [] };
 const toggled = (ids: string[], id: string): string[] =>
   ids.includes(id) ? ids.filter((other) => other !== id) : [...ids, id];
 
-const nameOf = (kind: Kind): string => t(kind === 'all' ? 'schedules.allScreens' : `schedules.now.${kind}`);
+const nameOf = (kind: Kind): string =>
+  t(kind === 'all' ? 'schedules.allScreens' : `schedules.now.${kind}`);
 
 type Props = { form: TakeoverForm };
 
@@ -29,6 +30,7 @@ export function AudienceField({ form: { values, errorOf, change } }: Props): Rea
   const close = (): void => setPicking(undefined);
   const picker = {
     multiple: true,
+    selectedIds: [...screen_ids, ...location_ids],
     onClose: close,
     footer: <Button label={t('common.action.done')} onPress={close} />,
   };
@@ -39,7 +41,9 @@ export function AudienceField({ form: { values, errorOf, change } }: Props): Rea
         choices={KINDS}
         nameOf={nameOf}
         value={kind}
-        onChange={(chosen) => (chosen === 'all' ? change({ ...NOWHERE, all_screens: true }) : setPicking(chosen))}
+        onChange={(chosen) =>
+          chosen === 'all' ? change({ ...NOWHERE, all_screens: true }) : setPicking(chosen)
+        }
       />
       {kind && kind !== 'all' && (
         <ChoiceField
@@ -56,14 +60,12 @@ export function AudienceField({ form: { values, errorOf, change } }: Props): Rea
       {picking === 'screens' && (
         <ScreenPicker
           {...picker}
-          selectedIds={screen_ids}
           onPick={({ id }) => change({ ...NOWHERE, screen_ids: toggled(screen_ids, id) })}
         />
       )}
       {picking === 'locations' && (
         <LocationPicker
           {...picker}
-          selectedIds={location_ids}
           onPick={({ id }) => change({ ...NOWHERE, location_ids: toggled(location_ids, id) })}
         />
       )}

@@ -28,10 +28,22 @@ export function ShowNowView({ route }: ViewProps<'ShowNow'>): ReactElement {
   const footer = composing ? (
     <>
       <FormError message={form.error} />
-      <EditButton icon="lightning-bolt" label={t('schedules.now.title')} loading={form.saving} onPress={form.start} />
+      <EditButton
+        icon="lightning-bolt"
+        label={t('schedules.now.title')}
+        loading={form.saving}
+        onPress={form.start}
+      />
     </>
   ) : (
-    canEdit && <EditButton mode="tonal" icon="plus" label={t('schedules.now.another')} onPress={() => setAdding(true)} />
+    canEdit && (
+      <EditButton
+        mode="tonal"
+        icon="plus"
+        label={t('schedules.now.another')}
+        onPress={() => setAdding(true)}
+      />
+    )
   );
   return (
     <Page title={t('schedules.now.title')} footer={footer}>
@@ -44,12 +56,19 @@ export function ShowNowView({ route }: ViewProps<'ShowNow'>): ReactElement {
         )}
         {running.map((takeover) => (
           <TintedCard key={takeover.id}>
-            <TakeoverHeading takeover={takeover} notes={[t('schedules.screens', { count: takeover.screen_count })]} />
+            <TakeoverHeading
+              takeover={takeover}
+              notes={[t('schedules.screens', { count: takeover.screen_count })]}
+            />
             <DeliveryProgress of={{ takeover_id: takeover.id }} />
           </TintedCard>
         ))}
         {!canEdit && running.length === 0 && (
-          <EmptyState icon="lightning-bolt" title={t('schedules.now.none')} hint={t('schedules.now.noneHint')} />
+          <EmptyState
+            icon="lightning-bolt"
+            title={t('schedules.now.none')}
+            hint={t('schedules.now.noneHint')}
+          />
         )}
       </ScrollBody>
     </Page>

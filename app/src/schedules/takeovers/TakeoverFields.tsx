@@ -51,7 +51,11 @@ export function TakeoverFields({ form }: Props): ReactElement {
           label={t('schedules.now.duration')}
           choices={LENGTHS}
           nameOf={nameOf}
-          value={minutes === undefined ? LENGTHS.find((each) => each === values.duration_minutes) : 'other'}
+          value={
+            minutes === undefined
+              ? LENGTHS.find((each) => each === values.duration_minutes)
+              : 'other'
+          }
           onChange={choose}
         />
         {minutes !== undefined && (
@@ -64,7 +68,11 @@ export function TakeoverFields({ form }: Props): ReactElement {
             onChangeText={type}
           />
         )}
-        <FieldNote hint={t(values.duration_minutes === null ? 'schedules.now.openHint' : 'schedules.now.timedHint')} />
+        <FieldNote
+          hint={t(
+            values.duration_minutes === null ? 'schedules.now.openHint' : 'schedules.now.timedHint',
+          )}
+        />
       </FieldGroup>
     </>
   );

@@ -14,7 +14,10 @@ export type TakeoverForm = {
   start: () => Promise<void>;
 };
 
-export function useTakeoverForm(screenIds: string[] | undefined, onStarted: () => void): TakeoverForm {
+export function useTakeoverForm(
+  screenIds: string[] | undefined,
+  onStarted: () => void,
+): TakeoverForm {
   const blank: TakeoverInput = {
     content_type: 'playlist',
     content_id: '',

@@ -1,22 +1,27 @@
 import { takeoverRoutes } from '@signage/core/schedules/api';
 import type { Takeover } from '@signage/core/schedules/takeover';
 import { useEffect } from 'react';
-import { useApiList } from '../../services/api/hooks';
+import { useApiQuery } from '../../services/api/hooks';
+import { useMessage } from '../../services/realtime/messages';
+import { refreshSoon } from '../../services/realtime/refreshSoon';
+import { useNow } from '../../services/useNow';
 
-const UNCONFIRMED_POLL_MS = 2000;
-const CONFIRMED_POLL_MS = 15_000;
+const CONFIRMATIONS = 'takeover-confirmations';
 
-/** The running takeovers, newest first. Polls while there are any: they end unannounced. */
+/** The running takeovers, newest first. */
 export function useTakeovers(): Takeover[] {
-  const list = useApiList(takeoverRoutes.list, { query: {} }, { alsoOn: ['playlists', 'layouts'] });
-  const { items = [], dataUpdatedAt, refetch } = list;
-  const unconfirmed = items.some((each) => each.confirmed_count < each.screen_count);
-  const running = items.length > 0;
+  const alsoOn = [CONFIRMATIONS, 'playlists', 'layouts'];
+  const { data, refetch } = useApiQuery(takeoverRoutes.list, { query: {} }, { alsoOn });
+  const running = data?.items ?? [];
+  useMessage('screens', () => {
+    if (running.length > 0) refreshSoon(CONFIRMATIONS);
+  });
+
+  // Nothing announces that one has ended. The server is asked, since the phone's clock may be wrong.
+  const now = useNow(5000);
+  const overdue = running.some(({ ends_at }) => ends_at !== null && Date.parse(ends_at) <= now);
   useEffect(() => {
-    if (!running) return;
-    const wait = unconfirmed ? UNCONFIRMED_POLL_MS : CONFIRMED_POLL_MS;
-    const timer = setTimeout(() => void refetch(), wait);
-    return () => clearTimeout(timer);
-  }, [running, unconfirmed, dataUpdatedAt, refetch]);
-  return items;
+    if (overdue) void refetch();
+  }, [overdue, now, refetch]);
+  return running;
 }
