@@ -24,6 +24,18 @@ function momentOf(time: ICAL.Time): Moment {
   return time.zone === ICAL.Timezone.localTimezone ? time.toString().slice(0, 16) : msOf(time);
 }
 
+/** An old daily or weekly series can start whole periods later, just before the span. */
+function lateStart(
+  { freq, interval, count }: ICAL.Recur,
+  start: ICAL.Time,
+  from: number,
+): ICAL.Time {
+  if (count || (freq !== 'DAILY' && freq !== 'WEEKLY')) return start;
+  const days = interval * (freq === 'WEEKLY' ? 7 : 1);
+  const periods = Math.floor((from - msOf(start)) / (days * DAY_MS)) - 2;
+  return periods > 0 ? start.clone().adjust(periods * days, 0, 0, 0) : start;
+}
+
 /** DTSTART, each RDATE and what each RRULE gives, less each EXDATE. */
 function startsOf({ component, startDate }: ICAL.Event, from: number, to: number): ICAL.Time[] {
   const starts = new Map([[msOf(startDate), startDate]]);
@@ -32,7 +44,7 @@ function startsOf({ component, startDate }: ICAL.Event, from: number, to: number
     starts.set(msOf(time), time);
   }
   for (const rule of valuesOf<ICAL.Recur>(component, 'rrule')) {
-    const repeats = rule.iterator(startDate);
+    const repeats = rule.iterator(lateStart(rule, startDate, from));
     for (let time = repeats.next(); time && msOf(time) < to; time = repeats.next()) {
       if (msOf(time) >= from) starts.set(msOf(time), time.clone());
     }

@@ -2,9 +2,7 @@
 import { findSource } from '@signage/content-apps/sources';
 import type { AppDraft } from '@signage/core/apps/api';
 import type { AppContent, AppData } from '@signage/core/content/programme';
-import { LRUCache } from 'lru-cache';
-import type { Outbound, OutboundReply } from '../platform/outbound/outbound';
-import { perServer, type Services } from '../platform/services';
+import type { Services } from '../platform/services';
 import { checkDraft, withoutAddresses } from './config';
 import { load, TRIALS } from './load';
 import { savedDataJson } from './savedData';
@@ -32,23 +30,6 @@ export async function savedData(services: Services, orgId: string, id: string): 
   return JSON.parse(await savedDataJson(services, orgId, id));
 }
 
-/** A form is previewed after each pause in typing, which must not fetch its address each time. */
-const recentOf = perServer(({ outbound }): Pick<Outbound, 'get'> => {
-  const replies = new LRUCache<string, OutboundReply>({
-    ttl: 30_000,
-    ttlAutopurge: true,
-    maxSize: 32e6,
-    sizeCalculation: ({ bytes }) => bytes.length + 1000,
-  });
-  return {
-    async get(address, options) {
-      const reply = replies.get(address) ?? (await outbound.get(address, options));
-      replies.set(address, reply, { noUpdateTTL: true });
-      return reply;
-    },
-  };
-});
-
 /** Bad settings are a 400. A fault in the address, or a warning about it, is `data.error`. */
 export async function previewDraft(
   services: Services,
@@ -61,7 +42,7 @@ export async function previewDraft(
   if (!source) return { content, data: { data: null, fetched_at: null, error: null } };
 
   await services.limits.take(TRIALS, orgId);
-  const loaded = await load(services, source, draft, recentOf(services));
+  const loaded = await load(services, source, draft, true);
   const data =
     loaded.error === null
       ? { data: JSON.parse(loaded.data), fetched_at: loaded.fetched_at, error: loaded.warning }

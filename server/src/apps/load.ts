@@ -1,11 +1,9 @@
 // Running an app's source once, and the row of `app_data` that follows from it.
-import { SourceError } from '@signage/content-apps/contract';
 import type { AnySource } from '@signage/content-apps/sources';
 import type { AppDraft } from '@signage/core/apps/api';
 import type { Limit } from '../platform/limits';
-import type { Outbound } from '../platform/outbound/outbound';
 import type { Services } from '../platform/services';
-import { sourceContext } from './sourceContext';
+import { sourceThreadOf } from './sourceThread';
 
 /** Fetches that an organisation's saves and previews may cause. */
 export const TRIALS: Limit = { name: 'app-trials', max: 600, windowMs: 600_000 };
@@ -23,30 +21,27 @@ export type Loaded =
 const storable = (message: string): string => message.slice(0, 400).replace(/\p{Cc}/gu, ' ');
 
 export async function load(
-  { clock, log, settings, outbound: usual }: Services,
-  source: AnySource,
+  services: Services,
+  { refresh_s }: AnySource,
   { app_key, config }: AppDraft,
-  outbound: Pick<Outbound, 'get'> = usual,
+  preview = false,
 ): Promise<Loaded> {
-  try {
-    const data = await source.load(
-      config,
-      sourceContext(outbound, clock.now(), settings.weatherUrl),
-    );
-    const keepMs = Math.min((data.keep_until ?? 0) - clock.now(), LONGEST_KEEP_MS);
+  const { clock, log } = services;
+  const result = await sourceThreadOf(services)({ app_key, config, preview, now: clock.now() });
+  if ('json' in result) {
+    const keepMs = Math.min((result.keep_until ?? 0) - clock.now(), LONGEST_KEEP_MS);
     return {
       error: null,
-      due_at: clock.iso(Math.max(source.refresh_s * EARLY * 1000, keepMs)),
-      data: JSON.stringify(data),
+      due_at: clock.iso(Math.max(refresh_s * EARLY * 1000, keepMs)),
+      data: result.json,
       fetched_at: clock.iso(),
-      warning: data.warning ? storable(data.warning) : null,
-    };
-  } catch (err) {
-    const worded = err instanceof SourceError;
-    if (!worded) log.warn({ err, app_key }, 'An app’s source failed');
-    return {
-      error: worded ? storable(err.message) : 'What this address gives could not be read',
-      due_at: clock.iso(Math.min(source.refresh_s, RETRY_S) * EARLY * 1000),
+      warning: result.warning ? storable(result.warning) : null,
     };
   }
+  if ('crash' in result) log.warn({ err: result.crash, app_key }, 'An app’s source failed');
+  return {
+    error:
+      'refusal' in result ? storable(result.refusal) : 'What this address gives could not be read',
+    due_at: clock.iso(Math.min(refresh_s, RETRY_S) * EARLY * 1000),
+  };
 }

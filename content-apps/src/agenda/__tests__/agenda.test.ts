@@ -44,6 +44,19 @@ test('repeats keep their local time across a clock change', async () => {
   expect(starts.slice(0, 2)).toEqual(['03-07T14:00', '03-14T13:00']);
 });
 
+test.each([
+  'DAILY;INTERVAL=3',
+  'DAILY;BYDAY=MO,FR',
+  'WEEKLY;INTERVAL=2;BYDAY=SU,TU',
+  'WEEKLY;INTERVAL=3;BYDAY=SU,WE;WKST=SU',
+])('an old series gives the same days as when every repeat is counted: %s', async (rule) => {
+  const from2020 = (more) =>
+    startsOf(put([`DTSTART;${BERLIN}:20200105T003000`, `RRULE:FREQ=${rule}${more}`]));
+  const counted = await from2020(';COUNT=9999');
+  expect(counted.length).toBeGreaterThan(0);
+  expect(await from2020('')).toEqual(counted);
+});
+
 test('obeys skipped, moved, cancelled and added repeats, and the last date', async () => {
   const changed = (day, ...lines) => [
     'UID:x',
