@@ -1,9 +1,8 @@
 import { appRoutes } from '@signage/core/apps/api';
 import { deviceRoutes } from '@signage/core/device/api';
-import { locationRoutes } from '@signage/core/locations/api';
-import { screenRoutes } from '@signage/core/screens/api';
 import { expect, test } from 'vitest';
 import { rss } from '../../../../content-apps/testing/documents';
+import { pairScreen, registerPlayer } from '../../../testing/players';
 import { startTestServer } from '../../../testing/server';
 import { ON_POSTGRES } from '../../../testing/storage';
 import { savedData } from '../content';
@@ -18,17 +17,10 @@ const createFeed = async (path) =>
 
 test('a player gets its own organisation’s data only', async () => {
   const params = { id: await createFeed('/own') };
-  const details = { resolution: '1920x1080', orientation: 'landscape', player_version: '1' };
-  const { device_token, pair_code } = await server.call(deviceRoutes.register, { body: details });
-  const player = server.as(device_token);
-  expect((await player.send(deviceRoutes.appData, { params })).status).toBe(404);
-
-  const location = await owner.call(locationRoutes.create, {
-    body: { name: 'Shop', time_zone: 'UTC' },
-  });
-  await owner.call(screenRoutes.create, {
-    body: { pair_code, name: 'Till', location_id: location.id },
-  });
+  expect((await (await registerPlayer(server)).send(deviceRoutes.appData, { params })).status).toBe(
+    404,
+  );
+  const player = await pairScreen(server, owner);
   expect(await player.call(deviceRoutes.appData, { params })).toMatchObject({
     data: { title: 'First' },
     error: null,
