@@ -1,7 +1,9 @@
 // Runs an operator's command: in the server that holds the embedded database, or else right here.
+import { existsSync } from 'node:fs';
 import type { Socket } from 'node:net';
 import { json, text } from 'node:stream/consumers';
 import { connectToHolder } from '../platform/database/folderLock';
+import { embeddedFolder } from '../platform/database/open';
 import { OperatorError, rootCause } from '../platform/errors';
 import { openServices } from '../platform/openServices';
 import type { Services } from '../platform/services';
@@ -15,6 +17,11 @@ export async function runCommand<N extends CommandName>(
   name: N,
   ...args: ArgumentsOf<N>
 ): Promise<string> {
+  if (!settings.databaseUrl && !existsSync(embeddedFolder(settings.dataDir))) {
+    throw new OperatorError(
+      `There is no database in ${settings.dataDir}. Set DATA_DIR or DATABASE_URL as the server has it.`,
+    );
+  }
   const holder = settings.databaseUrl ? null : await connectToHolder(settings.dataDir);
   if (holder) {
     holder.end(JSON.stringify([name, args]));

@@ -13,7 +13,7 @@ body { margin: 0; background: var(--surface); color: var(--text); font: 16px/1.4
 header { padding: 36px 24px 44px; border-radius: 0 0 50% 50% / 0 0 40px 40px; background: var(--header);
   color: #fff; text-align: center; }
 h1 { margin: 10px 0 4px; font-size: 26px; font-weight: 600; }
-header p { margin: 0; }
+header p { margin: 0; text-wrap: balance; }
 main { max-width: 440px; margin: auto; padding: 24px 20px 32px; }
 label { display: block; margin-bottom: 4px; font-size: 14px; font-weight: 600; }
 input { width: 100%; height: 50px; padding: 0 14px; border: 1px solid var(--outline); border-radius: 12px;

@@ -26,6 +26,10 @@ export type Database = {
 
 const SCHEMA_LOCK = 7_460_001;
 
+export function embeddedFolder(dataDir: string): string {
+  return join(dataDir, 'database');
+}
+
 export async function openDatabase(settings: Settings, log: Log): Promise<Database> {
   const database = settings.databaseUrl
     ? await openPostgres(settings.databaseUrl, log)
@@ -84,7 +88,7 @@ async function openEmbedded(dataDir: string, log: Log): Promise<Database> {
   await writeFile(stamp, String(schemaVersion()));
 
   const syncCount = new Int32Array(new SharedArrayBuffer(4));
-  const data = { folder: join(dataDir, 'database'), syncCount };
+  const data = { folder: embeddedFolder(dataDir), syncCount };
   let engine: EngineSocket | undefined;
   const pool = createPool(
     {

@@ -46,6 +46,10 @@ export async function serveOpenApi(http: FastifyInstance): Promise<void> {
   });
   await openToAll(http, async (scope) => {
     scope.get('/openapi.json', () => http.swagger());
-    await scope.register(swaggerUi, { routePrefix: '/docs', theme: { title: 'Signage API' } });
+    await scope.register(swaggerUi, {
+      routePrefix: '/docs',
+      uiConfig: { layout: 'BaseLayout' },
+      theme: { title: 'Signage API' },
+    });
   });
 }

@@ -59,10 +59,3 @@ export async function retryAbandoned(db: Db): Promise<void> {
     `update pgboss.job set state = 'retry' where state = 'active' and retry_count < retry_limit`,
   );
 }
-
-export async function skipDelays(db: Db): Promise<void> {
-  await rawQuery(
-    db,
-    `update pgboss.job set start_after = now() - interval '1s' where state < 'active'`,
-  );
-}

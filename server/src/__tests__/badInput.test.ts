@@ -1,0 +1,83 @@
+// Every route is sent malformed, oversized and wrongly typed input, in each of its fields.
+import { errorBody } from '@signage/core/api/errors';
+import { expect, test } from 'vitest';
+import { mutations, nameOf, requestsFor } from '../../testing/routes/requests';
+import { createWorld } from '../../testing/routes/world';
+import { useServer } from '../../testing/useServer';
+import { rateLimits } from '../platform/tables';
+
+const server = await useServer();
+
+const cursor = (...key) => Buffer.from(JSON.stringify(key)).toString('base64url');
+const ID = '00000000-0000-4000-8000-000000000000';
+
+function junkFor(value, path) {
+  const inAddress = !path.startsWith('.body');
+  if (inAddress && typeof value === 'object') return [];
+  if (path.endsWith('.cursor'))
+    return ['%', cursor(1e300), cursor('\0', ID), cursor('0000-01-01T00:00:00Z', ID)];
+  if (typeof value === 'number') return [-1, 0.5, 2 ** 31, 1e300, 'one', null];
+  if (typeof value !== 'string')
+    return [null, 'text', Array.isArray(value) ? [] : { constructor: 1, '\0': '\0' }];
+  if (/^\d{4}-/.test(value))
+    return ['0000', '9999', '2027-02-30'].map((start) => start + value.slice(start.length));
+  return [
+    '',
+    'a\0b',
+    "%_\\'",
+    'x'.repeat(3000),
+    'constructor',
+    ...(inAddress ? [['a', 'b']] : ['\ud800', {}]),
+  ];
+}
+
+function expectNoFault({ status, body }, what) {
+  expect(status, `${what} gave ${JSON.stringify(body)}`.slice(0, 600)).toBeLessThan(500);
+  if (status >= 400) expect(errorBody.safeParse(body).data?.message, what).toBeTruthy();
+}
+
+const routes = server.running.routes.filter(({ params, query, body }) => params || query || body);
+
+test.each(routes.map((route) => [nameOf(route), route]))(
+  '%s refuses bad input clearly',
+  async (_, route) => {
+    const world = await createWorld(server, 'shop');
+    const client = route.access === 'device' ? world.device : world.owner;
+    const requests = requestsFor(route, world, true);
+    await server.db.delete(rateLimits);
+
+    const tried = new Set();
+    const firstTime = (path) => !tried.has(path) && tried.add(path);
+    for (const request of requests) {
+      for (const bad of mutations(request, (value, path) =>
+        value !== undefined && firstTime(path) ? junkFor(value, path) : [],
+      )) {
+        expectNoFault(await client.send(route, bad), JSON.stringify(bad).slice(0, 400));
+      }
+    }
+  },
+);
+
+test('a body that is not JSON, or is too large or too deep, gets its own status', async () => {
+  const { owner } = await createWorld(server, 'shop');
+  const json = 'application/json';
+  const cases = [
+    [400, json, '{"name": '],
+    [400, json, ''],
+    [400, json, '{"name": "a", "__proto__": {}}'],
+    [400, json, `{"name": ${'['.repeat(200_000)}${']'.repeat(200_000)}}`],
+    [415, 'text/plain', '{"name": "a"}'],
+    [415, 'application/x-www-form-urlencoded', 'name=a'],
+    [413, json, JSON.stringify({ name: 'x'.repeat(2 ** 20) })],
+  ];
+  for (const [status, type, body] of cases) {
+    const response = await owner.fetch('/organization', {
+      method: 'PATCH',
+      headers: { 'content-type': type },
+      body,
+    });
+    expect(response.status, body.slice(0, 40)).toBe(status);
+    expect(errorBody.parse(await response.json()).message).not.toBe('');
+  }
+  expect((await owner.fetch('/members/%zz')).status).toBe(400);
+});
