@@ -52,7 +52,10 @@ test('answers HEAD, a range past the end, and a cached copy', async () => {
     'accept-ranges': 'bytes',
   });
   const past = await server.fetch(original, { headers: { range: `bytes=${photo.length}-` } });
-  expect([past.status, past.headers.get('content-range')]).toEqual([416, `bytes */${photo.length}`]);
+  expect([past.status, past.headers.get('content-range')]).toEqual([
+    416,
+    `bytes */${photo.length}`,
+  ]);
   const cached = { 'if-none-match': headers.get('etag')! };
   expect((await server.fetch(original, { headers: cached })).status).toBe(304);
 });

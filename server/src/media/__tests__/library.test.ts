@@ -15,7 +15,7 @@ const add = async (who: Account, name: string, folder_id?: string, bytes = 10) =
 
 async function names(who: Account, query: Record<string, string>) {
   const found: string[] = [];
-  for (let cursor: string | null | undefined; cursor !== null; ) {
+  for (let cursor: string | null | undefined; cursor !== null;) {
     const page = await who.call(assetRoutes.list, { query: { ...query, cursor } });
     found.push(...page.items.map(({ name }) => name));
     cursor = page.next_cursor;
@@ -42,7 +42,10 @@ test('filters, counts and search cover every page and every folder', async () =>
   await add(owner, 'café tour.mp4');
   await add(await server.signUp(), 'Café of another.jpg');
 
-  expect(await names(owner, { q: 'CAFE', sort: 'name' })).toEqual(['Café menu.pdf', 'café tour.mp4']);
+  expect(await names(owner, { q: 'CAFE', sort: 'name' })).toEqual([
+    'Café menu.pdf',
+    'café tour.mp4',
+  ]);
   expect(await names(owner, { folder_id: menus.id })).toEqual(['Café menu.pdf']);
   expect(await names(owner, { folder_id: 'root', kind: 'video' })).toEqual(['café tour.mp4']);
   expect(await owner.call(assetRoutes.counts, { query: { folder_id: 'root' } })).toEqual({

@@ -202,7 +202,10 @@ test('a full disk is refused at every step, harms nothing, and can be retried', 
   const body = { name: 'b.jpg', mime: '', bytes: 1000 };
   expect(await owner.send(assetRoutes.create, { body })).toMatchObject({ status: 507 });
   const answer = await sendPiece(owner, url, 1000, photo.subarray(1000));
-  expect([answer.status, await answer.json()]).toEqual([507, { code: 'storage_full', message: full }]);
+  expect([answer.status, await answer.json()]).toEqual([
+    507,
+    { code: 'storage_full', message: full },
+  ]);
   expect(await read()).toMatchObject({ failure_reason: full, upload: { received_bytes: 1000 } });
   room.mockRestore();
 
