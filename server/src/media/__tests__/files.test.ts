@@ -1,11 +1,8 @@
-import { deviceRoutes } from '@signage/core/device/api';
-import { locationRoutes } from '@signage/core/locations/api';
 import { assetRoutes } from '@signage/core/media/api';
-import { screenRoutes } from '@signage/core/screens/api';
 import { expect, test } from 'vitest';
 import { download, uploadAsset } from '../../../testing/media';
 import { fixture } from '../../../testing/mediaSamples';
-import type { Account } from '../../../testing/server';
+import { pairScreen, registerPlayer } from '../../../testing/players';
 import { useMediaServer } from './mediaServer';
 
 const DAY = 86_400_000;
@@ -14,18 +11,6 @@ const owner = await server.signUp({ plan: 'active' });
 const photo = fixture('IMG_0001.JPG');
 const asset = await uploadAsset(owner);
 const original = asset.original_url!;
-
-async function player(pairedBy?: Account) {
-  const { device_token, pair_code } = await server.call(deviceRoutes.register, {
-    body: { resolution: '1920x1080', orientation: 'landscape', player_version: '1' },
-  });
-  if (pairedBy) {
-    const place = { name: 'Shop', time_zone: 'UTC' };
-    const { id: location_id } = await pairedBy.call(locationRoutes.create, { body: place });
-    await pairedBy.call(screenRoutes.create, { body: { pair_code, name: 'Till', location_id } });
-  }
-  return server.as(device_token);
-}
 
 test.each([
   ['bytes=0-0', 206, 0, 1],
@@ -73,11 +58,14 @@ test('an address that was altered is refused', async () => {
 
 test('a player gets its own organisation’s screen copies, and no original', async () => {
   const path = `/device/files/${/[0-9a-f]{64}/.exec(asset.url!)![0]}`;
-  const own = await player(owner);
+  const own = await pairScreen(server, owner);
   expect(await download(own, path)).toEqual(await download(server, asset.url));
   expect((await own.fetch(path, { headers: { range: 'bytes=5-' } })).status).toBe(206);
   expect((await own.fetch(`/device/files/${asset.sha256}`)).status).toBe(404);
-  for (const other of [await player(), await player(await server.signUp())]) {
+  for (const other of [
+    await registerPlayer(server),
+    await pairScreen(server, await server.signUp()),
+  ]) {
     expect((await other.fetch(path)).status).toBe(404);
   }
 });

@@ -86,11 +86,9 @@ export async function processUpload(
         .where(owned)
         .returning();
       if (still) throw err;
-    } else if (
-      (await whilePending(services, upload, owned, failure)) &&
-      !(err instanceof Refusal)
-    ) {
-      log.error({ err, upload: id }, 'A file could not be processed');
+    } else if (await whilePending(services, upload, owned, failure)) {
+      const ours = !(err instanceof Refusal) && !isDiskFull(err);
+      log[ours ? 'error' : 'info']({ err, upload: id }, 'A file could not be processed');
     }
   } finally {
     clearInterval(timer);
