@@ -69,7 +69,8 @@ export async function askModel({
   const passed = drafts
     .flatMap((draft) => layoutInput.safeParse({ ...draft, ...canvas }).data ?? [])
     .filter((draft) => isReadable(draft) && keepsToFacts(draft, prompt, materials));
-  return [...new Map(passed.map((draft) => [JSON.stringify(draft.zones), draft])).values()];
+  const shapes = passed.map(({ zones }) => JSON.stringify(zones));
+  return passed.filter((_, at) => shapes.indexOf(shapes[at] ?? '') === at);
 }
 
 /** Prices and times count whole, so that "£5.50" cannot be made from "5" and "50". */
