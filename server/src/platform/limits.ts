@@ -12,8 +12,6 @@ export type Limit = { name: string; max: number; windowMs: number };
 export type Limits = {
   /** Counts one use by `who`. Past the limit it throws 429. */
   take(limit: Limit, who: string): Promise<void>;
-  /** Counts one use, and says whether it was within the limit. */
-  allows(limit: Limit, who: string): Promise<boolean>;
   /** Runs `attempt` unless `who` has failed too often (429). A falsy result counts as a failure. */
   guess<T>(limit: Limit, who: string, attempt: () => Promise<T>): Promise<T>;
   forget(limit: Limit, who: string): Promise<void>;
@@ -55,7 +53,6 @@ export function createLimits(db: Db, clock: Clock): Limits {
       const used = await count(limit, who);
       if (used.count > limit.max) throw tooMany(used.resets_at);
     },
-    allows: async (limit, who) => (await count(limit, who)).count <= limit.max,
     async guess(limit, who, attempt) {
       const key = keyOf(limit, who);
       const run = async () => {

@@ -56,10 +56,10 @@ describe.runIf(ON_POSTGRES)('three servers started at once', () => {
 
   test('rate limits are shared', async () => {
     const limit = { name: 'shared', max: 2, windowMs: 60_000 };
-    const allowed = await Promise.all(
-      servers.map(({ services }) => services.limits.allows(limit, 'me')),
+    const uses = await Promise.allSettled(
+      servers.map(({ services }) => services.limits.take(limit, 'me')),
     );
-    expect(allowed.sort()).toEqual([false, true, true]);
+    expect(uses.flatMap(({ reason }) => reason?.status ?? [])).toEqual([429]);
   });
 
   test('lost connections heal, and open apps are told to refetch', async () => {
