@@ -58,15 +58,14 @@ const settings = environment.transform((env) => ({
   logLevel: env.LOG_LEVEL,
 }));
 
-/** `env` holds what a library reads under its own names, such as the AWS keys. */
-export type Settings = z.output<typeof settings> & { env: Environment };
+export type Settings = z.output<typeof settings>;
 
 export function readSettings(given: Environment): Settings {
   const env = Object.fromEntries(
     Object.entries(given).map(([key, value]) => [key, value?.trim() || undefined]),
   );
   const result = settings.safeParse(env);
-  if (result.success) return { ...result.data, env };
+  if (result.success) return result.data;
   const faults = result.error.issues.map((issue) => `${issue.path.join('.')}: ${issue.message}`);
   throw new OperatorError(faults.join('\n'));
 }
