@@ -21,12 +21,14 @@ import { t } from '../services/i18n';
 import { useEditGuard } from '../services/useEditGuard';
 import { Setting } from './settings/Setting';
 import { useAppForm } from './useAppForm';
+import { useKeyboardShown } from './useKeyboardShown';
 
 type Props = { app: AppDefinition; instance?: AppInstance; query?: Loadable };
 
 export function AppEditor({ app, instance, query }: Props): ReactElement {
   const nav = useNav();
   const { height } = useWindowDimensions();
+  const typing = useKeyboardShown();
   const { allowed } = useEditGuard();
   const { form, settings, validConfig, startEmpty } = useAppForm(app, instance);
   const leave = useDiscardGuard(form.dirty);
@@ -82,7 +84,7 @@ export function AppEditor({ app, instance, query }: Props): ReactElement {
           <ContentPreview
             key={emptied}
             source={(allowed ? draft : saved) ?? null}
-            maxHeight={height * 0.27}
+            maxHeight={height * (typing ? 0.13 : 0.27)}
             placeholder={t('apps.preview.incomplete')}
           />
         )

@@ -28,6 +28,7 @@ type Props = {
   onPlaying?: (slotId: string | null) => void;
 };
 
+const EDGE = 1;
 // Drawn at a TV's size and scaled down, because apps show less in a small space.
 const SCREENS = { landscape: { width: 960, height: 540 }, portrait: { width: 540, height: 960 } };
 
@@ -42,7 +43,7 @@ export function ContentPreview(props: Props): ReactElement {
 
   const screen = SCREENS[props.orientation ?? (turned ? 'portrait' : 'landscape')];
   const scale = Math.min(
-    Math.max(0, room - (props.orientation ? 0 : TOUCH)) / screen.width,
+    Math.max(0, room - 2 * EDGE - (props.orientation ? 0 : TOUCH)) / screen.width,
     maxHeight / screen.height,
   );
   const request = useMemo(
@@ -57,13 +58,16 @@ export function ContentPreview(props: Props): ReactElement {
     <View style={styles.preview}>
       <View
         onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.width || room)}
-        style={[styles.stand, { backgroundColor: colors.elevation.level3 }]}>
+        style={[
+          styles.stand,
+          { backgroundColor: colors.elevation.level3, borderColor: colors.outlineVariant },
+        ]}>
         <View
           style={[
             styles.screen,
             {
-              width: screen.width * scale,
-              height: screen.height * scale,
+              width: Math.floor(screen.width * scale),
+              height: Math.floor(screen.height * scale),
               backgroundColor: stage.background,
             },
           ]}>
@@ -111,6 +115,7 @@ export function ContentPreview(props: Props): ReactElement {
 const styles = StyleSheet.create({
   preview: { gap: space.sm },
   stand: {
+    borderWidth: EDGE,
     flexDirection: 'row',
     alignItems: 'flex-end',
     justifyContent: 'center',

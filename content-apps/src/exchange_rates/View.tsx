@@ -31,7 +31,12 @@ export default function ExchangeRatesView(view: ViewProps<Config, Rates>): VNode
                 <FitText max={max} bold line tone="accent">
                   {code}
                 </FitText>
-                <FitText grow={2} max={max} bold line align="right">
+                <FitText
+                  grow={2}
+                  max={max}
+                  bold
+                  line
+                  align={box.shape === 'strip' ? 'left' : 'right'}>
                   {figures.format(rate)}
                 </FitText>
               </>

@@ -52,16 +52,14 @@ export default function RoomSignView(view: ViewProps<Config, CalendarData>): VNo
             align="center"
             tone="ground"
             max={box.unit * 26}
-            style={{ ...panel(box, 0), background: paint(current ? 'bad' : 'good') }}>
-            <div style={{ padding: '0.15em 0.3em' }}>
-              {current ? 'Busy' : 'Free'}
-              <div style={{ fontSize: '0.32em' }}>{until}</div>
-            </div>
+            style={{ ...panel(box, 2), background: paint(current ? 'bad' : 'good') }}>
+            {current ? 'Busy' : 'Free'}
+            <div style={{ fontSize: '0.32em' }}>{until}</div>
           </FitText>
           {details.length > 0 && (
             <Column gap={box.unit * 3}>
-              {details.slice(box.shape === 'strip' ? -1 : 0).map(({ label, title }) => (
-                <Column style={panel(box)}>
+              {details.slice(box.height < box.unit * 60 ? -1 : 0).map(({ label, title }) => (
+                <Column style={panel(box, 2)}>
                   <FitText max={box.unit * 8} bold>
                     <div style={{ fontSize: '0.65em', color: paint('accent') }}>{label}</div>
                     {title ?? 'Booked'}

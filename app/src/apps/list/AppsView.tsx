@@ -15,6 +15,12 @@ import { t } from '../../services/i18n';
 import { useSearch } from '../../services/useSearch';
 import { AppIcon } from '../AppIcon';
 
+/** Which app it is, unless its name already says so. */
+function kindOf(appKey: string, name: string): string | undefined {
+  const app = findApp(appKey);
+  return app?.name === name ? app.description : app?.name;
+}
+
 export function AppsView(): ReactElement {
   const nav = useNav();
   const { search, onSearch, q } = useSearch();
@@ -35,7 +41,7 @@ export function AppsView(): ReactElement {
         renderItem={({ item: { id, name, app_key, problem } }) => (
           <Row
             title={name}
-            description={findApp(app_key)?.name}
+            description={kindOf(app_key, name)}
             left={<AppIcon appKey={app_key} />}
             right={
               problem && <Pill tone="warning" icon="alert-outline" label={t('apps.problem')} />
