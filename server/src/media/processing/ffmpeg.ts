@@ -108,7 +108,9 @@ export function convert(
         ];
   const sound = plan.sound === 'copy' ? ['-c:a', 'copy'] : ['-c:a', 'aac', '-ac', '2'];
   const bare = ['-map_metadata', '-1', '-map_chapters', '-1', '-movflags', '+faststart'];
+  // Before a copy, decoding its key frames was the first half of the work.
+  const done = plan.picture === 'copy' ? 0.5 : 0;
   return run(work, [], ['-map', '0:a:0?', ...picture, ...sound, ...bare, target], (seconds) =>
-    work.report(seconds / video.seconds),
+    work.report(done + ((1 - done) * seconds) / video.seconds),
   );
 }

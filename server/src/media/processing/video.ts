@@ -33,10 +33,10 @@ export function processVideo(work: Work): Promise<Processed> {
     }
 
     const copy = join(work.scratch, 'screen.mp4');
-    if (ffmpeg && (plan.picture === 'convert' || plan.sound === 'convert')) {
+    if (ffmpeg) {
+      if (plan.picture === 'copy') await decodeKeyFrames(work, video);
       await convert(ffmpeg, work, video, plan, copy);
     } else {
-      if (ffmpeg) await decodeKeyFrames(work, video);
       await call('repack', work.path, copy, plan.sound === 'copy');
     }
 

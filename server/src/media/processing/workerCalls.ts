@@ -30,7 +30,9 @@ export async function withWorker<C extends Calls, T>(
   timeoutMs: number,
   use: (call: Call<C>) => Promise<T>,
 ): Promise<T> {
-  const worker = startWorker(`media/processing/${name}`);
+  // Frequent collections free each frame's buffer soon after it is read.
+  const resourceLimits = { maxYoungGenerationSizeMb: 2 };
+  const worker = startWorker(`media/processing/${name}`, { resourceLimits });
   const ended = new AbortController();
   const end = (reason: unknown): void => ended.abort(reason);
   const cancel = (): void => end(signal.reason);
