@@ -18,7 +18,6 @@ import {
 import { CARD, fixture, hasFfmpeg, pdf, quartersOf } from '../../../testing/mediaSamples';
 import { organizations } from '../../accounts/tables';
 import { programmesOf } from '../../content/programmes';
-import { skipDelays } from '../../platform/jobs/queue';
 import { uploads } from '../tables';
 import { processJobs } from '../uploads/states';
 import { storedFor, useMediaServer } from './mediaServer';
@@ -69,7 +68,6 @@ test('a passing fault in the store is retried unasked', async () => {
   const { id, read } = await start(await solidImage('teal'));
   await server.jobsDone();
   expect((await read()).state).not.toBe('failed');
-  await skipDelays(server.db);
   expect((await settled(owner, id)).state).toBe('ready');
 });
 
