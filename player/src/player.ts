@@ -146,15 +146,15 @@ export class Player {
   }
 
   private report(): Report {
-    const { manifest, version } = this.stored.library.holdings ?? {};
+    const { holdings, savedVersion } = this.stored.library;
     const { shown } = this.director.scene;
     const { errors, progress } = this.stocker;
     return {
-      ...deviceDetails(manifest?.rotation ?? 0),
+      ...deviceDetails(holdings?.manifest.rotation ?? 0),
       playing_item_id: shown?.step?.slot.id ?? null,
       playing_source_id: shown?.step?.content.id ?? null,
       playing_content_id: shown?.programme_id ?? null,
-      manifest_version: version,
+      manifest_version: savedVersion,
       download: progress,
       cache_ok: errors.length === 0,
       errors: reportable([...errors, ...this.ownFaults.messages, ...this.contentFaults.messages]),

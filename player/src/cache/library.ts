@@ -5,6 +5,8 @@ import { type Database, type Holdings, readNote } from './database';
 import { planInUse, programmeIdAt, withoutDeleted } from './planInUse';
 
 export class Library {
+  /** The newest manifest that would play whole after a power cut. */
+  savedVersion: number | undefined;
   /** By id: the programmes in use, less what has been deleted. */
   private playable = new Map<string, Programme>();
   private playablePlan: Plan | undefined;
@@ -15,6 +17,7 @@ export class Library {
     /** By hash: those in use and those on their way. */
     readonly programmes: Map<string, Programme>,
   ) {
+    this.savedVersion = holdings?.version;
     if (holdings) this.hold(holdings);
   }
 
@@ -90,6 +93,7 @@ export class Library {
       ]);
     };
     await Promise.all([tx.done, write()]);
+    this.savedVersion = holdings.version;
   }
 
   private neededHashes(): Set<string> {

@@ -161,15 +161,18 @@ export class Stocker {
     return outcome;
   }
 
-  /** What should be on show comes first, then whatever will be whole soonest. */
+  /** Takeovers and what should be on show come first; otherwise, whatever will be whole soonest. */
   private inOrder(manifest: PairedManifest): ManifestProgramme[] {
-    const urgent = playingAt(manifest, this.parts.now()).content_id;
+    // A takeover is named outright, since it may start a moment ahead by this player's clock.
+    const urgent = [playingAt(manifest, this.parts.now()), ...manifest.takeovers].map(
+      (each) => each.content_id,
+    );
     return Object.values(manifest.content)
       .map((entry) => {
         const bytes = sum(this.missingOf(entry).map(({ file }) => file.bytes));
-        return { entry, rank: entry.id === urgent ? -1 : bytes };
+        return { entry, urgency: urgent.lastIndexOf(entry.id), bytes };
       })
-      .sort((a, b) => a.rank - b.rank)
+      .sort((a, b) => b.urgency - a.urgency || a.bytes - b.bytes)
       .map(({ entry }) => entry);
   }
 

@@ -14,6 +14,7 @@ export function ImageView({ host, content, fit, onReady, onFail }: Props): JSX.E
       class={`cover ${fit}`}
       src={url}
       alt={content.name}
+      decoding="sync"
       onLoad={({ currentTarget }) => {
         // A hidden tab decodes nothing. A decode that is refused for want of memory still draws.
         if (document.hidden) onReady();

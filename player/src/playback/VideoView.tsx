@@ -2,8 +2,13 @@
 import type { MediaContent } from '@signage/core/content/programme';
 import type { JSX } from 'preact';
 import { useLayoutEffect, useRef } from 'preact/hooks';
-import { useFileUrl, useVisibleSeconds } from './hooks';
+import { useFileUrl, useLatest, useVisibleSeconds } from './hooks';
 import type { ViewOf } from './host';
+
+/** Some TVs draw video outside the page, and never say that a frame has been presented. */
+const FIRST_FRAME_MS = 500;
+const COPY_SIDE = 1280;
+const RELEASE_MS = 500;
 
 type Props = ViewOf<MediaContent> & { /** Endless in a zone. */ duration_s?: number };
 
@@ -17,21 +22,50 @@ function start(video: HTMLVideoElement): void {
   });
 }
 
+/**
+ * A video reaches the screen by a path of its own, a moment after the page that reveals it. A copy
+ * of its first frame, lying beneath it, fills that moment.
+ */
+function copyFrame(video: HTMLVideoElement, canvas: HTMLCanvasElement): void {
+  const scale = Math.min(1, COPY_SIDE / Math.max(video.videoWidth, video.videoHeight));
+  canvas.width = video.videoWidth * scale;
+  canvas.height = video.videoHeight * scale;
+  canvas.getContext('2d')?.drawImage(video, 0, 0, canvas.width, canvas.height);
+}
+
+/**
+ * Frees the decoder, which removing the element would leave to the garbage collector. That blanks
+ * the video at once, so it waits until the screen has been drawn without it.
+ */
+function release(video: HTMLVideoElement): void {
+  video.pause();
+  setTimeout(() => {
+    video.removeAttribute('src');
+    video.load();
+  }, RELEASE_MS);
+}
+
 export function VideoView(props: Props): JSX.Element {
   const { host, content, fit, sound, active, onReady, onFail, duration_s = Infinity } = props;
   const url = useFileUrl(host, content.files[0], onFail);
   const ref = useRef<HTMLVideoElement>(null);
-  const watch = useRef({ startedAt: 0, position: -1, still_s: 0 }).current;
+  const firstFrame = useRef<HTMLCanvasElement>(null);
+  const watch = useRef({ startedAt: 0, position: -1, still_s: 0, timer: 0 }).current;
+  const ready = useLatest((video: HTMLVideoElement) => {
+    if (!active && firstFrame.current) copyFrame(video, firstFrame.current);
+    onReady();
+  });
   const playing = active && url !== undefined;
 
   useLayoutEffect(() => {
     const video = ref.current;
-    // Removing the element alone would leave its decoder to the garbage collector.
+    // Loaded is not enough: there may be no frame to copy until one has been presented.
+    video?.requestVideoFrameCallback?.(() => ready.current(video));
     return () => {
-      video?.removeAttribute('src');
-      video?.load();
+      clearTimeout(watch.timer);
+      if (video) release(video);
     };
-  }, []);
+  }, [ready, watch]);
 
   useLayoutEffect(() => {
     if (!playing || !ref.current) return;
@@ -50,25 +84,29 @@ export function VideoView(props: Props): JSX.Element {
   });
 
   return (
-    <video
-      ref={ref}
-      class={`cover ${fit}`}
-      src={url}
-      aria-label={content.name}
-      preload="auto"
-      playsInline
-      onLoadedData={({ currentTarget }) => {
-        // Without the codec, Chromium plays the sound and raises no error.
-        if (currentTarget.videoWidth > 0) onReady();
-        else onFail('uses a video format that this browser cannot show');
-      }}
-      onEnded={({ currentTarget }) => {
-        // Durations are whole seconds. The last frame fills a fraction left over.
-        const left_s = duration_s - (performance.now() - watch.startedAt) / 1000;
-        watch.position = -1;
-        if (left_s > Math.min(1, currentTarget.duration / 2)) start(currentTarget);
-      }}
-      onError={() => onFail('could not be decoded')}
-    />
+    <>
+      <video
+        ref={ref}
+        class={`cover ${fit}`}
+        src={url}
+        aria-label={content.name}
+        preload="auto"
+        playsInline
+        onLoadedData={({ currentTarget }) => {
+          // Without the codec, Chromium plays the sound and raises no error.
+          if (currentTarget.videoWidth > 0)
+            watch.timer = window.setTimeout(() => ready.current(currentTarget), FIRST_FRAME_MS);
+          else onFail('uses a video format that this browser cannot show');
+        }}
+        onEnded={({ currentTarget }) => {
+          // Durations are whole seconds. The last frame fills a fraction left over.
+          const left_s = duration_s - (performance.now() - watch.startedAt) / 1000;
+          watch.position = -1;
+          if (left_s > Math.min(1, currentTarget.duration / 2)) start(currentTarget);
+        }}
+        onError={() => onFail('could not be decoded')}
+      />
+      <canvas ref={firstFrame} class={`cover first-frame ${fit}`} />
+    </>
   );
 }

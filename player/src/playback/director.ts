@@ -112,7 +112,7 @@ export class Director {
       return;
     }
 
-    const fadeEnd = this.shownAt + FADE_MS;
+    const fadeEnd = this.scene.leaving ? this.shownAt + FADE_MS : now;
     this.publish({ shown, next, leaving: now < fadeEnd ? this.scene.leaving : null });
     const restEnds = [...this.rests.values()].map((rest) => rest.until);
     const wake = Math.min(

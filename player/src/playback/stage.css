@@ -20,14 +20,16 @@
   pointer-events: none;
 }
 
-.stage img.fit,
-.stage video.fit {
+.cover.fit {
   object-fit: contain;
 }
 
-.stage img.fill,
-.stage video.fill {
+.cover.fill {
   object-fit: cover;
+}
+
+.first-frame {
+  z-index: -1;
 }
 
 .layer {
