@@ -35,6 +35,13 @@ export function sayDate(date: string, pattern = 'd MMMM'): string {
   return writeDate(date, thisYear ? pattern : `${pattern} yyyy`);
 }
 
+/** "6 to 16 January", "28 December 2026 to 3 January" */
+export function sayDates(first: string, last: string, pattern?: string): string {
+  const sameMonth = first.slice(0, 7) === last.slice(0, 7);
+  const from = sameMonth ? writeDate(first, 'd') : sayDate(first, pattern);
+  return t('schedules.words.range', { from, to: sayDate(last, pattern) });
+}
+
 /** "A, B and C"; or, out of a larger total, "A, B, C and 5 more". */
 export function sayList(names: string[], total = names.length): string {
   if (total > names.length) {
@@ -87,7 +94,7 @@ export function sayTiming(timing: Timing): string {
   const { start_date, end_date } = timing;
   if (isOneDay(timing)) return sayHours(timing);
   const dates = end_date
-    ? t('schedules.words.range', { from: sayDate(start_date), to: sayDate(end_date) })
+    ? sayDates(start_date, end_date)
     : t('schedules.words.from', { date: sayDate(start_date) });
   return `${sayHours(timing)}, ${dates}`;
 }

@@ -1,9 +1,9 @@
 // What plays for part of a day: a coloured block for a rule, a quiet one for what fills a gap.
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Text } from 'react-native-paper';
-import { space, useTheme } from '../../theme';
+import { StyleSheet } from 'react-native';
+import { useTheme } from '../../theme';
 import { sayDate } from '../words';
+import { BlockLabel } from './BlockLabel';
 import { isGap, windowAt, type Block } from './days';
 import { frameOf, heightOf, type CalendarTaps } from './grid';
 import { detailOf, nameOf } from './labels';
@@ -20,7 +20,6 @@ type Props = CalendarTaps & {
   inset: number | `${number}%`;
 };
 
-const LINE = 16;
 /** A long block says its name again this often, so that it is in view wherever one scrolls. */
 const REPEAT_MINUTES = 6 * 60;
 
@@ -35,7 +34,6 @@ export function BlockView(props: Props): ReactElement {
       ? { main: colors.inverseOnSurface, container: colors.inverseSurface }
       : props.tintOf(content_id);
   const color = gap ? colors.onSurfaceVariant : tint.main;
-  const lines = Math.floor(frame.height / LINE);
 
   const labelsAt = [block.start];
   for (let minute = 0; minute < block.end - 60; minute += REPEAT_MINUTES) {
@@ -55,46 +53,18 @@ export function BlockView(props: Props): ReactElement {
         !gap && { backgroundColor: tint.container, borderColor: tint.main },
         !gap && !narrow && styles.edged,
       ]}>
-      {lines > 0 &&
-        !(gap && narrow) &&
-        labelsAt.map((minute) => (
-          <View
-            key={minute}
-            style={[
-              styles.words,
-              narrow && styles.narrowWords,
-              lines < 3 && !narrow && styles.oneLine,
-              { top: heightOf(minute - block.start) + (lines > 1 ? 3 : 0) },
-            ]}>
-            <Text
-              variant={narrow ? 'labelSmall' : 'labelLarge'}
-              numberOfLines={narrow ? Math.min(lines, 3) : 1}
-              maxFontSizeMultiplier={1.3}
-              style={[styles.name, !gap && styles.strong, { color }]}>
-              {nameOf(block)}
-            </Text>
-            {!narrow && (
-              <Text
-                variant="bodySmall"
-                numberOfLines={1}
-                maxFontSizeMultiplier={1.3}
-                style={[styles.detail, { color }]}>
-                {detailOf(block)}
-              </Text>
-            )}
-          </View>
-        ))}
+      {labelsAt.map((minute) => (
+        <BlockLabel
+          key={minute}
+          block={block}
+          top={heightOf(minute - block.start)}
+          height={frame.height}
+          color={color}
+          narrow={narrow}
+        />
+      ))}
     </Spot>
   );
 }
 
-const styles = StyleSheet.create({
-  block: { left: 1 },
-  edged: { borderLeftWidth: 3 },
-  words: { position: 'absolute', left: space.sm, right: space.xs },
-  narrowWords: { left: 3, right: 0 },
-  oneLine: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
-  name: { flexShrink: 1, letterSpacing: 0, fontWeight: '400' },
-  strong: { fontWeight: '600' },
-  detail: { flexShrink: 4 },
-});
+const styles = StyleSheet.create({ block: { left: 1 }, edged: { borderLeftWidth: 3 } });

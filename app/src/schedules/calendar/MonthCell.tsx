@@ -22,7 +22,7 @@ type Props = {
   onPress: () => void;
 };
 
-const ROWS = 3;
+const ROWS = 4;
 
 export function MonthCell({ date, today, outside, day, tintOf, onPress }: Props): ReactElement {
   const { colors, tones } = useTheme();
@@ -47,7 +47,7 @@ export function MonthCell({ date, today, outside, day, tintOf, onPress }: Props)
           {day.shadows.length > 0 && (
             <Icon
               name={empty ? SHADOW_ICONS.empty : SHADOW_ICONS.hidden}
-              size={13}
+              size={12}
               color={empty ? tones.warning.main : undefined}
             />
           )}
@@ -76,13 +76,14 @@ export function MonthCell({ date, today, outside, day, tintOf, onPress }: Props)
 }
 
 const styles = StyleSheet.create({
-  cell: { flex: 1, minHeight: 80, padding: 1, gap: 1, borderTopWidth: StyleSheet.hairlineWidth },
-  top: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', padding: 1 },
+  cell: { flex: 1, minHeight: 96, padding: 1, gap: 1, borderTopWidth: StyleSheet.hairlineWidth },
+  top: { flexDirection: 'row', alignItems: 'center', padding: 1 },
   name: {
     fontSize: 10,
     lineHeight: 15,
     fontWeight: '600',
-    paddingLeft: 3,
+    paddingLeft: 2,
+    letterSpacing: -0.2,
     borderRadius: 4,
     overflow: 'hidden',
   },

@@ -37,6 +37,9 @@ function merge(parts: (Minutes & { rule: Loser })[]): Shadow[] {
   return shadows;
 }
 
+const sameWinner = (a: PreviewSegment, b: PreviewSegment): boolean =>
+  a.source === b.source && a.rule_id === b.rule_id && a.takeover_id === b.takeover_id;
+
 /** By date. An hour that the clocks repeat is drawn once, as it first plays. */
 export function layOut(preview: SchedulePreview): Map<string, CalendarDay> {
   const { segments, time_zone } = preview;
@@ -62,7 +65,7 @@ export function layOut(preview: SchedulePreview): Map<string, CalendarDay> {
       const start = Math.max(minute(Math.max(from, stretch.start)), last?.end ?? 0);
       const end = minute(Math.min(to, stretch.end));
       if (start >= end) continue;
-      if (last?.segment === segment) last.end = end;
+      if (last && sameWinner(last.segment, segment)) last.end = end;
       else {
         const name = names.get(segment.content_id ?? '') ?? null;
         day.blocks.push({

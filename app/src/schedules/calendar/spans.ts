@@ -1,8 +1,7 @@
 // The dates that a day, a week or a month of the calendar holds.
 import { addDays, dayOf } from '@signage/core/schedules/calendar';
 import { DateTime } from 'luxon';
-import { t } from '../../services/i18n';
-import { datesFrom, mondayOf, sayDate, writeDate } from '../words';
+import { datesFrom, mondayOf, sayDate, sayDates, writeDate } from '../words';
 
 export const SPANS = ['day', 'week', 'month'] as const;
 export type Span = (typeof SPANS)[number];
@@ -28,5 +27,5 @@ export function titleOf(date: string, span: Span): string {
   if (span === 'day') return sayDate(date, 'ccc d MMMM');
   if (span === 'month') return writeDate(date, 'MMMM yyyy');
   const { from, to } = weeksAround(date, span);
-  return t('schedules.words.range', { from: writeDate(from, 'd MMM'), to: sayDate(to, 'd MMM') });
+  return sayDates(from, to, 'd MMM');
 }

@@ -6,10 +6,12 @@ import { DatePicker } from './DatePicker';
 
 type Props = Omit<ComponentProps<typeof ChoiceField>, 'value' | 'onPress'> & {
   value: string | null;
+  /** The date that the picker opens on while there is no value. */
+  near?: string;
   onChange: (date: string) => void;
 };
 
-export function DateField({ value, onChange, ...field }: Props): ReactElement {
+export function DateField({ value, near, onChange, ...field }: Props): ReactElement {
   const [open, setOpen] = useState(false);
   return (
     <>
@@ -22,7 +24,7 @@ export function DateField({ value, onChange, ...field }: Props): ReactElement {
       {open && (
         <DatePicker
           label={field.label}
-          value={value}
+          value={value ?? near ?? null}
           onPick={onChange}
           onClose={() => setOpen(false)}
         />

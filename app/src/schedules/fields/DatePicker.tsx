@@ -27,7 +27,6 @@ export function DatePicker({ label, value, onPick, onClose }: Props): ReactEleme
       locale={LOCALE}
       label={label}
       startWeekOnMonday
-      inputEnabled={false}
       startYear={2000}
       endYear={2199}
       date={value ? DateTime.fromISO(value).toJSDate() : undefined}

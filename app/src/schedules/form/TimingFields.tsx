@@ -69,6 +69,7 @@ export function TimingFields({ values, errors, disabled, onChange }: RuleFieldPr
           <DateField
             label={t('schedules.rule.endDate')}
             placeholder={t('schedules.rule.noEnd')}
+            near={values.start_date}
             {...bind('end_date')}
           />
         </FieldPair>
