@@ -4,10 +4,11 @@ const project = (platform) => {
   const { watchPlugins, ...rest } = preset;
   return {
     ...rest,
+    displayName: platform,
     testMatch: ['<rootDir>/src/**/__tests__/**/*.test.ts?(x)'],
     setupFiles: [...preset.setupFiles, '<rootDir>/testing/setup.js'],
     transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>
-      pattern.replace('.pnpm|', '.pnpm|@shopify/flash-list|'),
+      pattern.replace('.pnpm|', '.pnpm|@shopify/flash-list|color|'),
     ),
   };
 };

@@ -46,7 +46,7 @@ export const lightTheme: Theme = {
     tertiaryContainer: '#fcefda',
     onTertiaryContainer: '#3d2800',
     error: '#c0201f',
-    errorContainer: '#fdebe9',
+    errorContainer: '#feedeb',
     onErrorContainer: '#5c0a0a',
     background: '#f9fdff',
     onBackground: '#151c22',
@@ -74,8 +74,8 @@ export const lightTheme: Theme = {
   tones: {
     good: tint('#00774a', '#e4f5ec', '#b3dec7'),
     warning: tint('#8a5a00', '#fdf1da', '#ecd29b'),
-    danger: tint('#c0201f', '#fdebe9', '#f3c1bc'),
-    info: tint('#00689a', '#e3f1fd', '#b5d8f3'),
+    danger: tint('#c0201f', '#feedeb', '#f3c1bc'),
+    info: tint('#00689a', '#e6f3fe', '#b5d8f3'),
     neutral: tint('#505d68', '#edf1f4', '#d3dbe1'),
   },
   palette: [

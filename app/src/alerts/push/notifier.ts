@@ -9,7 +9,8 @@ const CHANNEL = 'alerts';
 
 async function setUp(): Promise<typeof ExpoNotifications> {
   // Loaded late, and allowed to fail: it throws on import in Android's Expo Go.
-  const system = await import('expo-notifications');
+  // eslint-disable-next-line @typescript-eslint/no-require-imports
+  const system = require('expo-notifications') as typeof ExpoNotifications;
   system.setNotificationHandler({
     // While the app is open it shows a toast, so a banner would say it twice.
     handleNotification: async () => ({

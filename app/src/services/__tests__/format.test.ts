@@ -1,0 +1,32 @@
+import { Settings } from 'luxon';
+import { formatAgo, formatBytes, formatMoment } from '../format';
+
+const NOW = Date.parse('2027-02-14T12:00:00Z');
+
+beforeAll(() =>
+  Object.assign(Settings, { now: () => NOW, defaultZone: 'Europe/London', defaultLocale: 'en-GB' }),
+);
+
+test('a time is the location’s, with its zone only where the phone’s differs', () => {
+  expect(formatMoment(NOW, 'Europe/Lisbon')).toBe('12:00');
+  expect(formatMoment(NOW, 'Asia/Tokyo')).toBe('21:00 GMT+9');
+  expect(formatMoment('2027-02-12T12:00:00Z')).toBe('12 Feb, 12:00');
+});
+
+test('an age is never negative, whatever the phone’s clock says', () => {
+  expect([-90, 20, 360, 90_000].map((seconds) => formatAgo(NOW - seconds * 1000, NOW))).toEqual([
+    'just now',
+    'just now',
+    '6 min ago',
+    '1 d ago',
+  ]);
+});
+
+test('sizes read as the upload limits do', () => {
+  expect([0, 1536, 50 * 1024 ** 2, 2 * 1024 ** 3].map(formatBytes)).toEqual([
+    '0 B',
+    '1.5 KB',
+    '50 MB',
+    '2 GB',
+  ]);
+});

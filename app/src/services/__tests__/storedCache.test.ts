@@ -1,0 +1,21 @@
+import { serializeCache } from '../api/storedCache';
+
+const query = (name, dataUpdatedAt, size, status = 'success') => ({
+  queryKey: [name],
+  state: { data: 'x'.repeat(size), dataUpdatedAt, status },
+});
+const stored = (...queries) =>
+  JSON.parse(serializeCache({ clientState: { queries } })).clientState.queries;
+
+test('keeps the newest queries that Android can read back', () => {
+  const kept = stored(query('old', 1, 900_000), query('new', 3, 900_000), query('small', 0, 10));
+  expect(kept.map(({ queryKey }) => queryKey[0])).toEqual(['new', 'small']);
+});
+
+test('keeps a list whose last refresh failed', () => {
+  expect(stored(query('screens', 1, 3, 'error'))[0].state).toMatchObject({
+    status: 'success',
+    data: 'xxx',
+    error: null,
+  });
+});
