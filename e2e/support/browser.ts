@@ -35,7 +35,7 @@ let uncaught: string[] = [];
 export async function openWindow(options: BrowserContextOptions): Promise<Page> {
   browser ??= chromium.launch(LAUNCH_OPTIONS);
   const context = await (await browser).newContext({ locale: 'en-GB', ...options });
-  context.setDefaultTimeout(45_000);
+  context.setDefaultTimeout(15_000);
   context.on('weberror', (failure) =>
     uncaught.push(failure.error().stack ?? String(failure.error())),
   );

@@ -5,11 +5,12 @@ import { useEffect, useMemo, type ReactElement } from 'react';
 import { Portal } from 'react-native-paper';
 import { Button } from '../components/Button';
 import { NotLoaded, Spinner } from '../components/Loaded';
-import { BACKGROUND } from '../navigation/features';
+import { BACKGROUND, prefetchLists } from '../navigation/features';
 import { MainTabs } from '../navigation/MainTabs';
 import { AccountContext } from '../services/account';
 import { useApiQuery } from '../services/api/hooks';
 import { t } from '../services/i18n';
+import { useMessage } from '../services/realtime/messages';
 import { openRealtime } from '../services/realtime/socket';
 import { signOut } from '../services/signOut';
 import { EntryFrame } from './EntryFrame';
@@ -33,6 +34,7 @@ export function SignedIn(): ReactElement {
   );
   const isMember = account !== null;
   useEffect(() => (isMember ? openRealtime() : undefined), [isMember]);
+  useMessage('ready', prefetchLists);
 
   if (!me) {
     if (restoring || (query.isFetching && query.failureCount === 0)) return <Spinner />;

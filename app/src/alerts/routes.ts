@@ -1,4 +1,6 @@
+import { alertRoutes } from '@signage/core/alerts/api';
 import type { Feature } from '../navigation/views';
+import { prefetchList } from '../services/api/hooks';
 import { AlertsView } from './AlertsView';
 import { NotificationsView } from './NotificationsView';
 import { PushRelay } from './push/PushRelay';
@@ -17,4 +19,5 @@ export const alerts: Feature = {
     Notifications: { path: 'notifications', component: () => NotificationsView },
   },
   background: [PushRelay],
+  prefetch: () => prefetchList(alertRoutes.list, { query: {} }),
 };

@@ -2,6 +2,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
+import { useInView } from '../navigation/useInView';
 import type { Loadable } from '../services/api/hooks';
 import { COLUMN, space, useTheme } from '../theme';
 import { FreshnessNotice } from './FreshnessNotice';
@@ -28,8 +29,11 @@ export function Page({
   ...bar
 }: Props): ReactElement {
   const { colors } = useTheme();
+  // In a browser, a covered view would otherwise still take keyboard focus.
+  const covered = { inert: !useInView() };
   return (
     <KeyboardAvoidingView
+      {...covered}
       role="main"
       behavior="padding"
       style={[styles.fill, { backgroundColor: colors.background }]}>

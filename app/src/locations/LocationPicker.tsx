@@ -1,6 +1,6 @@
 // Choosing a location by name. With `canCreate`, editors can also make one here.
 import { locationRoutes, type Location } from '@signage/core/locations/api';
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { EditRow } from '../components/EditControls';
 import { Row } from '../components/lists/Row';
 import { PickerSheet } from '../components/overlays/PickerSheet';
@@ -12,6 +12,9 @@ import { NewLocationSheet } from './NewLocationSheet';
 type Props = {
   title?: string;
   selectedId?: string | null;
+  selectedIds?: readonly string[];
+  multiple?: boolean;
+  footer?: ReactNode;
   canCreate?: boolean;
   onPick: (location: Location) => void;
   /** Adds an "All locations" row, for a filter. */
@@ -35,7 +38,7 @@ export function LocationPicker({
       {...search}
       title={title}
       list={list}
-      selectedIds={selectedId ? [selectedId] : []}
+      selectedIds={sheet.selectedIds ?? (selectedId ? [selectedId] : [])}
       describe={({ name, address, screen_count: count }) => ({
         title: name,
         description: address ?? undefined,

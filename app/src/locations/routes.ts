@@ -1,4 +1,6 @@
+import { locationRoutes } from '@signage/core/locations/api';
 import type { Feature } from '../navigation/views';
+import { prefetchList } from '../services/api/hooks';
 import { LocationEditorView } from './LocationEditorView';
 import { LocationsView } from './LocationsView';
 
@@ -15,4 +17,5 @@ export const locations: Feature = {
     Locations: { path: 'locations', component: () => LocationsView },
     LocationEditor: { path: 'locations/edit/:id?', component: () => LocationEditorView },
   },
+  prefetch: () => prefetchList(locationRoutes.list, { query: {} }),
 };

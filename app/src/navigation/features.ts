@@ -46,3 +46,7 @@ export const VIEWS: (ViewDefinition<ViewName> & { name: string; tab: TabName })[
   );
 
 export const BACKGROUND = FEATURES.flatMap((feature) => feature.background ?? []);
+
+export function prefetchLists(): void {
+  for (const feature of FEATURES) feature.prefetch?.();
+}

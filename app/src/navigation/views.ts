@@ -25,4 +25,6 @@ export type Feature = {
   views: { [N in ViewName]?: ViewDefinition<N> };
   /** Mounted for as long as someone is signed in, such as a queue. */
   background?: ComponentType[];
+  /** Loads its main list on connecting, so that it opens offline even if never visited. */
+  prefetch?: () => void;
 };

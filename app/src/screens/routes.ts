@@ -1,5 +1,6 @@
-import type { ScreenFilter } from '@signage/core/screens/api';
+import { screenRoutes, type ScreenFilter } from '@signage/core/screens/api';
 import type { Feature } from '../navigation/views';
+import { prefetchList } from '../services/api/hooks';
 import { TagsView } from '../tags/TagsView';
 import { ScreenDetailView } from './details/ScreenDetailView';
 import { ScreensView } from './list/ScreensView';
@@ -27,4 +28,5 @@ export const screens: Feature = {
     Tags: { path: 'tags', component: () => TagsView },
   },
   background: [LiveScreens],
+  prefetch: () => prefetchList(screenRoutes.list, { query: {} }),
 };

@@ -3,7 +3,10 @@ import { FlashList, type FlashListProps } from '@shopify/flash-list';
 import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { ApiList } from '../../services/api/hooks';
+import { useOnline } from '../../services/connection';
+import { t } from '../../services/i18n';
 import { space } from '../../theme';
+import { Button } from '../Button';
 import { EmptyState, type EmptyStateProps } from '../EmptyState';
 import { NotLoaded, Spinner } from '../Loaded';
 import { PullToRefresh } from './PullToRefresh';
@@ -17,6 +20,19 @@ type Props<T> = Omit<FlashListProps<T>, 'data'> & {
 };
 
 const Gap = (): ReactElement => <View style={styles.gap} />;
+
+function MoreToCome({ list }: { list: ApiList<unknown> }): ReactElement {
+  const online = useOnline();
+  if (online && !list.error) return <Spinner />;
+  return (
+    <Button
+      mode="text"
+      label={t(online ? 'common.state.loadMore' : 'common.state.moreOffline')}
+      disabled={!online}
+      onPress={list.loadMore}
+    />
+  );
+}
 
 export function PagedList<T extends { id: string }>({
   list,
@@ -44,7 +60,7 @@ export function PagedList<T extends { id: string }>({
       contentContainerStyle={cards ? styles.cards : styles.rows}
       ItemSeparatorComponent={cards ? Gap : undefined}
       ListEmptyComponent={items ? <EmptyState {...empty} /> : <NotLoaded query={list} />}
-      ListFooterComponent={hasMore && !isPaused && !error ? <Spinner /> : null}
+      ListFooterComponent={hasMore ? <MoreToCome list={list} /> : null}
       {...rest}
     />
   );

@@ -18,7 +18,6 @@ import { NewLocationSheet } from '../../locations/NewLocationSheet';
 import { useLocation } from '../../locations/useLocation';
 import { save, useApiList } from '../../services/api/hooks';
 import { t } from '../../services/i18n';
-import { blameCode } from './blameCode';
 import { PairCodeField } from './PairCodeField';
 
 type Props = { code?: string; locationId?: string; onPaired: (screen: Screen) => void };
@@ -48,9 +47,7 @@ export function PairForm({ code = '', locationId = '', onPaired }: Props): React
     setPicking(false);
   };
   const close = (): void => setPicking(false);
-  const pair = form.submit(async (body) =>
-    onPaired(await save(screenRoutes.create, { body }).catch(blameCode)),
-  );
+  const pair = form.submit(async (body) => onPaired(await save(screenRoutes.create, { body })));
 
   return (
     <Page

@@ -14,7 +14,6 @@ import { save } from '../../services/api/hooks';
 import { toast } from '../../services/feedback/toast';
 import { t } from '../../services/i18n';
 import { useScreen } from '../details/useScreen';
-import { blameCode } from './blameCode';
 import { PairCodeField } from './PairCodeField';
 
 export function ReplaceDeviceView({
@@ -27,7 +26,7 @@ export function ReplaceDeviceView({
   const form = useSchemaForm(screenRoutes.pair.body, { pair_code: '' });
   const { field, fieldState } = useController({ control: form.control, name: 'pair_code' });
   const pair = form.submit(async (body) => {
-    const { name } = await save(screenRoutes.pair, { params: { id }, body }).catch(blameCode);
+    const { name } = await save(screenRoutes.pair, { params: { id }, body });
     toast.success(t('screens.pair.done', { name }));
     nav.goBack();
   });

@@ -2,6 +2,7 @@
 import type { Page } from '@signage/core/api/page';
 import type { Route, RouteInput, RouteResponse } from '@signage/core/api/route';
 import {
+  infiniteQueryOptions,
   keepPreviousData,
   useInfiniteQuery,
   useMutation,
@@ -12,7 +13,7 @@ import {
 import { useMemo } from 'react';
 import { useInView } from '../../navigation/useInView';
 import { toast } from '../feedback/toast';
-import { keyOf, refreshAll } from './cache';
+import { keyOf, queryClient, refreshAll } from './cache';
 import { call } from './client';
 import type { Parts } from './send';
 
@@ -73,6 +74,23 @@ type Paged<R extends Route, T> = ApiList<T> & {
   firstPage: RouteResponse<R> | undefined;
 };
 
+function pagesQuery<R extends Route>(
+  route: R,
+  input: RouteInput<R>,
+  pageIn: (answer: RouteResponse<R>) => Page<unknown>,
+) {
+  return infiniteQueryOptions({
+    queryKey: [...keyOf(route, input), 'pages'],
+    queryFn: ({ pageParam }) => {
+      const part = route.query ? 'query' : 'body';
+      const sent = { ...((input as Parts)[part] as object), cursor: pageParam ?? undefined };
+      return call(route, { ...input, [part]: sent });
+    },
+    initialPageParam: null as string | null,
+    getNextPageParam: (answer) => pageIn(answer).next_cursor,
+  });
+}
+
 /** A list that lies within a larger answer, where `pageIn` finds it. */
 export function useApiPages<R extends Route, T>(
   route: R,
@@ -82,14 +100,7 @@ export function useApiPages<R extends Route, T>(
 ): Paged<R, T> {
   const result = useInfiniteQuery({
     ...useReadOptions(options),
-    queryKey: [...keyOf(route, input), 'pages'],
-    queryFn: ({ pageParam }) => {
-      const part = route.query ? 'query' : 'body';
-      const sent = { ...((input as Parts)[part] as object), cursor: pageParam ?? undefined };
-      return call(route, { ...input, [part]: sent });
-    },
-    initialPageParam: null as string | null,
-    getNextPageParam: (answer) => pageIn(answer).next_cursor,
+    ...pagesQuery(route, input, pageIn),
     placeholderData: options.keepPrevious === false ? undefined : keepPreviousData,
   });
   const { isFetching, isPaused, error, dataUpdatedAt, refetch, hasNextPage } = result;
@@ -119,6 +130,11 @@ export function useApiList<R extends Route>(
   options?: ReadOptions,
 ): Paged<R, ItemOf<R>> {
   return useApiPages(route, input, wholeAnswer<ItemOf<R>>, options);
+}
+
+/** Loads what `useApiList` would, given the same input. */
+export function prefetchList<R extends Route>(route: R, input: RouteInput<R>): void {
+  void queryClient.prefetchInfiniteQuery(pagesQuery(route, input, wholeAnswer));
 }
 
 /** Sends an edit, then refreshes the cache, so that every list shows it. */
