@@ -1,5 +1,7 @@
 // Statuses, alerts and pushes, on a clock that the tests move.
+import { eq } from 'drizzle-orm';
 import { afterAll, expect, test } from 'vitest';
+import { pushTokens } from '../server/src/alerts/tables';
 import { pairScreen } from '../server/testing/players';
 import { button, openApp, see, tap, text } from './support/app';
 import { audit } from './support/audit';
@@ -23,9 +25,7 @@ async function pass(minutes, ...beats) {
 /** The app announces its push token once its socket is up. */
 async function openLive(owner, path = '') {
   const app = await openApp(server.url, owner.session, path);
-  await expect
-    .poll(async () => (await (await owner.fetch('/push-tokens')).json()).items)
-    .toHaveLength(1);
+  await expect.poll(() => server.db.$count(pushTokens, eq(pushTokens.user_id, owner.userId))).toBe(1);
   return app;
 }
 
