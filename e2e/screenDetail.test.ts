@@ -83,7 +83,7 @@ test('rename, move, tag and rotate', async () => {
   const isSideways = () =>
     player.evaluate(() =>
       [...document.querySelectorAll('body *')].some(
-        (node) => new DOMMatrix(getComputedStyle(node).transform).b === 1,
+        (node) => new DOMMatrix(getComputedStyle(node).transform).b > 0,
       ),
     );
   expect(await isSideways()).toBe(false);

@@ -25,7 +25,9 @@ async function pass(minutes, ...beats) {
 /** The app announces its push token once its socket is up. */
 async function openLive(owner, path = '') {
   const app = await openApp(server.url, owner.session, path);
-  await expect.poll(() => server.db.$count(pushTokens, eq(pushTokens.user_id, owner.userId))).toBe(1);
+  await expect
+    .poll(() => server.db.$count(pushTokens, eq(pushTokens.user_id, owner.userId)))
+    .toBe(1);
   return app;
 }
 

@@ -1,4 +1,6 @@
 // The root: theme, icons and messages around the sign-in gate.
+import iconFont from '@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf';
+import { useFonts } from 'expo-font';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
 import { StyleSheet, useColorScheme } from 'react-native';
@@ -15,6 +17,8 @@ const PAPER: ProviderProps['settings'] = {
 };
 
 export function App(): ReactElement {
+  // Nothing waits for it: text shows at once and icons follow.
+  useFonts({ MaterialDesignIcons: iconFont });
   const theme = useColorScheme() === 'dark' ? darkTheme : lightTheme;
   return (
     <GestureHandlerRootView style={[styles.root, { backgroundColor: theme.colors.background }]}>

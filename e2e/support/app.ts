@@ -2,8 +2,7 @@
 import type { Session } from '@signage/core/accounts/api';
 import type { BrowserContextOptions, Page } from 'playwright-core';
 import { openWindow } from './browser';
-
-const PHONE = { viewport: { width: 390, height: 844 }, hasTouch: true, isMobile: true };
+import { phoneOptions } from './chromium';
 
 /** Opens `/app/<path>`, signed in if given a session. */
 export async function openApp(
@@ -12,14 +11,7 @@ export async function openApp(
   path = '',
   options: BrowserContextOptions = {},
 ): Promise<Page> {
-  const localStorage = [
-    { name: 'session', value: JSON.stringify({ state: { session }, version: 0 }) },
-  ];
-  const page = await openWindow({
-    ...PHONE,
-    storageState: { cookies: [], origins: [{ origin, localStorage }] },
-    ...options,
-  });
+  const page = await openWindow({ ...phoneOptions(origin, session), ...options });
   await page.goto(`${origin}/app/${path}`);
   return page;
 }

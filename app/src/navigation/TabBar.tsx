@@ -9,12 +9,12 @@ import { t } from '../services/i18n';
 import { COLUMN, space, useTheme } from '../theme';
 import type { TabName } from './views';
 
-export const TABS: { name: TabName; icon: string }[] = [
-  { name: 'Dashboard', icon: 'view-dashboard' },
-  { name: 'Screens', icon: 'projector-screen-variant' },
-  { name: 'Media', icon: 'image-multiple' },
-  { name: 'Playlists', icon: 'play-box-multiple' },
-  { name: 'More', icon: 'dots-horizontal-circle' },
+export const TABS: { name: TabName; icons: [idle: string, active: string] }[] = [
+  { name: 'Dashboard', icons: ['view-dashboard-outline', 'view-dashboard'] },
+  { name: 'Screens', icons: ['television', 'television-box'] },
+  { name: 'Media', icons: ['image-multiple-outline', 'image-multiple'] },
+  { name: 'Playlists', icons: ['play-box-multiple-outline', 'play-box-multiple'] },
+  { name: 'More', icons: ['dots-horizontal-circle-outline', 'dots-horizontal-circle'] },
 ];
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
@@ -24,7 +24,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
       role="navigation"
       style={{ backgroundColor: colors.elevation.level2, paddingBottom: insets.bottom }}>
       <View role="tablist" style={styles.bar}>
-        {TABS.map(({ name, icon }) => {
+        {TABS.map(({ name, icons }) => {
           const route = state.routes.find((candidate) => candidate.name === `${name}Tab`);
           if (!route) return null;
           const active = route === state.routes[state.index];
@@ -44,7 +44,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
               style={styles.tab}>
               <>
                 <View style={[styles.mark, active && { backgroundColor: colors.primaryContainer }]}>
-                  <Icon name={active ? icon : `${icon}-outline`} color={color} />
+                  <Icon name={icons[active ? 1 : 0]} color={color} />
                 </View>
                 <Text
                   variant="labelMedium"

@@ -22,6 +22,11 @@ function takeLink(): string | null {
 export const linking: LinkingOptions<ParamListBase> = {
   prefixes: [''],
   getInitialURL: takeLink,
+  // Mailed links match no view, and are left for the gate.
+  subscribe: (open) =>
+    useIncomingLink.subscribe(({ url }) => {
+      if (url && getStateFromPath(pathOfLink(url), flat)) open(takeLink() ?? url);
+    }),
   getStateFromPath(path) {
     const route = getStateFromPath(pathOfLink(path), flat)?.routes[0];
     const tab = VIEWS.find((view) => view.name === route?.name)?.tab;

@@ -30,7 +30,14 @@ export function SearchField({
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
-        style={[styles.input, { color: colors.onSurface, fontFamily: fonts.bodyLarge.fontFamily }]}
+        style={[
+          styles.input,
+          {
+            color: colors.onSurface,
+            outlineColor: colors.primary,
+            fontFamily: fonts.bodyLarge.fontFamily,
+          },
+        ]}
       />
       {value !== '' && (
         <View style={styles.clear}>

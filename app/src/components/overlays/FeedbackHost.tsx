@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 import { create } from 'zustand';
 import { useDialogs } from '../../services/feedback/dialogs';
+import { resumeToast } from '../../services/feedback/toast';
 import { OpenQuestion } from './OpenQuestion';
 import { ToastBubble } from './ToastBubble';
 
@@ -15,7 +16,7 @@ const TOASTS: ToastConfig = { success: bubble, info: bubble, error: bubble };
 /** Clears the tab bar and a floating button. */
 const TOAST_OFFSET = 148;
 
-export function FeedbackHost(): ReactElement {
+export function FeedbackHost(): ReactElement | null {
   const id = useId();
   const insets = useSafeAreaInsets();
   const isTop = useHosts(({ ids }) => ids.at(-1) === id);
@@ -24,9 +25,13 @@ export function FeedbackHost(): ReactElement {
     useHosts.setState(({ ids }) => ({ ids: [...ids, id] }));
     return () => useHosts.setState(({ ids }) => ({ ids: ids.filter((other) => other !== id) }));
   }, [id]);
+  useEffect(() => {
+    if (isTop) resumeToast();
+  }, [isTop]);
+  if (!isTop) return null;
   return (
     <>
-      {isTop && dialog && <OpenQuestion key={dialog.id} dialog={dialog} />}
+      {dialog && <OpenQuestion key={dialog.id} dialog={dialog} />}
       <Toast config={TOASTS} position="bottom" bottomOffset={insets.bottom + TOAST_OFFSET} />
     </>
   );

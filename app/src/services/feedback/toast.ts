@@ -1,13 +1,25 @@
 // Short messages, callable from anywhere.
 import { AccessibilityInfo } from 'react-native';
-import Toast from 'react-native-toast-message';
+import Toast, { type ToastShowParams } from 'react-native-toast-message';
 import { messageOf } from '../api/ApiError';
 
 export type ToastAction = { label: string; onPress: () => void };
 
+let current: { params: ToastShowParams; until: number } | undefined;
+
+/** Shows the toast for the time it has left: when a sheet opens over it, or closes under it. */
+export function resumeToast(): void {
+  const visibilityTime = (current?.until ?? 0) - Date.now();
+  if (visibilityTime > 0) Toast.show({ ...current?.params, visibilityTime });
+}
+
 function show(type: 'success' | 'info' | 'error', text: string, action?: ToastAction): void {
-  const visibilityTime = type === 'error' || action ? 7000 : 3500;
-  Toast.show({ type, text1: text, visibilityTime, props: { action } });
+  const onHide = (): void => (current = undefined);
+  current = {
+    params: { type, text1: text, props: { action }, onHide },
+    until: Date.now() + (type === 'error' || action ? 7000 : 3500),
+  };
+  resumeToast();
   AccessibilityInfo.announceForAccessibility(text);
 }
 
