@@ -60,16 +60,27 @@ export async function previewSchedule(
     throw invalid(`With this many rules, preview at most ${most} days at a time`, 'to');
   }
 
+  // Each segment starts where the last ended, so each instant is written once.
+  let edge = new Date(from).toISOString();
+  const segments = timeline(plan, from, to).map((segment) => {
+    const { source, source_id, content_id, hidden_rule_ids, empty_rule_ids } = segment;
+    const start = edge;
+    edge = new Date(segment.end).toISOString();
+    return {
+      start,
+      end: edge,
+      source,
+      rule_id: source === 'rule' ? source_id : null,
+      takeover_id: source === 'takeover' ? source_id : null,
+      content_type: plan.content[content_id ?? '']?.type ?? null,
+      content_id,
+      hidden_rule_ids,
+      empty_rule_ids,
+    };
+  });
   return {
     time_zone,
-    segments: timeline(plan, from, to).map(({ start, end, source_id, ...segment }) => ({
-      ...segment,
-      start: new Date(start).toISOString(),
-      end: new Date(end).toISOString(),
-      rule_id: segment.source === 'rule' ? source_id : null,
-      takeover_id: segment.source === 'takeover' ? source_id : null,
-      content_type: plan.content[segment.content_id ?? '']?.type ?? null,
-    })),
+    segments,
     rules: plan.rules,
     content: Object.keys(plan.content).flatMap((id) => describe(id) ?? []),
     differing_screens: planned.filter(

@@ -19,9 +19,6 @@ import { targetId, targetType } from './targets';
 
 export type Reader = Pick<Services, 'db' | 'clock'>;
 
-const itsScreen = eq(screens.id, rules.screen_id);
-const itsLocation = eq(locations.id, sql`coalesce(${rules.location_id}, ${screens.location_id})`);
-
 function selectRules(db: Db, orgId: string, state: SQL<RuleState>, where: SQL | undefined) {
   return db
     .select({
@@ -34,8 +31,11 @@ function selectRules(db: Db, orgId: string, state: SQL<RuleState>, where: SQL | 
       state,
     })
     .from(rules)
-    .leftJoin(screens, itsScreen)
-    .leftJoin(locations, itsLocation)
+    .leftJoin(screens, eq(screens.id, rules.screen_id))
+    .leftJoin(
+      locations,
+      eq(locations.id, sql`coalesce(${rules.location_id}, ${screens.location_id})`),
+    )
     .leftJoin(tags, eq(tags.id, rules.tag_id))
     .where(and(eq(rules.org_id, orgId), where));
 }
@@ -78,8 +78,6 @@ export async function countRules(
   const rows = await db
     .select({ state: await stateOfRule(db, orgId, clock.now()), rules: count() })
     .from(rules)
-    .leftJoin(screens, itsScreen)
-    .leftJoin(locations, itsLocation)
     .where(and(eq(rules.org_id, orgId), matchingRules(orgId, filter)))
     .groupBy(sql`1`);
   const counts = { running: 0, upcoming: 0, ended: 0 };

@@ -1,6 +1,6 @@
 // Loads what a rule's form starts from: the saved rule, one to copy, or a place and content.
 import { ruleRoutes } from '@signage/core/schedules/api';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { isGone, NotLoaded } from '../../components/Loaded';
 import { Page } from '../../components/Page';
 import type { ViewProps } from '../../navigation/views';
@@ -23,7 +23,9 @@ export function RuleView({ route }: ViewProps<'ScheduleRule'>): ReactElement {
   const content = useProgramme(params.content_id);
 
   // A form takes its values once, so it does not start from a copy that is being refreshed.
-  const current = rule.isFetchedAfterMount || !rule.isFetching;
+  // Later refreshes leave it open, with what was entered.
+  const [current, setCurrent] = useState(false);
+  if (!current && !rule.isFetching) setCurrent(true);
   if (rule.data && current && !isGone(rule)) {
     return <RuleForm start={startFromRule(rule.data)} saved={params.id ? rule.data : undefined} />;
   }

@@ -8,11 +8,13 @@ import { ScreenPicker } from '../../screens/ScreenPicker';
 import { t } from '../../services/i18n';
 import { ChoiceChips } from '../fields/ChoiceChips';
 import { FieldGroup } from '../fields/FieldGroup';
+import { sayList } from '../words';
 import type { TakeoverForm } from './useTakeoverForm';
 
 const KINDS = ['screens', 'locations', 'all'] as const;
 type Kind = (typeof KINDS)[number];
 
+const NAMED = 3;
 const NOWHERE = { all_screens: false, screen_ids: [], location_ids: [] };
 
 const toggled = (ids: string[], id: string): string[] =>
@@ -27,10 +29,19 @@ export function AudienceField({ form: { values, errorOf, change } }: Props): Rea
   const { all_screens, screen_ids, location_ids } = values;
   const [picking, setPicking] = useState<Kind>();
   const kind = KINDS[[screen_ids.length > 0, location_ids.length > 0, all_screens].indexOf(true)];
+  // Screens that the view was opened for are known only by id, and so are counted.
+  const [names, setNames] = useState<Record<string, string>>({});
+  const selectedIds = [...screen_ids, ...location_ids];
+  const named = selectedIds.flatMap((id) => names[id] ?? []);
   const close = (): void => setPicking(undefined);
   const picker = {
     multiple: true,
-    selectedIds: [...screen_ids, ...location_ids],
+    selectedIds,
+    onPick: ({ id, name }: { id: string; name: string }) => {
+      const field = picking === 'screens' ? 'screen_ids' : 'location_ids';
+      setNames({ ...names, [id]: name });
+      change({ ...NOWHERE, [field]: toggled(values[field], id) });
+    },
     onClose: close,
     footer: <Button label={t('common.action.done')} onPress={close} />,
   };
@@ -49,26 +60,16 @@ export function AudienceField({ form: { values, errorOf, change } }: Props): Rea
         <ChoiceField
           label={nameOf(kind)}
           value={
-            kind === 'screens'
-              ? t('schedules.screens', { count: screen_ids.length })
-              : t('schedules.now.locationCount', { count: location_ids.length })
+            named.length === selectedIds.length
+              ? sayList(named.slice(0, NAMED), named.length)
+              : t('schedules.screens', { count: screen_ids.length })
           }
           onPress={() => setPicking(kind)}
         />
       )}
       <FieldNote error={errorOf('screen_ids')} />
-      {picking === 'screens' && (
-        <ScreenPicker
-          {...picker}
-          onPick={({ id }) => change({ ...NOWHERE, screen_ids: toggled(screen_ids, id) })}
-        />
-      )}
-      {picking === 'locations' && (
-        <LocationPicker
-          {...picker}
-          onPick={({ id }) => change({ ...NOWHERE, location_ids: toggled(location_ids, id) })}
-        />
-      )}
+      {picking === 'screens' && <ScreenPicker {...picker} />}
+      {picking === 'locations' && <LocationPicker {...picker} />}
     </FieldGroup>
   );
 }
