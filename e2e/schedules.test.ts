@@ -257,3 +257,23 @@ test('T2: with server, phone, player and location in four zones, only the locati
     (await owner.call(screenRoutes.get, { params: { id } })).playing?.content_name;
   await expect.poll(reported, { timeout: 90_000 }).toBe('Sale');
 });
+
+test('assigning under a rule says when it shows, and a move says what changes', async () => {
+  const { owner, open, till, here, menu } = await openShop();
+  await addLocation(owner, { name: 'Shibuya', time_zone: 'Asia/Tokyo' });
+  await addRule(owner, { ...here, ...menu, end_date: '2031-02-13' });
+  const phone = await open(`screens/${till.screenId}`);
+  await tap(phone, 'Assign content');
+  await phone.getByRole('dialog').getByText('Sale', { exact: true }).tap();
+  await see(phone, '“Menu” is on now. This will show at 00:00 on Friday 14 February 2031.');
+
+  await phone.getByText('Manage', { exact: true }).tap();
+  await tap(phone, /^Move to a location/);
+  await phone.getByRole('dialog').getByText('Shibuya').tap();
+  await see(phone, 'Till switches at once from “Menu” to “Sale”.');
+  await see(phone, 'Stops: “Menu” (Every day, all day)');
+  await screenshot(phone, 'schedules-move');
+  await tap(phone, 'Move');
+  const screen = () => owner.call(screenRoutes.get, { params: { id: till.screenId } });
+  await expect.poll(screen).toMatchObject({ location_name: 'Shibuya' });
+});
