@@ -6,7 +6,7 @@ import { afterAll, expect, test } from 'vitest';
 import { addLocation, pairScreen } from '../server/testing/players';
 import { addContent, addRule, hours, on } from '../server/testing/schedules';
 import { button, openApp, openTab, see, tap } from './support/app';
-import { screenshot } from './support/browser';
+import { audit } from './support/audit';
 import { openPlayer, pairCodeOn } from './support/player';
 import { startServer } from './support/server';
 
@@ -74,7 +74,7 @@ test('Acceptance 7: priority 7 is shown for the overlap, before and after saving
   await tap(phone, 'Raise the priority');
   await see(phone, 'Hides “Menu”');
   await see(phone, 'Priority 7 beats 3.');
-  await screenshot(phone, 'schedules-conflicts');
+  await audit(phone, 'schedules-conflicts');
 
   await tap(phone, 'Preview');
   await phone
@@ -88,7 +88,7 @@ test('Acceptance 7: priority 7 is shown for the overlap, before and after saving
   await block(phone, 'Menu', '09:00–11:00 · Priority 3').waitFor();
   await block(phone, 'Menu', '14:00–17:00 · Priority 3').waitFor();
   await button(phone, 'Hidden: Menu, 11:00–14:00').waitFor();
-  await screenshot(phone, 'schedules-day');
+  await audit(phone, 'schedules-day');
 });
 
 test('Acceptance 8: an end date before the start date blocks the rule', async () => {
@@ -98,7 +98,7 @@ test('Acceptance 8: an end date before the start date blocks the rule', async ()
   await pickDayOfFebruary(phone, 'End date', 10);
   await tap(phone, 'Save');
   await see(phone, 'The end date cannot be before the start date');
-  await screenshot(phone, 'schedules-invalid');
+  await audit(phone, 'schedules-invalid');
   expect(await rules()).toEqual([]);
 
   await tap(phone, 'Remove the end date');
@@ -212,7 +212,7 @@ test('Screen detail says why this plays, and shows any other time', async () => 
   await tap(phone, 'Skip to the next change');
   await see(phone, /“Sale” plays because its priority 5 rule for all screens .* outranks 1 other/);
   await phone.frameLocator('iframe').locator('img').first().waitFor();
-  await screenshot(phone, 'schedules-forecast');
+  await audit(phone, 'schedules-forecast');
 });
 
 test('Show now counts confirmations, and is stopped from the Dashboard', async () => {
@@ -224,7 +224,7 @@ test('Show now counts confirmations, and is stopped from the Dashboard', async (
   await phone.getByRole('dialog').getByText('Soho').tap();
   await tap(phone, 'Done');
   await choose(phone, 'Until stopped');
-  await screenshot(phone, 'schedules-show-now');
+  await audit(phone, 'schedules-show-now');
   await tap(phone, 'Show now');
   await see(phone, 'Showing “Sale”');
 
@@ -232,7 +232,7 @@ test('Show now counts confirmations, and is stopped from the Dashboard', async (
   await see(phone, 'Until stopped · on 0 of 2 screens');
   await till.beat({ manifest_version: (await till.call(deviceRoutes.manifest)).version });
   await see(phone, 'Until stopped · on 1 of 2 screens');
-  await screenshot(phone, 'schedules-banner');
+  await audit(phone, 'schedules-banner');
   await tap(phone, 'Stop showing Sale');
   await expect.poll(async () => (await owner.call(takeoverRoutes.list)).items).toEqual([]);
 });
@@ -272,7 +272,7 @@ test('assigning under a rule says when it shows, and a move says what changes', 
   await phone.getByRole('dialog').getByText('Shibuya').tap();
   await see(phone, 'Till switches at once from “Menu” to “Sale”.');
   await see(phone, 'Stops: “Menu” (Every day, all day)');
-  await screenshot(phone, 'schedules-move');
+  await audit(phone, 'schedules-move');
   await tap(phone, 'Move');
   const screen = () => owner.call(screenRoutes.get, { params: { id: till.screenId } });
   await expect.poll(screen).toMatchObject({ location_name: 'Shibuya' });

@@ -1,4 +1,6 @@
+import { ruleRoutes } from '@signage/core/schedules/api';
 import type { Feature } from '../navigation/views';
+import { prefetchList } from '../services/api/hooks';
 import { RuleView } from './form/RuleView';
 import type { RuleParams } from './form/ruleValues';
 import { ScreenForecastView } from './playing/ScreenForecastView';
@@ -16,6 +18,7 @@ declare module '../navigation/views' {
 
 export const schedules: Feature = {
   tab: 'More',
+  prefetch: () => prefetchList(ruleRoutes.list, { query: {} }),
   views: {
     Schedules: { path: 'schedules', component: () => SchedulesView },
     ScheduleRule: {
