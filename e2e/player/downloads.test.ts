@@ -136,7 +136,7 @@ test('P10: in 100 MB, five swaps of 40 MB evict what is unused and keep what a f
   expect(await storedKeys(page, 'files')).toContain(future);
   expect(site.network.heartbeats.flatMap(({ errors }) => errors)).toEqual([]);
 
-  await site.assign(await site.playlist([await site.heavyPicture('Too much', 70 * MB)]));
+  await site.assign(await site.playlist([await site.heavyPicture('Too much', 120 * MB)]));
   await site.reports({
     cache_ok: false,
     storage_free_mb: null,

@@ -22,6 +22,8 @@ test('T3: a rule cuts into a 600 s item on the minute', async () => {
   await site.rule(await site.poster('Lunch'), '12:00', '14:00');
   await site.reports({ up_to_date: true });
   await shows(page, 'Long');
+  // A heartbeat would put its clock back to the server’s, which stands still.
+  site.network.become(down);
   await page.clock.runFor(99_500);
   await staysOn(page, 'Long');
   await page.clock.runFor(110);

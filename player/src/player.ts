@@ -99,6 +99,7 @@ export class Player {
         onManifest: (manifest) => this.onManifest(manifest),
         onCommand: (command) => void this.commands.run(command),
         onContact: (returned) => this.onContact(returned),
+        onSocket: checkForUpdate,
       },
       library.holdings?.manifest ?? null,
     );

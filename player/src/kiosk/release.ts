@@ -36,7 +36,9 @@ async function store(release: Release, signal: AbortSignal): Promise<void> {
     // The browser keeps only an answer that was read to its end.
     await (cache ? cache.put(file, response) : response.blob());
   }
-  const [stored, page] = await fetchPage('reload', signal);
+  // The browser drops its copy as soon as a reload begins, so a good one is left alone.
+  let [stored, page] = await fetchPage('default', signal);
+  if (stored.version !== release.version) [stored, page] = await fetchPage('reload', signal);
   if (stored.version !== release.version) throw new Error('the player changed meanwhile');
   await cache?.put(PAGE, page);
   const kept = new Set([PAGE, ...running.files, ...release.files]);

@@ -22,6 +22,8 @@ export type LinkOwner = {
   onCommand: (command: DeviceCommand) => void;
   /** After each try. `returned` says that the server answered after it had not. */
   onContact: (returned: boolean) => void;
+  /** The socket is up again, which may be the only sign that the server was restarted. */
+  onSocket: () => void;
 };
 
 /** What the phone should learn at once, without waiting for the next heartbeat. */
@@ -69,7 +71,10 @@ export class Link {
     if (message.type === 'command') this.owner.onCommand(message.command);
     if (message.type === 'manifest') this.fetchManifest().catch(this.contact);
     // Anything may have happened while the socket was down.
-    if (message.type === 'ready') void this.contact();
+    if (message.type === 'ready') {
+      void this.contact();
+      this.owner.onSocket();
+    }
   }
 
   private readonly fetchManifest = oneAtATime(async () => {
