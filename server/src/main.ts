@@ -23,6 +23,15 @@ program
   .action(async () => void (await serve(settings())));
 
 program
+  .command('demo')
+  .description('run a throwaway server with a sample organisation and simulated screens')
+  .option('--screens <count>', 'how many', '40')
+  .action(async ({ screens }) => {
+    const { runDemo } = await import('./demo/command');
+    await runDemo(process.env, Number(screens));
+  });
+
+program
   .command('plan')
   .description('change the plan of the organisation that a user owns')
   .argument('<email>')

@@ -34,7 +34,7 @@ const notificationSettings = z.object({ ...switches.shape, muted_location_ids: z
 export type NotificationSettings = z.infer<typeof notificationSettings>;
 
 const token = text(400).min(1, 'Send a token');
-const pushToken = z.strictObject({ token, platform: text(40).min(1, 'Name the platform') });
+const pushToken = z.object({ token, platform: text(40).min(1, 'Name the platform') });
 
 export const webhookInput = z.strictObject({
   url: text(2000).pipe(
@@ -129,7 +129,7 @@ export const alertRoutes = defineRoutes({
     summary: 'Register a phone’s push token',
     access: 'user',
     status: 201,
-    body: pushToken,
+    body: pushToken.strict(),
     response: pushToken,
   },
   removePushToken: {

@@ -24,7 +24,6 @@ export const screen = z.object({
   location_id: id,
   location_name: z.string(),
   time_zone: z.string(),
-  tag_ids: z.array(id),
   status: screenStatus,
   /** For an offline screen, when it was last heard from. */
   status_since: instant,
@@ -72,6 +71,7 @@ const recentError = z.object({
 export type RecentError = z.infer<typeof recentError>;
 
 export const screenDetail = screen.extend({
+  tag_ids: z.array(id),
   tags: z.array(z.object({ id, name: z.string() })),
   playing: playing.nullable(),
   /** Newest first. */

@@ -14,8 +14,7 @@ import { playerSocketsOf } from './sockets';
 import { devices } from './tables';
 
 const HOUR_MS = 3_600_000;
-export const MAX_REGISTRATIONS_PER_HOUR = 5_000;
-const REGISTRATIONS = { name: 'register', max: MAX_REGISTRATIONS_PER_HOUR, windowMs: HOUR_MS };
+const REGISTRATIONS = { name: 'register', max: 5_000, windowMs: HOUR_MS };
 
 export async function register({ services, mount, http }: Feature): Promise<void> {
   const { db, clock, limits, log, timers } = services;

@@ -1,11 +1,10 @@
 // One screen with its tags, its recent errors and what it is showing.
 import type { Slot } from '@signage/core/content/programme';
 import type { Playing, ScreenDetail } from '@signage/core/screens/screen';
-import { and, eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import { cardsOf } from '../content/cards';
 import { programmesOf } from '../content/programmes';
 import { devices } from '../devices/tables';
-import { among } from '../platform/database/among';
 import { found } from '../platform/errors';
 import type { Services } from '../platform/services';
 import { tags } from '../tags/tables';
@@ -30,9 +29,10 @@ export async function screenDetail(
       .leftJoin(devices, eq(devices.screen_id, screens.id))
       .where(eq(screens.id, id)),
     db
-      .select()
-      .from(tags)
-      .where(and(eq(tags.org_id, orgId), among(tags.id, screen.tag_ids)))
+      .select({ id: tags.id, name: tags.name })
+      .from(screens)
+      .innerJoin(tags, sql`${tags.id} = any(${screens.tag_ids})`)
+      .where(eq(screens.id, id))
       .orderBy(tags.folded_name),
   ]);
   const { recent_errors, contentId, sourceId } = found(reports, 'Screen');
@@ -43,6 +43,7 @@ export async function screenDetail(
   };
   return {
     ...screen,
+    tag_ids: itsTags.map((tag) => tag.id),
     tags: itsTags,
     recent_errors,
     playing: await describe(services, orgId, shown),

@@ -26,7 +26,6 @@ const columns = {
   folded_location: screens.folded_location,
   location_name: locations.name,
   time_zone: locations.time_zone,
-  tag_ids: screens.tag_ids,
   status: screens.status,
   status_since: screens.status_since,
   attention_reason: screens.attention_reason,
