@@ -124,7 +124,12 @@ it('lists what is aimed at a screen, location or tag before deleting it, and lea
   const content = { content_type: 'playlist', content_id: (await fleet.playlist('Lunch')).id };
   const timing = { start_date: '2020-01-01', start_time: '11:00', end_time: '14:00' };
   await fleet.owner.call(takeoverRoutes.create, {
-    body: { ...content, screen_ids: [till.screenId], location_ids: [location.id], duration_minutes: 60 },
+    body: {
+      ...content,
+      screen_ids: [till.screenId],
+      location_ids: [location.id],
+      duration_minutes: 60,
+    },
   });
 
   for (const [target_type, id, route, takeovers] of [
