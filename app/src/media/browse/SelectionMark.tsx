@@ -1,0 +1,39 @@
+// A ring on a tile that can be selected. It shows the tile's place, which is its order in a playlist.
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Text } from 'react-native-paper';
+import { space, useTheme } from '../../theme';
+
+type Props = { place: number };
+
+export function SelectionMark({ place }: Props): ReactElement {
+  const { colors, stage } = useTheme();
+  return (
+    <View
+      style={[
+        styles.ring,
+        { backgroundColor: place ? colors.primary : stage.scrim, borderColor: stage.text },
+      ]}>
+      {place > 0 && (
+        <Text variant="labelMedium" maxFontSizeMultiplier={1.2} style={{ color: colors.onPrimary }}>
+          {place}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  ring: {
+    position: 'absolute',
+    top: space.sm,
+    right: space.sm,
+    minWidth: 26,
+    height: 26,
+    paddingHorizontal: space.xs,
+    borderRadius: 13,
+    borderWidth: 2,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+});

@@ -1,0 +1,81 @@
+// What a grid shows of one folder, or of a search across all of them.
+import { assetRoutes, folderRoutes, type AssetSort } from '@signage/core/media/api';
+import type { Asset, Crumb, Folder } from '@signage/core/media/asset';
+import { ASSET_KINDS, type AssetKind } from '@signage/core/media/rules';
+import { useMemo, useState } from 'react';
+import { isGone } from '../../components/Loaded';
+import { useApiList, useApiQuery, type ApiList } from '../../services/api/hooks';
+import { useSearch } from '../../services/useSearch';
+import { useUploads } from '../uploads/store';
+import { cellsOf, type Cell } from './cells';
+
+export type Library = ReturnType<typeof useSearch> & {
+  folderId: string | null;
+  /** The open folder, last, after those that hold it. */
+  path: Crumb[];
+  folder: Folder | undefined;
+  folderIsGone: boolean;
+  kinds: readonly AssetKind[];
+  kind: AssetKind | undefined;
+  setKind: (kind: AssetKind | undefined) => void;
+  sort: AssetSort;
+  setSort: (sort: AssetSort) => void;
+  /** The request for its assets. */
+  query: { folder_id?: string; q?: string; kind?: AssetKind; sort: AssetSort };
+  counts: Record<AssetKind | 'total', number> | undefined;
+  assets: Asset[] | undefined;
+  list: ApiList<Cell>;
+};
+
+/** With fewer than all `kinds`, one of them is always the filter. */
+export function useLibrary(
+  folderId: string | null,
+  kinds: readonly AssetKind[] = ASSET_KINDS,
+): Library {
+  const search = useSearch();
+  const { q } = search;
+  const [picked, setKind] = useState<AssetKind>();
+  const kind = picked ?? (kinds.length < ASSET_KINDS.length ? kinds[0] : undefined);
+  const [sort, setSort] = useState<AssetSort>('newest');
+
+  const place = q ? undefined : (folderId ?? 'root');
+  const query = { folder_id: place, q, kind, sort };
+  const assets = useApiList(assetRoutes.list, { query }, { alsoOn: ['folders'] });
+  const folders = useApiList(folderRoutes.list, { query: { parent_id: place, q } });
+  const counts = useApiQuery(
+    assetRoutes.counts,
+    { query: { folder_id: place, q } },
+    { alsoOn: ['folders'], keepPrevious: true },
+  );
+  const folder = useApiQuery(
+    folderRoutes.get,
+    { params: { id: folderId ?? '' } },
+    { enabled: folderId !== null },
+  );
+
+  const uploads = useUploads((queue) => queue.uploads);
+  // Folders come first, so assets wait until the last page of those has come.
+  const shownAssets = folders.hasMore ? undefined : assets.items;
+  const items = useMemo(() => {
+    if (!folders.items || !(shownAssets || folders.hasMore)) return undefined;
+    const arriving = uploads.filter(
+      (upload) => !q && upload.folder_id === folderId && (!kind || upload.kind === kind),
+    );
+    return cellsOf(folders.items, arriving, shownAssets ?? []);
+  }, [folders.items, folders.hasMore, shownAssets, uploads, q, folderId, kind]);
+
+  return {
+    ...search,
+    ...{ folderId, kinds, kind, setKind, sort, setSort, query },
+    path: folder.data?.path ?? [],
+    folder: folder.data,
+    folderIsGone: isGone(folder),
+    counts: counts.data,
+    assets: assets.items,
+    list: {
+      ...(folders.hasMore || !folders.items ? folders : assets),
+      items,
+      refetch: () => Promise.all([assets.refetch(), folders.refetch(), counts.refetch()]),
+    },
+  };
+}

@@ -1,0 +1,24 @@
+// Keeps uploads going on every tab, and says when a batch has ended.
+import { useEffect } from 'react';
+import { toast } from '../../services/feedback/toast';
+import { t } from '../../services/i18n';
+import { runQueue } from './runQueue';
+import { NONE_DONE, useUploads } from './store';
+import { isUnderWay } from './upload';
+
+function announceBatches(): () => void {
+  return useUploads.subscribe(({ uploads, done }, before) => {
+    if (uploads.some(isUnderWay) || !before.uploads.some(isUnderWay)) return;
+    useUploads.setState({ done: NONE_DONE });
+    // Fewer uploads and none more done: the last was cancelled.
+    if (uploads.length < before.uploads.length && done === before.done) return;
+    if (uploads.length > 0) toast.info(t('media.uploads.attention', { count: uploads.length }));
+    else if (done.count > 0) toast.success(t('media.uploads.done', { count: done.count }));
+  });
+}
+
+export function UploadWorker(): null {
+  useEffect(announceBatches, []);
+  useEffect(runQueue, []);
+  return null;
+}

@@ -1,0 +1,29 @@
+// Asks where the files are, then opens that picker.
+import { File } from 'expo-file-system';
+import { showActions } from '../../../services/feedback/dialogs';
+import { t } from '../../../services/i18n';
+import type { PickedFile } from '../upload';
+import { pickDocuments } from './pickDocuments';
+import { pickPhotos } from './pickPhotos';
+
+export function chooseFiles(multiple: boolean, onPicked: (files: PickedFile[]) => unknown): void {
+  const from = (pick: typeof pickPhotos) => async () => {
+    const files = await pick(multiple);
+    // Android reports the size of the original, or none, and it is the copy that is sent.
+    await onPicked(files.map((file) => ({ ...file, bytes: new File(file.uri).size })));
+  };
+  showActions(t('media.source.title'), [
+    {
+      label: t('media.source.photos'),
+      hint: t('media.source.photosHint'),
+      icon: 'image-multiple-outline',
+      onPress: from(pickPhotos),
+    },
+    {
+      label: t('media.source.files'),
+      hint: t('media.source.filesHint'),
+      icon: 'folder-outline',
+      onPress: from(pickDocuments),
+    },
+  ]);
+}

@@ -1,0 +1,44 @@
+// Follows an upload from its last byte to ready or failed, by what the server says of its asset.
+import { assetRoutes } from '@signage/core/media/api';
+import type { Asset } from '@signage/core/media/asset';
+import { call } from '../../services/api/client';
+import { supplyPoster } from '../posters/posters';
+import { changeUpload, dropUpload, uploadOf, useProgress } from './store';
+import { isMissing } from './target';
+import type { Upload } from './upload';
+
+export function followAsset(asset: Asset): void {
+  const upload = uploadOf(asset.id);
+  // While bytes are still to go, the transfer finds these things out for itself.
+  if (!upload?.url || upload.state === 'waiting' || upload.state === 'sending') return;
+  const { id, state } = upload;
+  const pending = asset.upload;
+
+  if (!pending) {
+    void supplyPoster(asset);
+    const twin = !upload.replaces && asset.duplicate_of;
+    if (twin) changeUpload(id, { state: 'duplicate', twin });
+    else dropUpload(id, state === 'processing' ? 'ready' : undefined);
+  } else if (pending.url !== upload.url) {
+    if (pending.state !== 'failed') dropUpload(id);
+  } else if (pending.state === 'processing') {
+    useProgress.setState({ [id]: pending.progress });
+    if (state !== 'processing') changeUpload(id, { state: 'processing' });
+  } else if (pending.state === 'failed' && state === 'processing') {
+    const reason = pending.failure_reason ?? undefined;
+    changeUpload(id, { state: pending.retryable ? 'failed' : 'refused', reason });
+  }
+}
+
+export function followDeletion(assetId: string): void {
+  const upload = uploadOf(assetId);
+  if (upload) dropUpload(upload.id);
+}
+
+/** Asks, for when a message may have been missed. */
+export async function checkOutcome({ asset_id: id }: Upload): Promise<void> {
+  if (!id) return;
+  await call(assetRoutes.get, { params: { id } }).then(followAsset, (error: unknown) => {
+    if (isMissing(error)) followDeletion(id);
+  });
+}
