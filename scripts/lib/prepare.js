@@ -52,7 +52,9 @@ export function install() {
   return whenChanged('node_modules/.installed', ['package-lock.json', 'patches'], async () => {
     console.error('Installing dependencies…');
     const verb = existsSync(join(ROOT, 'node_modules')) ? 'install' : 'ci';
-    await run(`npm ${verb} --include=dev --no-audit --no-fund`, { quiet: true });
+    // No dependency needs an install script, and our own `prepare` would come back here.
+    await run(`npm ${verb} --include=dev --ignore-scripts --no-audit --no-fund`, { quiet: true });
+    await run('npx patch-package --error-on-fail', { quiet: true });
   });
 }
 
