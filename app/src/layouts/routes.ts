@@ -1,4 +1,8 @@
+import { layoutRoutes } from '@signage/core/layouts/api';
 import type { Feature } from '../navigation/views';
+import { prefetchList } from '../services/api/hooks';
+import { LayoutsView } from './LayoutsView';
+import { LayoutView } from './LayoutView';
 
 declare module '../navigation/views' {
   interface ViewParams {
@@ -7,4 +11,11 @@ declare module '../navigation/views' {
   }
 }
 
-export const layouts: Feature = { tab: 'More', views: {} };
+export const layouts: Feature = {
+  tab: 'More',
+  prefetch: () => prefetchList(layoutRoutes.list, { query: { q: undefined } }),
+  views: {
+    Layouts: { path: 'layouts', component: () => LayoutsView },
+    LayoutDesigner: { path: 'layouts/design/:id?', component: () => LayoutView },
+  },
+};

@@ -6,6 +6,7 @@ import { defineRoutes } from '../api/route';
 import { contentCard } from '../content/api';
 import { CANVASES, MAX_ZONES, canvasProblems, zone } from './zones';
 
+export const MAX_PROMPT = 500;
 export const SUGGESTION_TIMEOUT_MS = 30_000;
 export const SUGGESTIONS_UNAVAILABLE = 'Suggestions unavailable, try again';
 
@@ -39,7 +40,7 @@ export type Suggestions = z.infer<typeof suggestions>;
 
 export const suggestionInput = z
   .strictObject({
-    prompt: text(500).min(1, 'Say what the layout is for'),
+    prompt: text(MAX_PROMPT).min(1, 'Say what the layout is for'),
     width: z.int().default(landscape.width),
     height: z.int().default(landscape.height),
   })

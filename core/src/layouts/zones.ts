@@ -14,6 +14,8 @@ export type Box = { x: number; y: number; w: number; h: number };
 
 export const MAX_ZONES = 20;
 export const MIN_ZONE_SIDE = 40;
+export const MAX_ZONE_TEXT = 1000;
+export const FONT_SIZES = { min: 12, max: 600 };
 
 const offset = z
   .int('Use a whole number')
@@ -29,14 +31,18 @@ export const zone = z.strictObject({
   type: z.enum(['text', 'media', 'app']),
   /** The asset of a media zone, or the app instance of an app zone. */
   ref_id: id.nullable().default(null),
-  text: text(1000).nullable().default(null),
+  text: text(MAX_ZONE_TEXT).nullable().default(null),
   color: colour.default('#ffffff'),
   background: z
     .string()
     .regex(/^#[0-9a-f]{6}([0-9a-f]{2})?$/i, 'Use a colour such as #0074a8')
     .nullable()
     .default(null),
-  font_size: z.int().min(12, 'Use 12 or more').max(600, 'Use 600 or less').default(72),
+  font_size: z
+    .int()
+    .min(FONT_SIZES.min, `Use ${FONT_SIZES.min} or more`)
+    .max(FONT_SIZES.max, `Use ${FONT_SIZES.max} or less`)
+    .default(72),
   align: z.enum(['left', 'center', 'right']).default('center'),
   bold: z.boolean().default(false),
   fit: fit.default('fit'),
@@ -64,4 +70,8 @@ export function refsOfZones(zones: Zone[]): ContentRef[] {
   return zones.flatMap(({ type, ref_id }) =>
     type === 'text' || !ref_id ? [] : [{ type: type === 'media' ? 'asset' : 'app', id: ref_id }],
   );
+}
+
+export function orientationOf({ width, height }: Canvas): keyof typeof CANVASES {
+  return width > height ? 'landscape' : 'portrait';
 }

@@ -8,7 +8,7 @@ import { SIDES, cut, divide, inset } from './geometry';
 import type { AppPiece, Materials, Picture } from './materials';
 import type { Palette } from './palette';
 import { palettesFor } from './palette';
-import { LINE_HEIGHT, countLines, largestFont } from './typeset';
+import { LINE_HEIGHT, countLines, largestFont } from '@signage/core/layouts/typeset';
 
 /** Drafts of one family look alike, so only its best is offered. */
 export type Candidate = { family: string; layout: LayoutInput };

@@ -1,5 +1,6 @@
 // Reads a prompt. Every word of a draft's text comes from the prompt, so none is invented.
 import { fold } from '@signage/core/api/search';
+import { NAMED_COLOURS } from '@signage/core/layouts/colours';
 
 export type Purpose = keyof typeof PURPOSES | 'general';
 
@@ -22,22 +23,7 @@ const PURPOSES = {
   event: /\b(event|party|concert|conference|workshop|night|opening)\b/,
 };
 
-const COLOURS: Record<string, string> = {
-  red: '#b3261e',
-  orange: '#e8710a',
-  yellow: '#f6c445',
-  gold: '#d4a72c',
-  green: '#1e6b45',
-  teal: '#00696d',
-  blue: '#0b57a4',
-  purple: '#5b3a9e',
-  pink: '#f2a7c3',
-  brown: '#5d4030',
-  black: '#111111',
-  dark: '#14181d',
-  white: '#ffffff',
-  light: '#f5f1e8',
-};
+const COLOURS = { ...NAMED_COLOURS, gold: '#d4a72c', dark: '#14181d', light: NAMED_COLOURS.cream };
 
 /** What people call an app besides its name. */
 const APP_NICKNAMES: Record<string, string[]> = {

@@ -6,7 +6,7 @@ import type { Brief } from './brief';
 import { areaOf, overlap } from './geometry';
 import type { Picture } from './materials';
 import { relevance } from './materials';
-import { largestFont } from './typeset';
+import { largestFont } from '@signage/core/layouts/typeset';
 
 /** On a 1080-pixel side, these read across a room. */
 const GOOD_HEADLINE = 120;

@@ -1,9 +1,8 @@
 // Sizes text for a box. An estimate is enough: the player shrinks whatever would overflow.
-import type { Box } from '@signage/core/layouts/zones';
+import { FONT_SIZES, type Box } from './zones';
 
 const LETTER_WIDTH = 0.6;
 export const LINE_HEIGHT = 1.25;
-const SMALLEST = 12;
 
 const widthOf = (text: string): number =>
   [...text].reduce((sum, letter) => sum + (letter >= '\u2e80' ? 1 : LETTER_WIDTH), 0);
@@ -27,6 +26,7 @@ export function countLines(text: string, fontSize: number, width: number): numbe
 
 export function largestFont(text: string, box: Box, most: number): number {
   let size = Math.round(most);
-  while (size > SMALLEST && countLines(text, size, box.w) * size * LINE_HEIGHT > box.h) size -= 2;
-  return Math.max(size, SMALLEST);
+  while (size > FONT_SIZES.min && countLines(text, size, box.w) * size * LINE_HEIGHT > box.h)
+    size -= 2;
+  return Math.max(size, FONT_SIZES.min);
 }
