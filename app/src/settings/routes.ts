@@ -1,4 +1,5 @@
 import type { Feature } from '../navigation/views';
+import { SettingsView } from './SettingsView';
 
 declare module '../navigation/views' {
   interface ViewParams {
@@ -6,4 +7,7 @@ declare module '../navigation/views' {
   }
 }
 
-export const settings: Feature = { tab: 'More', views: {} };
+export const settings: Feature = {
+  tab: 'More',
+  views: { Settings: { path: 'settings', component: () => SettingsView } },
+};

@@ -1,4 +1,5 @@
 import type { Feature } from '../navigation/views';
+import { TeamView } from './TeamView';
 
 declare module '../navigation/views' {
   interface ViewParams {
@@ -6,4 +7,7 @@ declare module '../navigation/views' {
   }
 }
 
-export const team: Feature = { tab: 'More', views: {} };
+export const team: Feature = {
+  tab: 'More',
+  views: { Team: { path: 'team', component: () => TeamView } },
+};

@@ -1,0 +1,35 @@
+// A short form in a sheet, which asks before closing on what was typed.
+import type { ReactElement, ReactNode } from 'react';
+import { Button, type ButtonProps } from '../components/Button';
+import { FormError } from '../components/forms/FormError';
+import { confirmDiscard } from '../components/forms/useDiscardGuard';
+import { Sheet } from '../components/overlays/Sheet';
+import { ScrollBody } from '../components/ScrollBody';
+
+type Props = {
+  title: string;
+  /** From `useSchemaForm`. */
+  form: { error: string | undefined; saving: boolean; dirty: boolean };
+  action: ButtonProps;
+  onClose: () => void;
+  children: ReactNode;
+};
+
+export function FormSheet({ title, form, action, onClose, children }: Props): ReactElement {
+  const close = async (): Promise<void> => {
+    if (!form.dirty || (await confirmDiscard())) onClose();
+  };
+  return (
+    <Sheet
+      title={title}
+      onClose={close}
+      footer={
+        <>
+          <FormError message={form.error} />
+          <Button {...action} loading={form.saving} />
+        </>
+      }>
+      <ScrollBody>{children}</ScrollBody>
+    </Sheet>
+  );
+}
