@@ -5,6 +5,8 @@ const project = (platform) => {
   return {
     ...rest,
     displayName: platform,
+// As in metro.config.js.
+moduleNameMapper: { '^react-native-vector-icons/.*': '@react-native-vector-icons/material-design-icons', ...preset.moduleNameMapper },
     testMatch: ['<rootDir>/src/**/__tests__/**/*.test.ts?(x)'],
     setupFiles: [...preset.setupFiles, '<rootDir>/testing/setup.js'],
     transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>

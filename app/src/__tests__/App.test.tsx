@@ -49,7 +49,7 @@ afterEach(() => {
 test('signs in to the server that was typed, and keeps a pairing link through it', async () => {
   Linking.getInitialURL.mockResolvedValue('signage://pair?code=K7M2QX');
   render(<App />);
-  await screen.findByLabelText('Server address', SLOW);
+  await screen.findByLabelText('Server address', {}, SLOW);
   type('Server address', 'Signage.test:8080/app/');
   type('Email', ' Owner@Example.com');
   type('Password', 'correct horse');
@@ -81,6 +81,9 @@ test('asks for a magic link for phones, and signs in when it opens the app', asy
   act(() => Linking.addEventListener.mock.lastCall[1]({ url: 'signage://magic?token=abc' }));
   await screen.findByText('Corner Café', {}, SLOW);
   expect(requests[1]).toMatchObject({ line: 'POST /auth/magic/verify', body: { token: 'abc' } });
+
+act(() => Linking.addEventListener.mock.lastCall[1]({ url: 'signage://locations' }));
+await screen.findByLabelText('Search locations', {}, SLOW);
 });
 
 test('opens the sign-up page of the typed server in the browser', async () => {

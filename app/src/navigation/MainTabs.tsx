@@ -5,7 +5,7 @@ import { useMemo, type ReactElement } from 'react';
 import { t } from '../services/i18n';
 import { useTheme } from '../theme';
 import { VIEWS } from './features';
-import { linking } from './linking';
+import { dropOpenedLink, linking } from './linking';
 import { TabBar, TABS } from './TabBar';
 import { TabStack } from './TabStack';
 import { rootNav } from './useNav';
@@ -26,6 +26,7 @@ export function MainTabs(): ReactElement {
     <NavigationContainer
       ref={rootNav}
       linking={linking}
+onReady={dropOpenedLink}
       theme={theme}
       documentTitle={{
         formatter: (options) => [options?.title, t('common.appName')].filter(Boolean).join(' · '),

@@ -13,19 +13,21 @@ const flat = {
   screens: Object.fromEntries(VIEWS.map(({ name, path, parse }) => [name, { path, parse }])),
 };
 
-function takeLink(): string | null {
-  const { url } = useIncomingLink.getState();
+/** Once a link has opened its view, so that it does not open it again after the next sign-in. */
+export function dropOpenedLink(): void {
   useIncomingLink.setState({ url: null });
-  return url;
 }
 
 export const linking: LinkingOptions<ParamListBase> = {
   prefixes: [''],
-  getInitialURL: takeLink,
+  // It is given paths, since it would mangle the slashes of a whole address with no known prefix.
+getInitialURL: () => pathOfLink(useIncomingLink.getState().url ?? ''),
   // Mailed links match no view, and are left for the gate.
   subscribe: (open) =>
     useIncomingLink.subscribe(({ url }) => {
-      if (url && getStateFromPath(pathOfLink(url), flat)) open(takeLink() ?? url);
+      if (!url || !getStateFromPath(pathOfLink(url), flat)) return;
+open(pathOfLink(url));
+dropOpenedLink();
     }),
   getStateFromPath(path) {
     const route = getStateFromPath(pathOfLink(path), flat)?.routes[0];

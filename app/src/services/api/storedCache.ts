@@ -12,21 +12,19 @@ const PREFIX = 'cache:';
 const BUDGET = 1_500_000;
 
 /** Keeps the newest queries that fit, each as it last loaded well. */
-export function serializeCache({ clientState, ...client }: PersistedClient): string {
+export function serializeCache({ clientState, timestamp, buster }: PersistedClient): string {
   let room = BUDGET;
   const queries = [...clientState.queries]
     .sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt)
-    .map((query) => ({
-      ...query,
-      state: { ...query.state, status: 'success', error: null, fetchFailureReason: null },
-    }))
-    .filter((query) => {
-      const size = JSON.stringify(query).length;
-      if (size > room) return false;
-      room -= size;
+    .map((query) => JSON.stringify({ ...query, state: { ...query.state, status: 'success', error: null, fetchFailureReason: null } }))
+    .filter((json) => {
+      if (json.length > room) return false;
+      room -= json.length;
       return true;
     });
-  return JSON.stringify({ ...client, clientState: { queries, mutations: [] } });
+  // Joined as text, since stringifying a thousand screens twice makes scrolling stutter.
+  const state = `{"mutations":[],"queries":[${queries.join(',')}]}`;
+  return `{"timestamp":${timestamp},"buster":${JSON.stringify(buster)},"clientState":${state}}`;
 }
 
 export function storedCacheOptions(
