@@ -5,8 +5,11 @@ const project = (platform) => {
   return {
     ...rest,
     displayName: platform,
-// As in metro.config.js.
-moduleNameMapper: { '^react-native-vector-icons/.*': '@react-native-vector-icons/material-design-icons', ...preset.moduleNameMapper },
+    // As in metro.config.js.
+    moduleNameMapper: {
+      '^react-native-vector-icons/.*': '@react-native-vector-icons/material-design-icons',
+      ...preset.moduleNameMapper,
+    },
     testMatch: ['<rootDir>/src/**/__tests__/**/*.test.ts?(x)'],
     setupFiles: [...preset.setupFiles, '<rootDir>/testing/setup.js'],
     transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>

@@ -71,7 +71,7 @@ test('a wrong code is refused beside its boxes; a paste with spaces works; the n
   for (const message of ['Enter the 6 letters', 'Enter a name', 'Choose a location'])
     await see(app, message);
 
-  await paste(app, 'ZZZZZZ');
+  await paste(app, '000000');
   await fill(app, 'Screen name', 'Till');
   await tap(app, /^Location:/);
   await app.getByRole('radio', { name: /^Station/ }).tap();

@@ -135,10 +135,10 @@ test('a viewer mutes a location: its alerts are listed, and only the other’s a
 });
 
 test('an owner turns on email, and sets and tests a webhook', async ({ onTestFinished }) => {
-const posted = [];
-const receiver = createServer((request, answer) => answer.end(() => posted.push(request.url)));
-await once(receiver.listen(0, '127.0.0.1'), 'listening');
-onTestFinished(() => void receiver.close());
+  const posted = [];
+  const receiver = createServer((request, answer) => answer.end(() => posted.push(request.url)));
+  await once(receiver.listen(0, '127.0.0.1'), 'listening');
+  onTestFinished(() => void receiver.close());
   const owner = await server.signUp();
   const app = await openApp(server.url, owner.session, 'notifications');
   const email = app.getByRole('switch', { name: /^Email/ });
@@ -153,7 +153,9 @@ onTestFinished(() => void receiver.close());
   await app.getByLabel('Address').fill('not an address');
   await tap(app, 'Save');
   await see(app, 'starts with https://');
-  await app.getByLabel('Address').fill(`http://127.0.0.1:${(receiver.address() as AddressInfo).port}/hook`);
+  await app
+    .getByLabel('Address')
+    .fill(`http://127.0.0.1:${(receiver.address() as AddressInfo).port}/hook`);
   await tap(app, 'Save');
   await tap(app, /^Webhook.*\/hook/);
   await tap(app, 'Send a test');

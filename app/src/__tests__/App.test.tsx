@@ -42,7 +42,6 @@ beforeEach(async () => {
   });
 });
 afterEach(() => {
-  screen.unmount();
   queryClient.clear();
 });
 
@@ -82,8 +81,8 @@ test('asks for a magic link for phones, and signs in when it opens the app', asy
   await screen.findByText('Corner Café', {}, SLOW);
   expect(requests[1]).toMatchObject({ line: 'POST /auth/magic/verify', body: { token: 'abc' } });
 
-act(() => Linking.addEventListener.mock.lastCall[1]({ url: 'signage://locations' }));
-await screen.findByLabelText('Search locations', {}, SLOW);
+  act(() => Linking.addEventListener.mock.lastCall[1]({ url: 'signage://locations' }));
+  await screen.findByLabelText('Search locations', {}, SLOW);
 });
 
 test('opens the sign-up page of the typed server in the browser', async () => {

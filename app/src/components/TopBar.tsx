@@ -67,7 +67,7 @@ export function TopBar({ title, subtitle, actions, loading, onBack }: TopBarProp
 
 const styles = StyleSheet.create({
   bar: { minHeight: 60, flexDirection: 'row', alignItems: 'center', paddingHorizontal: space.xs },
-  titles: { flex: 1, paddingHorizontal: space.xs },
+  titles: { flex: 1, padding: space.xs },
   inset: { paddingLeft: space.md },
   title: { fontWeight: '600' },
   line: { position: 'absolute', left: 0, right: 0, bottom: 0, height: 2 },

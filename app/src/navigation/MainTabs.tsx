@@ -26,7 +26,7 @@ export function MainTabs(): ReactElement {
     <NavigationContainer
       ref={rootNav}
       linking={linking}
-onReady={dropOpenedLink}
+      onReady={dropOpenedLink}
       theme={theme}
       documentTitle={{
         formatter: (options) => [options?.title, t('common.appName')].filter(Boolean).join(' · '),

@@ -21,13 +21,13 @@ export function dropOpenedLink(): void {
 export const linking: LinkingOptions<ParamListBase> = {
   prefixes: [''],
   // It is given paths, since it would mangle the slashes of a whole address with no known prefix.
-getInitialURL: () => pathOfLink(useIncomingLink.getState().url ?? ''),
+  getInitialURL: () => pathOfLink(useIncomingLink.getState().url ?? ''),
   // Mailed links match no view, and are left for the gate.
   subscribe: (open) =>
     useIncomingLink.subscribe(({ url }) => {
       if (!url || !getStateFromPath(pathOfLink(url), flat)) return;
-open(pathOfLink(url));
-dropOpenedLink();
+      open(pathOfLink(url));
+      dropOpenedLink();
     }),
   getStateFromPath(path) {
     const route = getStateFromPath(pathOfLink(path), flat)?.routes[0];

@@ -23,7 +23,7 @@ export const ScreenCard = memo(function ScreenCard({
   return (
     <StatusCard
       name={screen.name}
-      detail={withLocation ? `${screen.location_name} · ${state}` : state}
+      detail={withLocation ? `${state} · ${screen.location_name}` : state}
       status={screen.status}
       since={screen.status_since}
       selected={selected}

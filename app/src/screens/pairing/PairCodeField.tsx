@@ -18,10 +18,12 @@ export function PairCodeField({ value, error, onChange }: Props): ReactElement {
 
   /** The library keeps several letters in one box, so they are spread from that box on. */
   const spread = (text: string, index: number): void => {
-    const code =
-      text.length >= PAIR_CODE_LENGTH
-        ? text.slice(-PAIR_CODE_LENGTH)
-        : value.slice(0, index) + text;
+    // A whole code pasted into a filled box comes with that box's letter on one side of it.
+    const pasted =
+      text.length > PAIR_CODE_LENGTH && text[0] === value[index]?.toUpperCase()
+        ? text.slice(1)
+        : text;
+    const code = pasted.length >= PAIR_CODE_LENGTH ? pasted : value.slice(0, index) + pasted;
     boxes.current?.setValue(code.slice(0, PAIR_CODE_LENGTH));
   };
 
@@ -40,11 +42,12 @@ export function PairCodeField({ value, error, onChange }: Props): ReactElement {
         selectTextOnFocus
         maxLength={40}
         handleTextChange={onChange}
-        handleCellTextChange={(text, index) => text.length > 1 && spread(text, index)}
+        handleCellTextChange={(text, index) => text.length > 1 && spread(tidyPairCode(text), index)}
         // The library ignores a paste that holds a space or a dash.
         onChange={({ nativeEvent: { text } }) => {
           const tidy = tidyPairCode(text);
-          if (tidy && tidy.length < text.length) spread(tidy, 0);
+          if (tidy && tidy.length < text.length)
+            spread(tidy, boxes.current?.state.focusedInput ?? 0);
         }}
         tintColor={error ? colors.error : colors.primary}
         offTintColor={error ? colors.error : colors.outline}

@@ -5,7 +5,8 @@ const query = (name, dataUpdatedAt, size, status = 'success') => ({
   state: { data: 'x'.repeat(size), dataUpdatedAt, status },
 });
 const stored = (...queries) =>
-  JSON.parse(serializeCache({ timestamp: 0, buster: '', clientState: { queries } })).clientState.queries;
+  JSON.parse(serializeCache({ timestamp: 0, buster: '', clientState: { queries } })).clientState
+    .queries;
 
 test('keeps the newest queries that Android can read back', () => {
   const kept = stored(query('old', 1, 900_000), query('new', 3, 900_000), query('small', 0, 10));

@@ -16,7 +16,12 @@ export function serializeCache({ clientState, timestamp, buster }: PersistedClie
   let room = BUDGET;
   const queries = [...clientState.queries]
     .sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt)
-    .map((query) => JSON.stringify({ ...query, state: { ...query.state, status: 'success', error: null, fetchFailureReason: null } }))
+    .map((query) =>
+      JSON.stringify({
+        ...query,
+        state: { ...query.state, status: 'success', error: null, fetchFailureReason: null },
+      }),
+    )
     .filter((json) => {
       if (json.length > room) return false;
       room -= json.length;
