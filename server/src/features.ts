@@ -9,6 +9,7 @@ import * as layouts from './layouts/index';
 import * as locations from './locations/index';
 import * as manifests from './manifests/index';
 import * as media from './media/index';
+import * as metrics from './metrics/index';
 import type { Feature } from './platform/feature';
 import * as playlists from './playlists/index';
 import * as schedules from './schedules/index';
@@ -18,6 +19,7 @@ import * as tags from './tags/index';
 import * as team from './team/index';
 
 export const FEATURES: { register(feature: Feature): void | Promise<void> }[] = [
+  metrics,
   accounts,
   team,
   support,

@@ -71,6 +71,24 @@ tickets
   .description('close a ticket')
   .action(async (id: string) => print(await runCommand(settings(), 'closeTicket', id)));
 
+program
+  .command('backup <file>')
+  .description('save the database and the files in one archive')
+  .action(async (file: string) => {
+    const { backUp } = await import('./backup/backUp');
+    // Exiting removes the unfinished file, which dying of the signal would not.
+    for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => process.exit(1));
+    print(await backUp(settings(), file));
+  });
+
+program
+  .command('restore <file>')
+  .description('load an archive into an empty installation')
+  .action(async (file: string) => {
+    const { restore } = await import('./backup/restore');
+    print(await restore(settings(), file));
+  });
+
 try {
   await program.parseAsync();
 } catch (error) {

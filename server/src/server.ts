@@ -66,7 +66,7 @@ export async function startServer(
     const port = await listen(http, settings);
     settings.publicUrl = settings.publicUrl.replace(/:0$/, `:${port}`);
     if (timers) services.timers.start();
-    database.lock?.onConnection((socket) => void answerOperator(services, socket));
+    database.lock?.onConnection((socket) => void answerOperator(opened, socket));
     return { services, database, http, port, routes, close };
   } catch (error) {
     await close();

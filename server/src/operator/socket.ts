@@ -5,24 +5,31 @@ import { json, text } from 'node:stream/consumers';
 import { connectToHolder } from '../platform/database/folderLock';
 import { embeddedFolder } from '../platform/database/open';
 import { OperatorError, rootCause } from '../platform/errors';
-import { openServices } from '../platform/openServices';
-import type { Services } from '../platform/services';
+import { openServices, type OpenServices } from '../platform/openServices';
 import type { Settings } from '../platform/settings';
 import { execute, type ArgumentsOf, type CommandName } from './commands';
 
 type Reply = { output: string } | { error: string };
+
+/** Its answer is the archive itself. */
+export const BACKUP_REQUEST = 'backup';
+
+/** A line to the server that holds the embedded database, or null if this process can open it. */
+export async function findHolder(settings: Settings): Promise<Socket | null> {
+  if (!settings.databaseUrl && !existsSync(embeddedFolder(settings.dataDir))) {
+    throw new OperatorError(
+      `There is no database in ${settings.dataDir}. Set DATA_DIR or DATABASE_URL as the server has it.`,
+    );
+  }
+  return settings.databaseUrl ? null : connectToHolder(settings.dataDir);
+}
 
 export async function runCommand<N extends CommandName>(
   settings: Settings,
   name: N,
   ...args: ArgumentsOf<N>
 ): Promise<string> {
-  if (!settings.databaseUrl && !existsSync(embeddedFolder(settings.dataDir))) {
-    throw new OperatorError(
-      `There is no database in ${settings.dataDir}. Set DATA_DIR or DATABASE_URL as the server has it.`,
-    );
-  }
-  const holder = settings.databaseUrl ? null : await connectToHolder(settings.dataDir);
+  const holder = await findHolder(settings);
   if (holder) {
     holder.end(JSON.stringify([name, args]));
     const reply = (await json(holder).catch(() => ({
@@ -44,12 +51,24 @@ export async function runCommand<N extends CommandName>(
   }
 }
 
-export async function answerOperator(services: Services, socket: Socket): Promise<void> {
+async function answerWithBackup({ services, database }: OpenServices, socket: Socket) {
+  try {
+    const { sendBackup } = await import('../backup/sendBackup');
+    await sendBackup(database, services.files, socket);
+  } catch (err) {
+    services.log.error({ err }, 'A backup failed');
+  }
+  socket.end();
+}
+
+export async function answerOperator(opened: OpenServices, socket: Socket): Promise<void> {
+  const { services } = opened;
   let reply: Reply;
   try {
     const request = await text(socket.iterator({ destroyOnReturn: false }));
     // Another process was only checking whether the folder is in use.
     if (!request) return void socket.destroy();
+    if (request === BACKUP_REQUEST) return await answerWithBackup(opened, socket);
     const [name, args] = JSON.parse(request);
     reply = { output: await execute(services, name, args) };
   } catch (error) {

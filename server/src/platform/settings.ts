@@ -10,14 +10,10 @@ const address = (protocol: RegExp, example: string) =>
   z.url({ protocol, error: `must be an address such as ${example}` }).optional();
 const webAddress = address(/^https?$/, 'https://signage.example.com');
 const PORT_HINT = 'must be a number from 0 to 65535';
+const port = z.coerce.number(PORT_HINT).int(PORT_HINT).min(0, PORT_HINT).max(65_535, PORT_HINT);
 
 const environment = z.object({
-  PORT: z.coerce
-    .number(PORT_HINT)
-    .int(PORT_HINT)
-    .min(0, PORT_HINT)
-    .max(65_535, PORT_HINT)
-    .default(8080),
+  PORT: port.default(8080),
   HOST: z.string().optional(),
   PUBLIC_URL: webAddress,
   DATA_DIR: z.string().default('data'),
@@ -35,6 +31,8 @@ const environment = z.object({
   WEATHER_URL: webAddress,
   FETCH_ALLOW_HOSTS: z.string().default(''),
   TRUST_PROXY: z.string().default('false'),
+  METRICS_PORT: port.optional(),
+  METRICS_HOST: z.string().default('127.0.0.1'),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
 });
 
@@ -55,6 +53,8 @@ const settings = environment.transform((env) => ({
   weatherUrl: env.WEATHER_URL,
   fetchAllowHosts: env.FETCH_ALLOW_HOSTS.split(/[\s,]+/).filter(Boolean),
   trustProxy: trustedProxies(env.TRUST_PROXY),
+  metricsPort: env.METRICS_PORT,
+  metricsHost: env.METRICS_HOST,
   logLevel: env.LOG_LEVEL,
 }));
 

@@ -1,5 +1,6 @@
 // Deletes the files of uploads that the database records as discarded, and never any other.
-import { and, eq, isNotNull, isNull, type SQL } from 'drizzle-orm';
+import { eq, isNull, type SQL } from 'drizzle-orm';
+import { areFilesHeld } from '../../backup/hold';
 import type { Db } from '../../platform/database/db';
 import { defineJob } from '../../platform/jobs/jobs';
 import type { Services } from '../../platform/services';
@@ -29,7 +30,8 @@ export async function cleanUp({ db, files }: Services, signal?: AbortSignal): Pr
       .from(uploads)
       .where(isNull(uploads.asset_id))
       .limit(100);
-    if (batch.length === 0) return;
+    // After a backup, the sweep comes back for them.
+    if (batch.length === 0 || (await areFilesHeld(db))) return;
     for (const { id } of batch) {
       signal?.throwIfAborted();
       // The record goes last, so that a crash between the two loses nothing.
@@ -41,6 +43,7 @@ export async function cleanUp({ db, files }: Services, signal?: AbortSignal): Pr
 
 /** For whoever has just written to an upload's folder, perhaps after the clean-up had passed. */
 export async function removeIfDiscarded({ db, files }: Services, uploadId: string): Promise<void> {
-  const live = await db.$count(uploads, and(eq(uploads.id, uploadId), isNotNull(uploads.asset_id)));
-  if (live === 0) await files.removeAll(folderOf(uploadId));
+  const [upload] = await db.select().from(uploads).where(eq(uploads.id, uploadId));
+  if (upload && (upload.asset_id || (await areFilesHeld(db)))) return;
+  await files.removeAll(folderOf(uploadId));
 }

@@ -18,8 +18,10 @@ export type Database = {
   /** Runs changes to the schema on one process at a time. */
   exclusively<T>(work: () => Promise<T>): Promise<T>;
   close(): Promise<void>;
-  /** These three are the embedded database's alone. */
+  /** These four are the embedded database's alone. */
   lock?: FolderLock;
+  /** Keeps older versions away from the folder. Call it before changing the schema. */
+  markVersion?: () => Promise<void>;
   tidy?: () => Promise<void>;
   diskSyncs?: () => number;
 };
@@ -30,11 +32,17 @@ export function embeddedFolder(dataDir: string): string {
   return join(dataDir, 'database');
 }
 
+/** With whatever schema it has. */
+export function connectDatabase(settings: Settings, log: Log): Promise<Database> {
+  return settings.databaseUrl
+    ? openPostgres(settings.databaseUrl, log)
+    : openEmbedded(settings.dataDir, log);
+}
+
 export async function openDatabase(settings: Settings, log: Log): Promise<Database> {
-  const database = settings.databaseUrl
-    ? await openPostgres(settings.databaseUrl, log)
-    : await openEmbedded(settings.dataDir, log);
+  const database = await connectDatabase(settings, log);
   try {
+    await database.markVersion?.();
     await database.exclusively(() => migrate(database.db));
     return database;
   } catch (error) {
@@ -85,7 +93,6 @@ async function openEmbedded(dataDir: string, log: Log): Promise<Database> {
   const stamp = join(dataDir, 'schema-version');
   if (existsSync(stamp)) refuseIfNewer(Number(await readFile(stamp, 'utf8')));
   const lock = await lockFolder(dataDir);
-  await writeFile(stamp, String(schemaVersion()));
 
   const syncCount = new Int32Array(new SharedArrayBuffer(4));
   const data = { folder: embeddedFolder(dataDir), syncCount };
@@ -108,6 +115,7 @@ async function openEmbedded(dataDir: string, log: Log): Promise<Database> {
     pool,
     lock,
     exclusively: (work) => work(),
+    markVersion: () => writeFile(stamp, String(schemaVersion())),
     tidy: () => tidy(db),
     diskSyncs: () => Atomics.load(syncCount, 0),
     async close() {

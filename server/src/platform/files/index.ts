@@ -9,6 +9,8 @@ import { openScratch, spareBytes } from './scratch';
 import type { FileStore } from './store';
 
 export const STAMP_KEY = 'database-id';
+/** As the stamp, it keeps a server from starting on half a restore. */
+export const RESTORING = 'restore-in-progress';
 
 export type FileSettings = { dataDir: string; s3Bucket?: string; s3Endpoint?: string };
 
@@ -33,12 +35,19 @@ export async function openUncheckedFiles(settings: FileSettings): Promise<Files>
   return { ...folderStore(folder), scratch, spareBytes: () => spareBytes(folder) };
 }
 
+export async function readStamp(files: FileStore): Promise<string | null> {
+  const stamp = await files.read(STAMP_KEY);
+  return stamp && (await text(stamp)).trim();
+}
+
 export async function openFiles(settings: FileSettings, databaseId: string): Promise<Files> {
   const files = await openUncheckedFiles(settings);
-  const stamp = await files.read(STAMP_KEY);
-  if (!stamp) {
+  const stamp = await readStamp(files);
+  if (stamp === null) {
     await files.write(STAMP_KEY, Buffer.from(databaseId));
-  } else if ((await text(stamp)).trim() !== databaseId) {
+  } else if (stamp === RESTORING) {
+    throw new OperatorError(`A restore into ${files.place} did not finish. Run it again.`);
+  } else if (stamp !== databaseId) {
     throw new OperatorError(
       `The files in ${files.place} belong to another database. Check DATABASE_URL, DATA_DIR and ` +
         'S3_BUCKET, or give this database an empty folder or bucket.',

@@ -5,7 +5,7 @@ import { join } from 'node:path';
 import type { Readable } from 'node:stream';
 import { NoSuchKey, NotFound, S3, paginateListObjectsV2 } from '@aws-sdk/client-s3';
 import { Upload } from '@aws-sdk/lib-storage';
-import type { ByteRange, FileStore, StoredFile } from './store';
+import { pieceOf, type ByteRange, type FileStore, type StoredFile } from './store';
 
 const DELETES_AT_ONCE = 16;
 
@@ -72,7 +72,7 @@ export async function s3Store(endpoint: string | undefined, Bucket: string): Pro
     const ranges: [string, ByteRange][] = [];
     let covered = 0;
     for await (const piece of list(key)) {
-      const offset = piece.key === key ? 0 : parseInt(piece.key.slice(`${key}.pieces/`.length));
+      const offset = pieceOf(piece.key)?.offset ?? 0;
       if (offset <= covered && offset + piece.bytes > covered) {
         ranges.push([piece.key, { start: covered - offset, end: piece.bytes - 1 }]);
         covered = offset + piece.bytes;

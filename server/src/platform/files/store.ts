@@ -24,6 +24,12 @@ export type FileStore = {
   joinPieces(key: string, bytes: number, scratch: string): Promise<string | null>;
 };
 
+/** For the key of a piece that a store keeps apart: the file that it belongs to, and where. */
+export function pieceOf(pieceKey: string): { key: string; offset: number } | null {
+  const [key = '', name] = pieceKey.split('.pieces/');
+  return name ? { key, offset: parseInt(name) } : null;
+}
+
 /** Gives null in place of the failure to find a local file. */
 export function nullIfMissing(error: NodeJS.ErrnoException): null {
   if (error.code === 'ENOENT') return null;

@@ -1,0 +1,66 @@
+// Rows travel in PostgreSQL's own text form, which every version reads back exactly.
+import { promisify } from 'node:util';
+import { gunzip, gzip } from 'node:zlib';
+import pg from 'pg';
+import { rawQuery, type Db } from '../platform/database/db';
+import { only } from '../platform/errors';
+
+const ROWS_PER_BATCH = 2000;
+
+export const quoted = (table: string): string => `public.${pg.escapeIdentifier(table)}`;
+
+/** A table's rows, as compressed batches. */
+export async function* dumpRows(tx: Db, table: string): AsyncIterable<Buffer> {
+  await rawQuery(tx, `declare dump cursor for select row(t.*)::text from ${quoted(table)} t`);
+  for (;;) {
+    const { rows } = await rawQuery(tx, `fetch ${ROWS_PER_BATCH} from dump`);
+    if (rows.length === 0) break;
+    yield promisify(gzip)(JSON.stringify(rows.map(({ row }) => row)), { level: 1 });
+  }
+  await rawQuery(tx, 'close dump');
+}
+
+export async function loadRows(tx: Db, table: string, batch: Buffer): Promise<void> {
+  const name = quoted(table);
+  const rows: string[] = JSON.parse(String(await promisify(gunzip)(batch)));
+  // Cast from text, since a prepared statement would outlive a row type that migrations replace.
+  await rawQuery(tx, `insert into ${name} select * from unnest($1::text::${name}[])`, [rows]);
+}
+
+/** Rows may point at ones that come later, so the keys between them are checked at the end. */
+export async function withoutForeignKeys(
+  tx: Db,
+  tables: string[],
+  load: () => Promise<void>,
+): Promise<void> {
+  const { rows: keys } = await rawQuery(
+    tx,
+    `select conrelid::regclass::text as owner, quote_ident(conname) as name,
+       pg_get_constraintdef(oid) as definition
+     from pg_constraint where contype = 'f' and conrelid = any($1::text::regclass[])`,
+    [tables.map(quoted)],
+  );
+  for (const { owner, name } of keys) {
+    await rawQuery(tx, `alter table ${owner} drop constraint ${name}`);
+  }
+  await load();
+  for (const { owner, name, definition } of keys) {
+    await rawQuery(tx, `alter table ${owner} add constraint ${name} ${definition}`);
+  }
+}
+
+const COUNTERS = `
+  select sequencename::text as name, last_value::text as value
+  from pg_sequences where schemaname = 'public' and last_value is not null`;
+
+/** The counters behind numbered columns. They can be ahead of every row that is left. */
+export async function dumpCounters(tx: Db): Promise<Record<string, string>> {
+  const query = `select coalesce(json_object_agg(name, value), '{}') as found from (${COUNTERS}) c`;
+  return only((await rawQuery(tx, query)).rows).found;
+}
+
+export async function loadCounters(tx: Db, counters: Record<string, string>): Promise<void> {
+  for (const [name, value] of Object.entries(counters)) {
+    await rawQuery(tx, 'select setval(to_regclass($1), $2)', [quoted(name), value]);
+  }
+}
