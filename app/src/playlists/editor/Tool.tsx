@@ -1,0 +1,49 @@
+// One of a row of equal buttons: an icon over a word.
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { Text, TouchableRipple } from 'react-native-paper';
+import { Icon } from '../../components/Icon';
+import { radius, space, useTheme } from '../../theme';
+
+type Props = {
+  icon: string;
+  label: string;
+  /** For screen readers, where the label alone would not do. */
+  name?: string;
+  disabled?: boolean;
+  onPress: () => unknown;
+};
+
+export function Tool({ icon, label, name, disabled, onPress }: Props): ReactElement {
+  const { colors } = useTheme();
+  const color = disabled ? colors.onSurfaceDisabled : colors.primary;
+  return (
+    <TouchableRipple
+      borderless
+      role="button"
+      aria-label={name}
+      disabled={disabled}
+      onPress={() => void onPress()}
+      style={[styles.tool, { backgroundColor: colors.elevation.level1 }]}>
+      <>
+        <Icon name={icon} size={20} color={color} />
+        <Text variant="labelMedium" maxFontSizeMultiplier={1.3} style={[styles.label, { color }]}>
+          {label}
+        </Text>
+      </>
+    </TouchableRipple>
+  );
+}
+
+const styles = StyleSheet.create({
+  tool: {
+    flex: 1,
+    minHeight: 52,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 2,
+    paddingVertical: space.xs,
+    borderRadius: radius.md,
+  },
+  label: { letterSpacing: 0, textAlign: 'center' },
+});

@@ -1,0 +1,46 @@
+// The handle that a row is dragged by. A screen reader adjusts it to move the row by one.
+import { MAX_ITEMS } from '@signage/core/playlists/items';
+import type { ReactElement } from 'react';
+import { Platform, StyleSheet, View, type ViewStyle } from 'react-native';
+import { Icon } from '../../components/Icon';
+
+// Without these a browser scrolls the list, or selects text, instead of dragging.
+const IN_BROWSER = {
+  touchAction: 'none',
+  userSelect: 'none',
+  cursor: 'grab',
+} as object as ViewStyle;
+const STEPS = [{ name: 'increment' }, { name: 'decrement' }];
+
+type Props = {
+  label: string;
+  position: number;
+  onDrag: () => void;
+  onStep: (step: number) => void;
+};
+
+export function Grip({ label, position, onDrag, onStep }: Props): ReactElement {
+  return (
+    <View
+      accessible
+      role="slider"
+      aria-label={label}
+      aria-valuemin={1}
+      aria-valuemax={MAX_ITEMS}
+      aria-valuenow={position}
+      aria-valuetext={String(position)}
+      accessibilityActions={STEPS}
+      onAccessibilityAction={({ nativeEvent }) =>
+        onStep(nativeEvent.actionName === 'increment' ? 1 : -1)
+      }
+      onStartShouldSetResponder={() => true}
+      onResponderGrant={() => onDrag()}
+      style={[styles.grip, Platform.OS === 'web' && IN_BROWSER]}>
+      <Icon name="drag-horizontal-variant" />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  grip: { width: 48, alignSelf: 'stretch', alignItems: 'center', justifyContent: 'center' },
+});

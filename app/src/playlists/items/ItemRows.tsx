@@ -1,0 +1,125 @@
+// The rows of a playlist, which are dragged into order by their grips.
+import {
+  useCallback,
+  useEffect,
+  useImperativeHandle,
+  useMemo,
+  useRef,
+  useState,
+  type Dispatch,
+  type ReactElement,
+  type Ref,
+  type SetStateAction,
+} from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import DraggableFlatList, { type RenderItem } from 'react-native-draggable-flatlist';
+import type { FlatList } from 'react-native-gesture-handler';
+import type { DraftItem } from '../draft/design';
+import { moveItems, setItems } from '../draft/edits';
+import { clashes, shapesIn } from '../draft/orientation';
+import type { Editor } from '../editor/useEditor';
+import { ItemRow, MAX_FONT_SCALE, type RowHandlers } from './ItemRow';
+
+const ROW_HEIGHT = 60;
+// Only the grips' column listens for a drag, so the rest of a row scrolls and takes taps.
+const GRIP_COLUMN = { right: 0, width: 64 };
+// The order changes when the row has settled, so it must settle at once.
+const SETTLE = { mass: 0.4, stiffness: 900, damping: 38, energyThreshold: 1e-3 };
+
+export type RowsHandle = { reveal: (index: number) => void };
+
+type Props = {
+  ref: Ref<RowsHandle>;
+  editor: Editor;
+  editable: boolean;
+  /** Undefined unless rows are being selected. */
+  selected: string[] | undefined;
+  onSelect: Dispatch<SetStateAction<string[] | undefined>>;
+  onOpen: (id: string) => void;
+};
+
+const keyOfItem = ({ id }: DraftItem): string => id;
+
+export function ItemRows(props: Props): ReactElement {
+  const { ref, editor, editable, selected, onSelect, onOpen } = props;
+  const { design, cards, settled, edit, saved } = editor;
+  const { items } = design;
+  const { fontScale } = useWindowDimensions();
+  const height = Math.round(ROW_HEIGHT * Math.min(Math.max(fontScale, 1), MAX_FONT_SCALE));
+
+  // Through state, so that the list has its new rows by the time it scrolls.
+  const list = useRef<FlatList<DraftItem>>(null);
+  const [wanted, setWanted] = useState<{ index: number }>();
+  useImperativeHandle(ref, () => ({ reveal: (index) => setWanted({ index }) }), []);
+  useEffect(() => {
+    if (!wanted) return;
+    const offset = Math.max(0, Math.min(wanted.index, items.length) - 3) * height;
+    const frame = requestAnimationFrame(() => {
+      list.current?.scrollToOffset({ offset, animated: false });
+      setWanted(undefined);
+    });
+    return () => cancelAnimationFrame(frame);
+  }, [wanted, items.length, height]);
+
+  const handlers = useMemo(
+    (): RowHandlers => ({
+      onOpen,
+      onToggle: (id) =>
+        onSelect((ids = []) =>
+          ids.includes(id) ? ids.filter((other) => other !== id) : [...ids, id],
+        ),
+      onDuration: (id, duration) => edit(setItems([id], { duration }), `duration:${id}`),
+      onMove: (id, index) => edit(moveItems([id], Math.max(0, index))),
+    }),
+    [edit, onOpen, onSelect],
+  );
+  const screens = saved?.screens;
+  const renderItem = useCallback<RenderItem<DraftItem>>(
+    ({ item, getIndex, drag, isActive }) => {
+      const card = cards.get(item.item_id);
+      return (
+        <ItemRow
+          item={item}
+          card={card}
+          index={getIndex() ?? 0}
+          height={height}
+          deleted={settled && !card}
+          clashing={shapesIn(screens).some((shape) => clashes(card, shape))}
+          editable={editable}
+          checked={selected?.includes(item.id)}
+          lifted={isActive}
+          onDrag={drag}
+          handlers={handlers}
+        />
+      );
+    },
+    [cards, settled, screens, height, editable, selected, handlers],
+  );
+
+  return (
+    <DraggableFlatList
+      ref={list}
+      data={items}
+      extraData={items}
+      keyExtractor={keyOfItem}
+      renderItem={renderItem}
+      getItemLayout={(_, index) => ({ index, length: height, offset: index * height })}
+      onDragEnd={({ from, to }) => {
+        const item = items[from];
+        if (item && from !== to) handlers.onMove(item.id, to);
+      }}
+      dragHitSlop={GRIP_COLUMN}
+      animationConfig={SETTLE}
+      autoscrollSpeed={500}
+      autoscrollThreshold={80}
+      initialNumToRender={12}
+      maxToRenderPerBatch={4}
+      windowSize={3}
+      keyboardShouldPersistTaps="handled"
+      containerStyle={styles.fill}
+      style={styles.fill}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });
