@@ -40,7 +40,7 @@ export function AssetThumbnail({
     <View style={[styles.frame, { backgroundColor }, style]}>
       {drawn ? (
         <Image
-          alt=""
+          accessibilityLabel=""
           source={{ uri }}
           recyclingKey={uri}
           contentFit={fit}

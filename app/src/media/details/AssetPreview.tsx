@@ -42,7 +42,7 @@ export function AssetPreview({ asset }: Props): ReactElement {
         <VideoPreview url={url} />
       ) : (
         <Image
-          alt={name}
+          accessibilityLabel={name}
           source={{ uri: serverUrl(url) }}
           placeholder={thumbnail_url && { uri: serverUrl(thumbnail_url) }}
           placeholderContentFit="contain"

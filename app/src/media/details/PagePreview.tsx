@@ -36,7 +36,7 @@ export function PagePreview({ urls, width, style }: Props): ReactElement {
           onScroll={({ nativeEvent }) => setShown(Math.round(nativeEvent.contentOffset.x / width))}
           renderItem={({ item, index }) => (
             <Image
-              alt={label(index)}
+              accessibilityLabel={label(index)}
               source={{ uri: serverUrl(item) }}
               contentFit="contain"
               style={{ width, height: StyleSheet.flatten(style)?.height }}

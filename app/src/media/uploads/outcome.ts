@@ -2,6 +2,8 @@
 import { assetRoutes } from '@signage/core/media/api';
 import type { Asset } from '@signage/core/media/asset';
 import { call } from '../../services/api/client';
+import { useConnection } from '../../services/connection';
+import { refreshSoon } from '../../services/realtime/refreshSoon';
 import { supplyPoster } from '../posters/posters';
 import { changeUpload, dropUpload, uploadOf, useProgress } from './store';
 import { isMissing } from './target';
@@ -19,14 +21,15 @@ export function followAsset(asset: Asset): void {
     const twin = !upload.replaces && asset.duplicate_of;
     if (twin) changeUpload(id, { state: 'duplicate', twin });
     else dropUpload(id, state === 'processing' ? 'ready' : undefined);
+  } else if (pending.state === 'failed') {
+    // Its address is not compared: a refused file's bytes are freed, and the address goes with them.
+    const reason = pending.failure_reason ?? undefined;
+    if (state === 'processing') changeUpload(id, { state: pending.retryable ? 'failed' : 'refused', reason });
   } else if (pending.url !== upload.url) {
-    if (pending.state !== 'failed') dropUpload(id);
+    dropUpload(id);
   } else if (pending.state === 'processing') {
     useProgress.setState({ [id]: pending.progress });
     if (state !== 'processing') changeUpload(id, { state: 'processing' });
-  } else if (pending.state === 'failed' && state === 'processing') {
-    const reason = pending.failure_reason ?? undefined;
-    changeUpload(id, { state: pending.retryable ? 'failed' : 'refused', reason });
   }
 }
 
@@ -41,4 +44,5 @@ export async function checkOutcome({ asset_id: id }: Upload): Promise<void> {
   await call(assetRoutes.get, { params: { id } }).then(followAsset, (error: unknown) => {
     if (isMissing(error)) followDeletion(id);
   });
+  if (useConnection.getState().live !== 'live') refreshSoon('assets');
 }
