@@ -72,7 +72,7 @@ test('a selection becomes a playlist in the order tapped, and can be added to ag
   await tap(page, 'Select files');
   await check(page, 'gold.png');
   await check(page, 'teal.png');
-  await tap(page, 'Add to playlist');
+  await tap(page, 'To playlist');
   await tap(page, 'New playlist');
   await fill(page, 'Name', 'Window');
   await tap(page, 'Create');
@@ -153,9 +153,15 @@ test('a viewer filters, sorts and plays, sees changes live, and has no edit cont
   await tap(page, /^Sort/);
   await page.getByRole('radio', { name: 'Name' }).tap();
   const tiles = page.getByRole('button', { name: /\.(png|pdf|mp4)/ });
-  await expect
-    .poll(() => tiles.allInnerTexts())
-    .toEqual(['gold.png', 'orchid.png', 'teal.png', 'tomato.png']);
+  // Cells are recycled, so the page's order is not the order on show.
+  const inOrder = () =>
+    tiles.evaluateAll((all) =>
+      all
+        .map((tile) => ({ name: tile.textContent, box: tile.getBoundingClientRect() }))
+        .sort((a, b) => a.box.y - b.box.y || a.box.x - b.box.x)
+        .map(({ name }) => name),
+    );
+  await expect.poll(inOrder).toEqual(['gold.png', 'orchid.png', 'teal.png', 'tomato.png']);
 
   await check(page, 'Videos 1');
   await tap(page, 'one-second.mp4, 1 s');

@@ -23,7 +23,8 @@ export async function startProxy(target: string, bodyCap = Infinity) {
         .on('end', () => outgoing.writeHead(413).end('<h1>Too large</h1>'));
     }
     const isUpload = 'upload-offset' in headers;
-    if (isUpload && proxy.fault === 'cut' && proxy.passed >= proxy.limit) return void outgoing.destroy();
+    if (isUpload && proxy.fault === 'cut' && proxy.passed >= proxy.limit)
+      return void outgoing.destroy();
     const onward = request(
       { host: '127.0.0.1', port, method, path, headers, agent: false },
       (answer) => answer.pipe(outgoing.writeHead(answer.statusCode!, answer.headers)),

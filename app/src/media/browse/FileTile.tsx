@@ -89,7 +89,7 @@ export const FileTile = memo(Tile);
 const styles = StyleSheet.create({
   cell: { padding: space.xs },
   pressed: { opacity: 0.6 },
-  picture: { aspectRatio: 1, borderRadius: radius.md },
+  picture: { aspectRatio: 4 / 3, borderRadius: radius.md },
   edge: { position: 'absolute', inset: 0, borderRadius: radius.md, borderWidth: 1 },
   facts: { position: 'absolute', left: 6, right: 6, bottom: 6, gap: space.xs },
   name: { paddingTop: space.xs, letterSpacing: 0 },

@@ -32,7 +32,7 @@ export function AssetSelectionBar({ assets, matching, onSelectAll, onDone }: Pro
         extend={assets.length < count ? { label, onPress: onSelectAll } : undefined}
         actions={[
           {
-            label: t('media.playlist.add'),
+            label: t('media.playlist.addShort'),
             icon: 'playlist-plus',
             onPress: () => setSheet('playlist'),
           },

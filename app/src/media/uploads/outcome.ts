@@ -24,7 +24,8 @@ export function followAsset(asset: Asset): void {
   } else if (pending.state === 'failed') {
     // Its address is not compared: a refused file's bytes are freed, and the address goes with them.
     const reason = pending.failure_reason ?? undefined;
-    if (state === 'processing') changeUpload(id, { state: pending.retryable ? 'failed' : 'refused', reason });
+    if (state === 'processing')
+      changeUpload(id, { state: pending.retryable ? 'failed' : 'refused', reason });
   } else if (pending.url !== upload.url) {
     dropUpload(id);
   } else if (pending.state === 'processing') {
