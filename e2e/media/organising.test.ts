@@ -51,6 +51,9 @@ test('files are moved into nested folders, found by search, and kept when a fold
   await page.getByRole('searchbox').fill('GOLD');
   await button(page, 'gold.png').getByText('Winter').waitFor();
   await tap(page, 'Clear search');
+  await check(page, 'Images 3');
+  await button(page, 'teal.png').getByText('Winter').waitFor();
+  await check(page, 'Images 3');
   await tap(page, 'Folder Menus, 1 folder');
   await tap(page, 'Folder Winter, 2 files');
   await button(page, 'teal.png').waitFor();

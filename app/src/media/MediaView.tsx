@@ -25,7 +25,7 @@ export function MediaView({ route }: ViewProps<'Media'>): ReactElement {
   const edit = useEditGuard();
   const folder_id = route.params?.folder_id ?? null;
   const library = useLibrary(folder_id);
-  const { folder, path, counts, kind } = library;
+  const { folder, path } = library;
   const selection = useAssetSelection();
   const selectedIds = useMemo(() => selection.assets?.map(({ id }) => id), [selection.assets]);
   const [moving, setMoving] = useState<Folder>();
@@ -93,7 +93,7 @@ export function MediaView({ route }: ViewProps<'Media'>): ReactElement {
         selection.assets && (
           <AssetSelectionBar
             assets={selection.assets}
-            matching={counts?.[kind ?? 'total'] ?? 0}
+            matching={library.matching}
             onSelectAll={() => void selection.selectAll(library.query)}
             onDone={selection.stop}
           />

@@ -87,7 +87,7 @@ export function LibraryGrid(props: Props): ReactElement {
             asset={item.asset}
             upload={item.upload}
             place={places && (places.get(item.id) ?? 0)}
-            showFolder={q !== undefined}
+            showFolder={query.folder_id === undefined}
             onPress={onPress}
             onLongPress={props.onHold && onHold}
           />

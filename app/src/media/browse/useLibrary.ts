@@ -1,6 +1,11 @@
 // What a grid shows of one folder, or of a search across all of them.
-import { assetRoutes, folderRoutes, type AssetSort } from '@signage/core/media/api';
-import type { Asset, Crumb, Folder } from '@signage/core/media/asset';
+import {
+  assetRoutes,
+  folderRoutes,
+  type AssetFilter,
+  type AssetSort,
+} from '@signage/core/media/api';
+import type { Crumb, Folder } from '@signage/core/media/asset';
 import { ASSET_KINDS, type AssetKind } from '@signage/core/media/rules';
 import { useMemo, useState } from 'react';
 import { isGone } from '../../components/Loaded';
@@ -23,9 +28,14 @@ export type Library = ReturnType<typeof useSearch> & {
   /** The request for its assets. */
   query: { folder_id?: string; q?: string; kind?: AssetKind; sort: AssetSort };
   counts: Record<AssetKind | 'total', number> | undefined;
-  assets: Asset[] | undefined;
+  /** How many assets `query` finds. */
+  matching: number;
   list: ApiList<Cell>;
 };
+
+function useCounts(query: AssetFilter) {
+  return useApiQuery(assetRoutes.counts, { query }, { alsoOn: ['folders'], keepPrevious: true });
+}
 
 /** With fewer than all `kinds`, one of them is always the filter. */
 export function useLibrary(
@@ -38,15 +48,17 @@ export function useLibrary(
   const kind = picked ?? (kinds.length < ASSET_KINDS.length ? kinds[0] : undefined);
   const [sort, setSort] = useState<AssetSort>('newest');
 
-  const place = q ? undefined : (folderId ?? 'root');
+  // At the top, a type filter and its counts take in every folder, as a search always does.
+  const counted = q ? undefined : (folderId ?? undefined);
+  const place = q || kind ? counted : (folderId ?? 'root');
+  const hidesFolders = picked !== undefined && place === undefined;
   const query = { folder_id: place, q, kind, sort };
   const assets = useApiList(assetRoutes.list, { query }, { alsoOn: ['folders'] });
-  const folders = useApiList(folderRoutes.list, { query: { parent_id: place, q } });
-  const counts = useApiQuery(
-    assetRoutes.counts,
-    { query: { folder_id: place, q } },
-    { alsoOn: ['folders'], keepPrevious: true },
-  );
+  const folders = useApiList(folderRoutes.list, {
+    query: { parent_id: q ? undefined : (folderId ?? 'root'), q },
+  });
+  const counts = useCounts({ folder_id: counted, q });
+  const countsHere = useCounts({ folder_id: place, q });
   const folder = useApiQuery(
     folderRoutes.get,
     { params: { id: folderId ?? '' } },
@@ -55,14 +67,15 @@ export function useLibrary(
 
   const uploads = useUploads((queue) => queue.uploads);
   // Folders come first, so assets wait until the last page of those has come.
-  const shownAssets = folders.hasMore ? undefined : assets.items;
+  const moreFolders = folders.hasMore && !hidesFolders;
+  const shownAssets = moreFolders ? undefined : assets.items;
   const items = useMemo(() => {
-    if (!folders.items || !(shownAssets || folders.hasMore)) return undefined;
+    if (!folders.items || !(shownAssets || moreFolders)) return undefined;
     const arriving = uploads.filter(
       (upload) => !q && upload.folder_id === folderId && (!kind || upload.kind === kind),
     );
-    return cellsOf(folders.items, arriving, shownAssets ?? []);
-  }, [folders.items, folders.hasMore, shownAssets, uploads, q, folderId, kind]);
+    return cellsOf(hidesFolders ? [] : folders.items, arriving, shownAssets ?? []);
+  }, [folders.items, moreFolders, hidesFolders, shownAssets, uploads, q, folderId, kind]);
 
   return {
     ...search,
@@ -71,9 +84,9 @@ export function useLibrary(
     folder: folder.data,
     folderIsGone: isGone(folder),
     counts: counts.data,
-    assets: assets.items,
+    matching: countsHere.data?.[kind ?? 'total'] ?? 0,
     list: {
-      ...(folders.hasMore || !folders.items ? folders : assets),
+      ...(moreFolders || !folders.items ? folders : assets),
       items,
       refetch: () => Promise.all([assets.refetch(), folders.refetch(), counts.refetch()]),
     },
