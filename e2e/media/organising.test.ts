@@ -160,7 +160,7 @@ test('a viewer filters, sorts and plays, sees changes live, and has no edit cont
   const inOrder = () =>
     tiles.evaluateAll((all) =>
       all
-        .map((tile) => ({ name: tile.textContent, box: tile.getBoundingClientRect() }))
+        .map((tile) => ({ name: tile.ariaLabel, box: tile.getBoundingClientRect() }))
         .sort((a, b) => a.box.y - b.box.y || a.box.x - b.box.x)
         .map(({ name }) => name),
     );
