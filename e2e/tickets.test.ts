@@ -136,6 +136,7 @@ test('after the trial, "Request activation" opens a ticket', async () => {
   await tap(app, 'Request activation');
   await tap(app, 'Send request');
   await sent(app);
+  await see(app, 'You have asked for activation');
   await audit(app, 'support-expired');
   expect(await ticketsOf(owner)).toMatchObject([
     { message: 'Please activate the plan of Corner Café.' },

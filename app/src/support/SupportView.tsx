@@ -3,22 +3,19 @@ import { supportRoutes } from '@signage/core/support/api';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { PagedList } from '../components/lists/PagedList';
-import { Notice } from '../components/Notice';
 import { Page } from '../components/Page';
 import { SectionTitle } from '../components/SectionTitle';
 import type { ViewProps } from '../navigation/views';
-import { useAccount } from '../services/account';
 import { useApiList } from '../services/api/hooks';
 import { t } from '../services/i18n';
 import { space } from '../theme';
+import { ActivationNotice } from './ActivationNotice';
 import { MessageForm } from './MessageForm';
 import { useOutbox } from './outbox';
-import { requestActivation } from './requestActivation';
 import { TicketCard } from './TicketCard';
 import { WaitingCard } from './WaitingCard';
 
 export function SupportView({ route }: ViewProps<'Support'>): ReactElement {
-  const { name, plan_status: plan } = useAccount().organization;
   const list = useApiList(supportRoutes.list, { query: {} });
   const unsent = useOutbox(({ waiting }) => waiting)
     .filter(({ id }) => !list.items?.some((ticket) => ticket.client_id === id))
@@ -32,17 +29,7 @@ export function SupportView({ route }: ViewProps<'Support'>): ReactElement {
         empty={{ icon: 'forum-outline', title: t('support.empty'), hint: t('support.emptyHint') }}
         ListHeaderComponent={
           <View style={styles.header}>
-            {plan === 'expired' && (
-              <Notice
-                tone="warning"
-                icon="lock-outline"
-                text={t('common.guard.expiredTitle')}
-                action={{
-                  label: t('support.activation.action'),
-                  onPress: () => requestActivation(name),
-                }}
-              />
-            )}
+            <ActivationNotice messages={items} />
             <MessageForm screenId={route.params?.screen_id} />
             {Boolean(items?.length) && <SectionTitle title={t('support.messages')} />}
           </View>

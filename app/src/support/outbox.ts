@@ -8,6 +8,8 @@ import { ApiError, messageOf } from '../services/api/ApiError';
 import { refreshResources } from '../services/api/cache';
 import { call } from '../services/api/client';
 import { useConnection } from '../services/connection';
+import { toast } from '../services/feedback/toast';
+import { t } from '../services/i18n';
 import { accountKey } from '../services/session';
 import { newId } from './newId';
 
@@ -54,6 +56,7 @@ async function deliver(waiting: Waiting): Promise<void> {
     return;
   }
   await AsyncStorage.removeItem(keyOf(waiting));
+  if (account === accountKey()) toast.success(t('support.sent'));
   // It stays on show until its ticket is.
   void refreshResources('tickets').then(load);
 }
@@ -80,6 +83,7 @@ export async function queueMessage(draft: Draft): Promise<void> {
   const waiting = { ...draft, id: newId(), account, created_at: new Date().toISOString() };
   await AsyncStorage.setItem(keyOf(waiting), JSON.stringify(waiting));
   await load();
+  if (!useConnection.getState().online) toast.info(t('support.waiting.offline'));
   void flushOutbox();
 }
 

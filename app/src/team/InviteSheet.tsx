@@ -4,13 +4,13 @@ import { teamRoutes } from '@signage/core/team/api';
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { View } from 'react-native';
+import { FormSheet } from '../components/forms/FormSheet';
 import { TextField } from '../components/forms/TextField';
 import { useSchemaForm } from '../components/forms/useSchemaForm';
 import { Row } from '../components/lists/Row';
 import { save } from '../services/api/hooks';
 import { toast } from '../services/feedback/toast';
 import { t } from '../services/i18n';
-import { FormSheet } from '../settings/FormSheet';
 import { copyLink } from './copyLink';
 import { describeRole } from './describeRole';
 

@@ -1,6 +1,7 @@
 // Says what deleting the account takes with it, and asks for the password.
 import { accountRoutes } from '@signage/core/accounts/api';
 import type { ReactElement } from 'react';
+import { FormSheet } from '../../components/forms/FormSheet';
 import { TextField } from '../../components/forms/TextField';
 import { useSchemaForm } from '../../components/forms/useSchemaForm';
 import { Notice } from '../../components/Notice';
@@ -10,7 +11,6 @@ import { toast } from '../../services/feedback/toast';
 import { t } from '../../services/i18n';
 import { setSession } from '../../services/session';
 import { eraseMessagesOf } from '../../support/outbox';
-import { FormSheet } from '../FormSheet';
 
 type Props = { onClose: () => void };
 

@@ -1,13 +1,13 @@
 // Changes the password, given the current one.
 import { accountRoutes } from '@signage/core/accounts/api';
 import type { ReactElement } from 'react';
+import { FormSheet } from '../../components/forms/FormSheet';
 import { TextField } from '../../components/forms/TextField';
 import { useSchemaForm } from '../../components/forms/useSchemaForm';
 import { Hint } from '../../components/Hint';
 import { call } from '../../services/api/client';
 import { toast } from '../../services/feedback/toast';
 import { t } from '../../services/i18n';
-import { FormSheet } from '../FormSheet';
 
 type Props = { onClose: () => void };
 

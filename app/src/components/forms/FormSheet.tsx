@@ -1,10 +1,10 @@
 // A short form in a sheet, which asks before closing on what was typed.
 import type { ReactElement, ReactNode } from 'react';
-import { Button, type ButtonProps } from '../components/Button';
-import { FormError } from '../components/forms/FormError';
-import { confirmDiscard } from '../components/forms/useDiscardGuard';
-import { Sheet } from '../components/overlays/Sheet';
-import { ScrollBody } from '../components/ScrollBody';
+import { Button, type ButtonProps } from '../Button';
+import { Sheet } from '../overlays/Sheet';
+import { ScrollBody } from '../ScrollBody';
+import { FormError } from './FormError';
+import { confirmDiscard } from './useDiscardGuard';
 
 type Props = {
   title: string;
