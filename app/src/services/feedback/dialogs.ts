@@ -17,7 +17,7 @@ export type NamePrompt = {
   title: string;
   label?: string;
   initial?: string;
-  inputMode?: 'url';
+  inputMode?: 'url' | 'numeric';
   confirmLabel?: string;
   /** Defaults to the usual name of 1 to 80 characters. */
   schema?: z.ZodType<string, string>;
