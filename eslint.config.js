@@ -25,7 +25,7 @@ const boundary = (workspace, others) => ({
 });
 
 export default ts.config(
-  { ignores: ['**/dist/', '**/.expo/', '**/fixtures/', '.cache/', 'data/', 'data-demo/'] },
+  { ignores: ['**/dist/', '**/.expo/', '**/fixtures/', '.cache/', 'data/'] },
   js.configs.recommended,
   ts.configs.strict,
   {
