@@ -30,6 +30,9 @@ export const ruleOf = (fields: RuleFields) => ({
 export const addRule = (editor: Account, fields: RuleFields) =>
   editor.call(ruleRoutes.create, { body: ruleOf(fields) });
 
-export const on = (target_type: RuleInput['target_type'], target_id: string) => ({ target_type, target_id });
+export const on = (target_type: RuleInput['target_type'], target_id: string) => ({
+  target_type,
+  target_id,
+});
 
 export const hours = (start_time: string, end_time: string) => ({ start_time, end_time });

@@ -8,25 +8,33 @@ import { openShop } from './shop';
 const server = await useServer();
 
 describe('conflicts', () => {
-  const conflicts = (owner, fields) => owner.call(forecastRoutes.conflicts, { body: { draft: ruleOf(fields) } });
+  const conflicts = (owner, fields) =>
+    owner.call(forecastRoutes.conflicts, { body: { draft: ruleOf(fields) } });
 
   it('names the rules, the times and the screens, years ahead too', async () => {
     const { owner, till, menu, sale, screenIn, tag } = await openShop(server);
     const leeds = await screenIn('Leeds', 'Europe/London');
     await screenIn('York', 'Europe/London');
     const day = { start_date: '2033-12-25', end_date: '2033-12-25' };
-    const strong = await addRule(owner, { ...sale, ...on('screen', till.screenId), ...day, priority: 9 });
+    const strong = await addRule(owner, {
+      ...sale,
+      ...on('screen', till.screenId),
+      ...day,
+      priority: 9,
+    });
     const weak = await addRule(owner, { ...sale, priority: 1 });
 
     const cafes = on('tag', await tag('Cafés', [till, leeds]));
-    expect(await conflicts(owner, { ...menu, ...cafes, ...hours('06:00', '11:00') })).toMatchObject({
-      screen_count: 2,
-      sample_screen_id: till.screenId,
-      hidden_by: { count: 1, items: [{ rule: strong, when: [day], screen_names: ['Till'] }] },
-      hides: { count: 1, items: [{ rule: weak, screen_names: ['Leeds', 'Till'] }] },
-      first_play: { at: '2027-01-07T06:00:00.000Z' },
-      never: null,
-    });
+    expect(await conflicts(owner, { ...menu, ...cafes, ...hours('06:00', '11:00') })).toMatchObject(
+      {
+        screen_count: 2,
+        sample_screen_id: till.screenId,
+        hidden_by: { count: 1, items: [{ rule: strong, when: [day], screen_names: ['Till'] }] },
+        hides: { count: 1, items: [{ rule: weak, screen_names: ['Leeds', 'Till'] }] },
+        first_play: { at: '2027-01-07T06:00:00.000Z' },
+        never: null,
+      },
+    );
   });
 
   it('does not set a rule against itself, or against one for other screens', async () => {
@@ -34,20 +42,31 @@ describe('conflicts', () => {
     await addRule(owner, { ...sale, ...on('screen', (await screenIn('Leeds', 'UTC')).screenId) });
     const fields = { ...menu, ...on('screen', till.screenId) };
     const { id } = await addRule(owner, fields);
-    expect(await conflicts(owner, { ...fields, id })).toMatchObject({ hides: { count: 0 }, hidden_by: { count: 0 } });
+    expect(await conflicts(owner, { ...fields, id })).toMatchObject({
+      hides: { count: 0 },
+      hidden_by: { count: 0 },
+    });
   });
 
   it('works for a location or a tag that has no screens yet', async () => {
     const { owner, menu, sale, tag } = await openShop(server);
     await addRule(owner, { ...sale, priority: 9 });
-    for (const target of [on('location', (await addLocation(owner)).id), on('tag', await tag('New', []))]) {
-      expect(await conflicts(owner, { ...menu, ...target })).toMatchObject({ screen_count: 0, never: 'hidden' });
+    for (const target of [
+      on('location', (await addLocation(owner)).id),
+      on('tag', await tag('New', [])),
+    ]) {
+      expect(await conflicts(owner, { ...menu, ...target })).toMatchObject({
+        screen_count: 0,
+        never: 'hidden',
+      });
     }
   });
 
   it('warns about empty content', async () => {
     const { owner } = await openShop(server);
-    expect((await conflicts(owner, await addContent(owner, 'Soon', { empty: true }))).never).toBe('empty');
+    expect((await conflicts(owner, await addContent(owner, 'Soon', { empty: true }))).never).toBe(
+      'empty',
+    );
   });
 });
 
@@ -57,7 +76,8 @@ it('says why something plays, now or at another time, and what comes next', asyn
   const lunch = await addRule(owner, { ...sale, ...hours('11:00', '14:00') });
   await addRule(owner, { ...sale, ...hours('11:00', '15:00'), priority: 1 });
   await addRule(owner, { ...(await addContent(owner, 'Soon', { empty: true })), priority: 9 });
-  const explain = (at) => owner.call(forecastRoutes.explain, { query: { screen_id: till.screenId, at } });
+  const explain = (at) =>
+    owner.call(forecastRoutes.explain, { query: { screen_id: till.screenId, at } });
 
   expect(await explain(undefined)).toMatchObject({
     current: { source: 'rule', rule: lunch, content: { name: 'Sale' } },
@@ -75,25 +95,40 @@ it('says when content assigned under an active rule will show', async () => {
   const { owner, till, menu, sale, screenIn } = await openShop(server);
   await screenIn('Tokyo', 'Asia/Tokyo');
   await addRule(owner, { ...sale, ...hours('11:00', '14:00') });
-  expect(await owner.call(forecastRoutes.assignment, { body: { filter: {}, ...menu } })).toMatchObject({
+  expect(
+    await owner.call(forecastRoutes.assignment, { body: { filter: {}, ...menu } }),
+  ).toMatchObject({
     screen_count: 2,
     waiting_count: 1,
     empty: false,
-    longest_wait: { screen_name: 'Till', content_name: 'Sale', shows_at: '2027-01-06T14:00:00.000Z' },
+    longest_wait: {
+      screen_name: 'Till',
+      content_name: 'Sale',
+      shows_at: '2027-01-06T14:00:00.000Z',
+    },
   });
-  const body = { screen_ids: [till.screenId], ...(await addContent(owner, 'Soon', { empty: true })) };
+  const body = {
+    screen_ids: [till.screenId],
+    ...(await addContent(owner, 'Soon', { empty: true })),
+  };
   expect((await owner.call(forecastRoutes.assignment, { body })).empty).toBe(true);
 });
 
 it('says what a move and a change of zone would do', async () => {
   const { owner, location, till, menu, sale } = await openShop(server);
   const tokyo = await addLocation(owner, { name: 'Tokyo', time_zone: 'Asia/Tokyo' });
-  const lost = await addRule(owner, { ...menu, ...on('location', location.id), ...hours('11:00', '14:00') });
+  const lost = await addRule(owner, {
+    ...menu,
+    ...on('location', location.id),
+    ...hours('11:00', '14:00'),
+  });
   const gained = await addRule(owner, { ...sale, ...on('location', tokyo.id) });
   await addRule(owner, { ...menu, ...on('screen', till.screenId), ...hours('06:00', '07:00') });
 
   expect(
-    await owner.call(forecastRoutes.move, { body: { screen_ids: [till.screenId], location_id: tokyo.id } }),
+    await owner.call(forecastRoutes.move, {
+      body: { screen_ids: [till.screenId], location_id: tokyo.id },
+    }),
   ).toMatchObject({
     lost: { items: [lost] },
     gained: { items: [gained] },
@@ -102,7 +137,9 @@ it('says what a move and a change of zone would do', async () => {
     first_switch: { screen_name: 'Till', from: 'Menu', to: 'Sale' },
   });
   expect(
-    await owner.call(forecastRoutes.zoneChange, { body: { location_id: location.id, time_zone: 'America/New_York' } }),
+    await owner.call(forecastRoutes.zoneChange, {
+      body: { location_id: location.id, time_zone: 'America/New_York' },
+    }),
   ).toMatchObject({
     lost: { count: 0 },
     retimed_count: 2,

@@ -40,10 +40,15 @@ it('Acceptance 8: refuses an end date before the start, in a new rule or by a ch
   const { owner, menu } = await openShop(server);
   const fields = { end_date: 'The end date cannot be before the start date' };
   const body = ruleOf({ ...menu, start_date: '2027-02-14', end_date: '2027-02-13' });
-  expect(await owner.send(ruleRoutes.create, { body })).toMatchObject({ status: 400, body: { fields } });
+  expect(await owner.send(ruleRoutes.create, { body })).toMatchObject({
+    status: 400,
+    body: { fields },
+  });
 
   const { id } = await addRule(owner, { ...menu, end_date: '2027-02-13' });
-  expect(await owner.send(ruleRoutes.update, { params: { id }, body: { start_date: '2027-02-14' } })).toMatchObject({
+  expect(
+    await owner.send(ruleRoutes.update, { params: { id }, body: { start_date: '2027-02-14' } }),
+  ).toMatchObject({
     status: 400,
     body: { fields },
   });
@@ -52,7 +57,10 @@ it('Acceptance 8: refuses an end date before the start, in a new rule or by a ch
 it('does not widen a rule whose type of target changes without an id', async () => {
   const { owner, till, menu } = await openShop(server);
   const { id } = await addRule(owner, { ...menu, ...on('screen', till.screenId) });
-  const { body } = await owner.send(ruleRoutes.update, { params: { id }, body: { target_type: 'tag' } });
+  const { body } = await owner.send(ruleRoutes.update, {
+    params: { id },
+    body: { target_type: 'tag' },
+  });
   expect(body.fields).toEqual({ target_id: 'Choose a tag' });
 });
 
@@ -75,7 +83,10 @@ it('keeps a rule’s age when it is edited, and takes it off screens while pause
   const [older, newer] = [await addRule(owner, menu), await addRule(owner, sale)];
   const winner = async () => playingAt(await manifestOf(till), server.clock.now()).source_id;
 
-  await owner.call(ruleRoutes.replace, { params: { id: older.id }, body: ruleOf({ ...menu, ...hours('09:00', '17:00') }) });
+  await owner.call(ruleRoutes.replace, {
+    params: { id: older.id },
+    body: ruleOf({ ...menu, ...hours('09:00', '17:00') }),
+  });
   expect(await winner()).toBe(newer.id);
   await owner.call(ruleRoutes.update, { params: { id: newer.id }, body: { paused: true } });
   expect(await winner()).toBe(older.id);
@@ -120,7 +131,8 @@ it('leaves no rule behind when its content, tag or location is deleted', async (
 });
 
 describe('the list', () => {
-  const idsIn = async (owner, query) => (await owner.call(ruleRoutes.list, { query })).items.map(({ id }) => id);
+  const idsIn = async (owner, query) =>
+    (await owner.call(ruleRoutes.list, { query })).items.map(({ id }) => id);
 
   it('judges running, upcoming and ended by the location’s clock', async () => {
     // It is 01:00 on 7 January there.
@@ -158,6 +170,9 @@ describe('the list', () => {
     const ids = [];
     for (let count = 0; count < 53; count++) ids.unshift((await addRule(owner, content)).id);
     const first = await owner.call(ruleRoutes.list);
-    expect([...first.items.map(({ id }) => id), ...(await idsIn(owner, { cursor: first.next_cursor }))]).toEqual(ids);
+    expect([
+      ...first.items.map(({ id }) => id),
+      ...(await idsIn(owner, { cursor: first.next_cursor })),
+    ]).toEqual(ids);
   });
 });

@@ -11,7 +11,8 @@ export async function openShop(server, time_zone = 'Europe/London') {
   const owner = await server.signUp({ plan: 'active' });
   const location = await addLocation(owner, { name: 'Soho', time_zone });
   const till = await pairScreen(server, owner, { locationId: location.id });
-  const change = (screen, body) => owner.call(screenRoutes.update, { params: { id: screen.screenId }, body });
+  const change = (screen, body) =>
+    owner.call(screenRoutes.update, { params: { id: screen.screenId }, body });
   return {
     owner,
     location,

@@ -8,7 +8,8 @@ import { manifestOf, openShop } from './shop';
 
 const server = await useServer();
 
-const playing = async (player) => playingAt(await manifestOf(player), server.clock.now()).content_id;
+const playing = async (player) =>
+  playingAt(await manifestOf(player), server.clock.now()).content_id;
 const running = async (owner) => (await owner.call(takeoverRoutes.list)).items;
 
 it('outranks every rule at the chosen locations, counts confirmations, and stops', async () => {
@@ -19,7 +20,12 @@ it('outranks every rule at the chosen locations, counts confirmations, and stops
 
   const body = { ...sale, location_ids: [location.id], duration_minutes: null };
   const started = await owner.call(takeoverRoutes.create, { body });
-  expect(started).toMatchObject({ content_name: 'Sale', ends_at: null, screen_count: 2, confirmed_count: 0 });
+  expect(started).toMatchObject({
+    content_name: 'Sale',
+    ends_at: null,
+    screen_count: 2,
+    confirmed_count: 0,
+  });
   expect([await playing(till), await playing(leeds)]).toEqual([sale.content_id, menu.content_id]);
 
   await till.beat({ manifest_version: (await manifestOf(till)).version });
@@ -48,13 +54,18 @@ it('refuses empty content, no audience, a wrong length, and another organisation
   const { owner, menu } = await openShop(server);
   const theirs = await openShop(server);
   const refusal = async (fields) => {
-    const { status, body } = await owner.send(takeoverRoutes.create, { body: { ...menu, duration_minutes: 5, ...fields } });
+    const { status, body } = await owner.send(takeoverRoutes.create, {
+      body: { ...menu, duration_minutes: 5, ...fields },
+    });
     return [status, ...Object.keys(body.fields ?? {})];
   };
   const empty = await addContent(owner, 'Soon', { empty: true });
   expect(await refusal({ ...empty, all_screens: true })).toEqual([400, 'content_id']);
   expect(await refusal({})).toEqual([400, 'screen_ids']);
-  expect(await refusal({ all_screens: true, duration_minutes: 0 })).toEqual([400, 'duration_minutes']);
+  expect(await refusal({ all_screens: true, duration_minutes: 0 })).toEqual([
+    400,
+    'duration_minutes',
+  ]);
   expect(await refusal({ screen_ids: [theirs.till.screenId] })).toEqual([404]);
   expect(await refusal({ location_ids: [theirs.location.id] })).toEqual([404]);
   expect(await running(owner)).toEqual([]);
