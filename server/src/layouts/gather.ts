@@ -31,10 +31,8 @@ export async function gatherMaterials(db: Db, orgId: string, brief: Brief): Prom
           .where(and(usable, or(...hits)))
           .orderBy(desc(hitCount), desc(assets.created_at))
           .limit(SHORTLIST);
-  const rows =
-    named.length > 0
-      ? named
-      : await select().where(usable).orderBy(desc(assets.created_at)).limit(SHORTLIST);
+  const newest = await select().where(usable).orderBy(desc(assets.created_at)).limit(SHORTLIST);
+  const rows = [...new Map([...named, ...newest].map((row) => [row.id, row])).values()];
   const pictures = rows.flatMap(({ look, width, height, ...row }): Picture[] =>
     look && width && height ? [{ ...row, ...look, width, height }] : [],
   );

@@ -28,7 +28,6 @@ export function PixelField({ label, value, min, max, onChange }: Props): ReactEl
   return (
     <View style={styles.field}>
       <TextBox
-        dense
         selectTextOnFocus
         label={label}
         keyboardType="number-pad"

@@ -63,6 +63,6 @@ export function TextFields({ zone, onChange }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   type: { flexDirection: 'row', alignItems: 'flex-start', gap: space.md },
-  toggles: { flexDirection: 'row', gap: space.sm, marginTop: space.sm },
+  toggles: { flexDirection: 'row', gap: space.sm, marginTop: space.md },
   group: { flexDirection: 'row' },
 });

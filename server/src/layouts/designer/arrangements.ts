@@ -1,58 +1,23 @@
 // Generates many ways to put a brief's words, pictures and apps on a canvas.
 import type { LayoutInput } from '@signage/core/layouts/api';
 import type { Box, Canvas, Zone } from '@signage/core/layouts/zones';
-import { zone } from '@signage/core/layouts/zones';
+import Color from 'color';
 import type { Brief } from './brief';
 import type { Side } from './geometry';
-import { SIDES, cut, divide, inset } from './geometry';
+import { SIDES, cut, divide, inset, shapedIn } from './geometry';
 import type { AppPiece, Materials, Picture } from './materials';
+import { isAskedFor } from './materials';
 import type { Palette } from './palette';
 import { palettesFor } from './palette';
-import { LINE_HEIGHT, countLines, largestFont } from '@signage/core/layouts/typeset';
+import { appZone, block, pictureZone, words } from './parts';
 
-/** Drafts of one family look alike, so only its best is offered. */
-export type Candidate = { family: string; layout: LayoutInput };
+/** Drafts of one family look alike, so only its best is offered. `side` is where the words are. */
+export type Candidate = { family: string; side?: Side; layout: LayoutInput };
 
-type Arrangement = { family: string; palette: Palette; zones: Zone[] };
+type Arrangement = Omit<Candidate, 'layout'> & { palette: Palette; zones: Zone[] };
 
 const STRIP_APPS = ['ticker', 'rss'];
 const TILE_APPS = ['clock', 'weather', 'qr_code', 'guest_wifi', 'countdown', 'live_number'];
-const BLANK = zone.parse({ x: 0, y: 0, w: 40, h: 40, type: 'text' });
-
-const appZone = (box: Box, app: AppPiece): Zone => ({
-  ...BLANK,
-  ...box,
-  type: 'app',
-  ref_id: app.id,
-});
-const block = (box: Box, background: string): Zone => ({ ...BLANK, ...box, text: '', background });
-
-function pictureZone(box: Box, { id, transparent }: Picture): Zone {
-  const frame = transparent ? inset(box, Math.min(box.w, box.h) * 0.12) : box;
-  return { ...BLANK, ...frame, type: 'media', ref_id: id, fit: transparent ? 'fit' : 'fill' };
-}
-
-/** The headline and its detail, as one group in the middle of the box. */
-function words(brief: Brief, outer: Box, color: string, align: Zone['align']): Zone[] {
-  const box = inset(outer, Math.min(outer.w, outer.h) * 0.11);
-  const [headRoom, detailRoom] = cut(box, 'top', brief.detail ? 0.62 : 1);
-  const headSize = largestFont(brief.headline, headRoom, 200);
-  const lines = [{ text: brief.headline, font_size: headSize, bold: true, room: headRoom }];
-  if (brief.detail) {
-    const font_size = largestFont(brief.detail, detailRoom, headSize * 0.5);
-    lines.push({ text: brief.detail, font_size, bold: false, room: detailRoom });
-  }
-  const sized = lines.map(({ room, ...line }) => {
-    const needed =
-      (countLines(line.text, line.font_size, box.w) + 0.4) * line.font_size * LINE_HEIGHT;
-    return { ...line, h: Math.min(room.h, Math.max(40, Math.round(needed))) };
-  });
-  let y = box.y + Math.floor((box.h - sized.reduce((sum, { h }) => sum + h, 0)) / 2);
-  return sized.map((line) => {
-    y += line.h;
-    return { ...BLANK, ...box, ...line, y: y - line.h, color, align };
-  });
-}
 
 const alignFor = (side: Side): Zone['align'] =>
   side === 'left' || side === 'right' ? 'left' : 'center';
@@ -82,20 +47,38 @@ function* withPicture(brief: Brief, stage: Box, picture: Picture): Generator<Arr
       const text = (box: Box, { ink }: Palette): Zone[] => words(brief, box, ink, alignFor(side));
       yield {
         family: 'split',
+        side,
         palette: strong,
         zones: [pictureZone(rest, picture), ...text(panel, strong)],
       };
-      const framed = pictureZone(inset(rest, 48), picture);
-      yield { family: 'framed', palette: pale, zones: [framed, ...text(panel, pale)] };
-      if (picture.transparent) continue;
+      const framed = pictureZone(shapedIn(inset(rest, 48), picture), picture);
+      yield { family: 'framed', side, palette: pale, zones: [framed, ...text(panel, pale)] };
       const plate = inset(panel, 40);
       const zones = [
         pictureZone(stage, picture),
         block(plate, `${deep.ground}e0`),
         ...text(plate, deep),
       ];
-      yield { family: 'overlay', palette: deep, zones };
+      yield { family: 'overlay', side, palette: deep, zones };
     }
+  }
+}
+
+/** A logo or cut-out stands whole beside the words, on a ground that it shows against. */
+function* withCutOut(brief: Brief, stage: Box, picture: Picture): Generator<Arrangement> {
+  const [strong, pale, deep] = palettesFor(brief);
+  const contrast = ({ ground }: Palette): number => Color(ground).contrast(Color(picture.colour));
+  const backing = contrast(pale) >= contrast(deep) ? pale : deep;
+  const looks = [
+    { family: 'masthead', side: 'bottom', share: 0.72, palette: strong },
+    { family: 'signed', side: 'top', share: 0.72, palette: backing },
+    { family: 'beside', side: stage.w > stage.h ? 'left' : 'bottom', share: 0.6, palette: deep },
+  ] as const;
+  for (const { share, ...look } of looks) {
+    const [panel, rest] = cut(stage, look.side, share);
+    const mark = pictureZone(rest, picture);
+    const text = words(brief, panel, look.palette.ink, alignFor(look.side));
+    yield { ...look, zones: [block(rest, backing.ground), mark, ...text] };
   }
 }
 
@@ -112,7 +95,11 @@ function* panels(
       const cells = divide(inset(rest, 12), fill.length).flatMap(
         (box, at) => fill[at]?.(inset(box, 12)) ?? [],
       );
-      yield { ...look, zones: [...cells, ...words(brief, band, look.palette.ink, alignFor(side))] };
+      yield {
+        ...look,
+        side,
+        zones: [...cells, ...words(brief, band, look.palette.ink, alignFor(side))],
+      };
     }
   }
 }
@@ -124,7 +111,9 @@ function* onStage(
   boards: AppPiece[],
 ): Generator<Arrangement> {
   const [strong, pale, deep] = palettesFor(brief, pictures[0]);
-  const pictureCells = pictures.map((picture) => (box: Box) => pictureZone(box, picture));
+  const pictureCells = pictures
+    .filter((picture) => !picture.transparent && isAskedFor(brief, picture))
+    .map((picture) => (box: Box) => pictureZone(box, picture));
   if (boards.length > 0) {
     const cells = boards.map((app) => (box: Box) => appZone(box, app));
     yield* panels(brief, stage, cells, { family: 'heading', palette: strong, sides: ['top'] });
@@ -142,8 +131,9 @@ function* onStage(
     return;
   }
   yield* posters(brief, stage);
-  for (const picture of pictures) yield* withPicture(brief, stage, picture);
-  for (const count of [2, 3].filter((it) => it <= pictures.length))
+  for (const picture of pictures)
+    yield* (picture.transparent ? withCutOut : withPicture)(brief, stage, picture);
+  for (const count of [2, 3].filter((it) => it <= pictureCells.length))
     yield* panels(brief, stage, pictureCells.slice(0, count), {
       family: 'gallery',
       palette: pale,
@@ -177,9 +167,9 @@ export function* arrange(
   }
 
   const name = [...brief.headline.replace(/\s+/g, ' ')].slice(0, 40).join('').trim();
-  for (const { family, palette, zones } of onStage(brief, stage, pictures, boards))
+  for (const { palette, zones, ...look } of onStage(brief, stage, pictures, boards))
     yield {
-      family,
+      ...look,
       layout: { name, ...canvas, background: palette.ground, zones: [...zones, ...edges] },
     };
 }

@@ -13,6 +13,7 @@ export type Brief = {
   keywords: string[];
   appKeys: string[];
   colour: string | null;
+  wantsPictures: boolean;
 };
 
 const PURPOSES = {
@@ -37,16 +38,22 @@ const APP_NICKNAMES: Record<string, string[]> = {
 
 const FILLER = new Set(
   `a an the and or of for with in on at to our my your this that some please make create design show
-  layout screen sign display poster picture pictures photo photos image images background plus`.split(
-    /\s+/,
-  ),
+  layout screen sign display poster picture pictures photo photos image images background plus promote advertise
+  announce all one two from off`.split(/\s+/),
 );
 
 // An apostrophe inside a word, as in "today's", is not a quotation mark.
 const QUOTED = /["“„«]([^"“”„«»]+)["”“»]|(?<![\p{L}\d])['‘](.+?)['’](?![\p{L}\d])/gu;
 const REQUEST =
-  /^(?:please\s+)?(?:(?:make|create|design|build|give me|i (?:want|need))\s+)?(?:(?:an?|the)\s+(?:\S+\s+){0,2}?(?:layout|screen|sign|display|poster)\s+(?:for|about|saying|that says)\s+(?:(?:our|my)\s+)?|an?\s+)?/i;
-const EXTRAS = /,?\s+(?:with|showing|using|including|plus|in)\s+/gi;
+  /^(?:please\s+)?(?:(?:make|create|design|build|give me|i (?:want|need))\s+|(?:promote|advertise|announce|show)\s+(?:(?:our|my|the)\s+)?)?(?:(?:an?|the)\s+(?:\S+\s+){0,2}?(?:layout|screen|sign|display|poster)\s+(?:for|about|saying|that says)\s+(?:(?:our|my)\s+)?|an?\s+)?/i;
+const EXTRAS =
+  /,?\s+(?:with|(?:and\s+)?(?:show|add|use|include)(?=\s+(?:an?|the|our|my)\s)|showing|using|including|plus|in)\s+/gi;
+// "Welcome screen for the lobby" says where the word goes, not what else to write.
+const MEDIUM =
+  /\s+(?:layout|screen|sign|display|poster)(?:\s+for\s+(?:the|our|my)\s[^.,:;!?\d]*)?$/i;
+const PICTURES = /\b(photo|picture|image|video)s?\b/i;
+/** A longer first sentence is split at a comma, to keep the headline large. */
+const SHORT_HEADLINE = 28;
 
 const wordsOf = (text: string): string[] => fold(text).match(/[\p{L}\d]+/gu) ?? [];
 
@@ -70,19 +77,19 @@ export function readBrief(prompt: string, apps: { key: string; name: string }[])
   const isInstruction = (text: string): boolean =>
     appsIn(text).length > 0 ||
     colourIn(text) !== undefined ||
-    /\b(photo|picture|image|video|logo)s?\b/i.test(text);
+    PICTURES.test(text) ||
+    mentions(text, 'logo');
 
   // Unquoted, the subject is the request less its lead-in and a tail such as "with the weather".
   const request = prompt.replace(REQUEST, '');
   const tail = [...request.matchAll(EXTRAS)].find(({ index }) =>
     isInstruction(request.slice(index).split(EXTRAS)[1] ?? ''),
   );
-  const subject = request
-    .slice(0, tail?.index)
-    .replace(/\s+(layout|screen|sign|display|poster)$/i, '');
+  const subject = request.slice(0, tail?.index).replace(MEDIUM, '');
   const sentences = subject
     .split(/(?<=[!?])\s+|[.:;]\s+|\s[-–—]\s|\n+/)
-    .filter((part) => part.trim());
+    .filter((part) => part.trim())
+    .flatMap((part, at) => (at === 0 ? splitIfLong(part) : part));
   const [headline = prompt, ...details] = quotes.length > 0 ? quotes : sentences.map(capitalise);
 
   const purpose = Object.entries(PURPOSES).find(([, pattern]) => pattern.test(fold(prompt)))?.[0];
@@ -95,7 +102,13 @@ export function readBrief(prompt: string, apps: { key: string; name: string }[])
       .slice(0, 12),
     appKeys: appsIn(instructions),
     colour: colourIn(instructions) ?? null,
+    wantsPictures: PICTURES.test(instructions),
   };
+}
+
+function splitIfLong(sentence: string): string[] {
+  const halves = sentence.length > SHORT_HEADLINE && /^([^,]*\S\s+[^,]+),\s+(\S.*)$/.exec(sentence);
+  return halves ? halves.slice(1) : [sentence];
 }
 
 function capitalise(text: string): string {

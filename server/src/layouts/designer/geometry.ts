@@ -1,5 +1,5 @@
 // Cutting and measuring boxes.
-import type { Box } from '@signage/core/layouts/zones';
+import type { Box, Canvas } from '@signage/core/layouts/zones';
 
 export type Side = 'left' | 'right' | 'top' | 'bottom';
 export const SIDES: Side[] = ['left', 'right', 'top', 'bottom'];
@@ -25,9 +25,15 @@ export function divide(box: Box, count: number): Box[] {
   return [first, ...divide(rest, count - 1)];
 }
 
-export function inset(box: Box, margin: number): Box {
-  const by = Math.round(margin);
-  return { x: box.x + by, y: box.y + by, w: box.w - 2 * by, h: box.h - 2 * by };
+export function inset(box: Box, across: number, down = across): Box {
+  const [x, y] = [Math.round(across), Math.round(down)];
+  return { x: box.x + x, y: box.y + y, w: box.w - 2 * x, h: box.h - 2 * y };
+}
+
+/** The largest box of a shape in the middle of another. */
+export function shapedIn(box: Box, { width, height }: Canvas): Box {
+  const scale = Math.min(box.w / width, box.h / height);
+  return inset(box, (box.w - width * scale) / 2, (box.h - height * scale) / 2);
 }
 
 export function overlap(a: Box, b: Box): number {

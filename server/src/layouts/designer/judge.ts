@@ -5,7 +5,7 @@ import Color from 'color';
 import type { Brief } from './brief';
 import { areaOf, overlap } from './geometry';
 import type { Picture } from './materials';
-import { relevance } from './materials';
+import { isAskedFor, relevance } from './materials';
 import { largestFont } from '@signage/core/layouts/typeset';
 
 /** On a 1080-pixel side, these read across a room. */
@@ -50,7 +50,10 @@ function pictureScore(layout: LayoutInput, zone: Zone, picture: Picture): number
   const above = layout.zones.slice(layout.zones.indexOf(zone) + 1);
   const covered = Math.max(0, ...above.map((other) => overlap(other, subject)));
   const inSight = Math.max(0, overlap(zone, subject) - covered) / areaOf(subject);
-  return 0.35 * (Math.min(...fills) / Math.max(...fills)) + 0.65 * inSight;
+  const kept = zone.fit === 'fill' ? Math.min(...fills) / Math.max(...fills) : 1;
+  const whole = (w * h) / (layout.width * layout.height);
+  // A light crop costs little; losing most of the picture costs much, and so does a tiny one.
+  return inSight * (0.6 + 0.4 * Math.min(1, whole / 0.3)) - 1.5 * (1 - kept) ** 2;
 }
 
 /** How near the weight of everything drawn lies to the middle of the canvas. */
@@ -81,19 +84,18 @@ export function scoreOf(layout: LayoutInput, brief: Brief, pictures: Picture[]):
     texts.map((text) => drawnSize(text) / (text.bold ? GOOD_HEADLINE : GOOD_DETAIL)),
   );
   const contrast = least(texts.map((text) => contrastOf(layout, text) / 7));
+  // A picture that the brief asks for is worth more than words alone; any other, about the same.
+  const best = Math.max(1, ...pictures.map((picture) => relevance(brief, picture)));
+  const fitOf = (picture: Picture): number =>
+    (isAskedFor(brief, picture) ? 0.5 : 0) + (0.5 * relevance(brief, picture)) / best;
   const shown = layout.zones.flatMap((zone) => {
     const picture = pictures.find(({ id }) => id === zone.ref_id);
-    return picture
-      ? [{ framing: pictureScore(layout, zone, picture), fit: relevance(brief, picture) }]
-      : [];
+    return picture ? [{ framing: pictureScore(layout, zone, picture), fit: fitOf(picture) }] : [];
   });
-  // A picture that the brief names is worth more than words alone; any other, about the same.
-  const best = Math.max(1, ...pictures.map((picture) => relevance(brief, picture)));
   const imagery =
     shown.length === 0
       ? 0.8
-      : least(shown.map(({ framing }) => framing)) +
-        Math.max(...shown.map(({ fit }) => fit)) / best;
+      : least(shown.map(({ framing }) => framing)) + Math.max(...shown.map(({ fit }) => fit));
   return (
     (isReadable(layout) ? 10 : 0) + 2 * legibility + contrast + balanceOf(layout) + 2 * imagery
   );

@@ -25,8 +25,21 @@ const MOST_APPS = 4;
 /** A plural and its singular find each other. */
 export const stemOf = (word: string): string => word.replace(/(?<=.{3})e?s$/, '');
 
-function nameMatches(brief: Brief, piece: { folded_name: string }): number {
-  return brief.keywords.filter((word) => piece.folded_name.includes(stemOf(word))).length;
+/** A short word must start one of the name's, or "tea" would find "steak". */
+function nameMatches(brief: Brief, { folded_name }: { folded_name: string }): number {
+  const words = folded_name.split(/\P{L}+/u);
+  return brief.keywords
+    .map(stemOf)
+    .filter((stem) =>
+      /^[a-z]{1,4}$/.test(stem)
+        ? words.some((word) => word.startsWith(stem))
+        : folded_name.includes(stem),
+    ).length;
+}
+
+/** Any other picture is only a guess, and may have nothing to do with the words. */
+export function isAskedFor(brief: Brief, picture: Picture): boolean {
+  return nameMatches(brief, picture) > 0 || (brief.wantsPictures && !picture.transparent);
 }
 
 /** From 0 up: one for each word of the brief in its name, and up to half for its colour. */
@@ -41,7 +54,7 @@ export function relevance(brief: Brief, picture: Picture): number {
 /** The pictures that the brief names or, if it names none, the best of the rest; and its apps. */
 export function chooseMaterials(brief: Brief, all: Materials): Materials {
   const named = all.pictures.filter((picture) => nameMatches(brief, picture) > 0);
-  const pictures = (named.length > 0 ? named : all.pictures)
+  const pictures = (named.length > 0 ? named : all.pictures.filter((it) => !it.transparent))
     .toSorted((a, b) => relevance(brief, b) - relevance(brief, a))
     .slice(0, MOST_PICTURES);
   const bestFirst = all.apps.toSorted((a, b) => nameMatches(brief, b) - nameMatches(brief, a));

@@ -14,6 +14,9 @@ const PURPOSE_COLOURS: Record<Purpose, string> = {
   general: '#17324d',
 };
 
+/** Below this chroma, a picture's main colour would make a grey layout. */
+const DULL = 8;
+
 const hex = (colour: Color): string => colour.hex().toLowerCase();
 
 function on(ground: Color): Palette {
@@ -26,8 +29,12 @@ function on(ground: Color): Palette {
 
 /** A strong, a pale and a deep version of one colour. */
 export function palettesFor(brief: Brief, picture?: Picture): [Palette, Palette, Palette] {
-  const base = Color(brief.colour ?? picture?.colour ?? PURPOSE_COLOURS[brief.purpose]);
+  const lends =
+    picture &&
+    !picture.transparent &&
+    Math.hypot(Color(picture.colour).a(), Color(picture.colour).b()) > DULL;
+  const base = Color(brief.colour ?? (lends ? picture.colour : PURPOSE_COLOURS[brief.purpose]));
   const muted = base.saturationl(Math.min(base.saturationl(), 60));
-  const strong = brief.colour || !picture ? base : muted.lightness(22);
+  const strong = brief.colour || !lends ? base : muted.lightness(22);
   return [on(strong), on(muted.lightness(94)), on(muted.lightness(11))];
 }
