@@ -16,9 +16,12 @@ import { createLog } from '../../platform/log';
 import { MIGRATIONS, ROOT } from '../../platform/paths';
 import { checkArchive, packArchive, readArchive } from '../archive';
 import { restore } from '../restore';
+import { loadCounters } from '../rows';
 import { emptyPlace } from './places';
 
 vi.setConfig({ testTimeout: 180_000 });
+
+vi.mock('../rows', { spy: true });
 
 const later = vi.hoisted(() => []);
 vi.mock('drizzle-orm/migrator', async (original) => {
@@ -86,9 +89,8 @@ test('later migrations run over the restored rows', async () => {
 
 test('no server starts on a restore that failed, and running it again finishes it', async () => {
   const { storage, settings, file } = await placeWithBackup();
-  addMigration('select 1 / 0');
-  await expect(restore(settings, file)).rejects.toThrow('division by zero');
-  later.splice(0);
+  vi.mocked(loadCounters).mockRejectedValueOnce(new Error('The disk is full'));
+  await expect(restore(settings, file)).rejects.toThrow('The disk is full');
   await expect(startTestServer({ storage })).rejects.toThrow('did not finish');
   await restore(settings, file);
   await expectCarriesOn(storage, evidenceOf(current));
