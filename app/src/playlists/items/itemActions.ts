@@ -25,6 +25,7 @@ export function moveActions(
     promptName({
       title: t('playlists.move.position'),
       label: t('playlists.move.label', { last }),
+      inputMode: 'numeric',
       confirmLabel: t('playlists.move.title'),
       schema: z
         .string()
