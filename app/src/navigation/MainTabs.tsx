@@ -4,7 +4,6 @@ import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { useMemo, type ReactElement } from 'react';
 import { t } from '../services/i18n';
 import { useTheme } from '../theme';
-import { VIEWS } from './features';
 import { dropOpenedLink, linking } from './linking';
 import { TabBar, TABS } from './TabBar';
 import { TabStack } from './TabStack';
@@ -35,7 +34,7 @@ export function MainTabs(): ReactElement {
         backBehavior="history"
         tabBar={(props) => <TabBar {...props} />}
         screenOptions={{ headerShown: false }}>
-        {TABS.filter(({ name }) => VIEWS.some((view) => view.name === name)).map(({ name }) => (
+        {TABS.map(({ name }) => (
           <Tabs.Screen key={name} name={`${name}Tab`}>
             {() => <TabStack tab={name} />}
           </Tabs.Screen>
