@@ -25,6 +25,8 @@ const ROW_HEIGHT = 60;
 const GRIP_COLUMN = { right: 0, width: 64 };
 // The order changes when the row has settled, so it must settle at once.
 const SETTLE = { mass: 0.4, stiffness: 900, damping: 38, energyThreshold: 1e-3 };
+// In screenfuls. Every row is mounted, a few at a time, so that a long drag never meets a gap.
+const WHOLE_LIST = 101;
 
 export type RowsHandle = { reveal: (index: number) => void };
 
@@ -114,7 +116,7 @@ export function ItemRows(props: Props): ReactElement {
       autoscrollThreshold={80}
       initialNumToRender={12}
       maxToRenderPerBatch={4}
-      windowSize={3}
+      windowSize={WHOLE_LIST}
       keyboardShouldPersistTaps="handled"
       containerStyle={styles.fill}
       style={styles.fill}
