@@ -97,9 +97,9 @@ test('P5: elements, timers, object URLs and the heap stay flat over many changes
   ];
   await site.assign(await site.playlist(items.map((item) => [item, { duration_s: 3 }])));
   await shows(page, 'One');
-  // `npm run bench` goes on to 5,000.
-  const { early, late, blank } = await soak(page, 700);
-  expect(blank).toBe(0);
+  // `npm run bench` goes on to 5,000, and counts blank frames, which at this pace depend on load.
+  const { early, late, undecoded } = await soak(page, 700);
+  expect(undecoded).toBe(0);
   // The margins allow for a video, with its own elements, being on show at one count only.
   expect(late.elements).toBeLessThan(early.elements + 400);
   expect(late.timers).toBeLessThan(early.timers + 5);

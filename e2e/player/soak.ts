@@ -127,7 +127,7 @@ function change(page: Page, times: number): Promise<number> {
   }, times);
 }
 
-/** What is held after the first hundred changes and after them all, and how many were blank. */
+/** What is held after the first hundred changes and after them all, and what was shown too soon. */
 export async function soak(page: Page, changes: number) {
   const frames = await recordFrames(page);
   let undecoded = await change(page, 100);
@@ -135,7 +135,7 @@ export async function soak(page: Page, changes: number) {
   undecoded += await change(page, changes - 100);
   const late = await heldBy(page);
   const { count, blank } = await frames.stop();
-  return { early, late, frames: count, blank: blank + undecoded };
+  return { early, late, frames: count, blank, undecoded };
 }
 
 /** For a player whose network is down: skips a minute after each heartbeat that fails. */

@@ -7,6 +7,8 @@ import type { ViewOf } from './host';
 
 /** Some TVs draw video outside the page, and never say that a frame has been presented. */
 const FIRST_FRAME_MS = 500;
+/** A busy device says so late, and going ahead without that frame would show black. */
+const FIRST_FRAME_WAITS = 'requestVideoFrameCallback' in HTMLVideoElement.prototype ? 6 : 1;
 const COPY_SIDE = 1280;
 const RELEASE_MS = 500;
 
@@ -50,12 +52,26 @@ export function VideoView(props: Props): JSX.Element {
   const url = useFileUrl(host, content.files[0], onFail);
   const ref = useRef<HTMLVideoElement>(null);
   const firstFrame = useRef<HTMLCanvasElement>(null);
-  const watch = useRef({ startedAt: 0, position: -1, still_s: 0, timer: 0 }).current;
+  const watch = useRef({
+    startedAt: 0,
+    position: -1,
+    still_s: 0,
+    timer: 0,
+    presented: false,
+  }).current;
   const ready = useLatest((video: HTMLVideoElement) => {
+    watch.presented = true;
     if (!active && firstFrame.current) copyFrame(video, firstFrame.current);
     onReady();
   });
   const playing = active && url !== undefined;
+
+  function awaitFirstFrame(video: HTMLVideoElement, waits: number): void {
+    watch.timer = window.setTimeout(() => {
+      if (waits > 1 && !watch.presented && !document.hidden) awaitFirstFrame(video, waits - 1);
+      else ready.current(video);
+    }, FIRST_FRAME_MS);
+  }
 
   useLayoutEffect(() => {
     const video = ref.current;
@@ -94,8 +110,7 @@ export function VideoView(props: Props): JSX.Element {
         playsInline
         onLoadedData={({ currentTarget }) => {
           // Without the codec, Chromium plays the sound and raises no error.
-          if (currentTarget.videoWidth > 0)
-            watch.timer = window.setTimeout(() => ready.current(currentTarget), FIRST_FRAME_MS);
+          if (currentTarget.videoWidth > 0) awaitFirstFrame(currentTarget, FIRST_FRAME_WAITS);
           else onFail('uses a video format that this browser cannot show');
         }}
         onEnded={({ currentTarget }) => {
