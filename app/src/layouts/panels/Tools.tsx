@@ -2,11 +2,10 @@
 import { MAX_ZONES, type Zone } from '@signage/core/layouts/zones';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Text, TouchableRipple } from 'react-native-paper';
-import { Icon } from '../../components/Icon';
+import { Tool } from '../../components/Tool';
 import { toast } from '../../services/feedback/toast';
 import { t } from '../../services/i18n';
-import { radius, space, useTheme } from '../../theme';
+import { space } from '../../theme';
 import { newZone, withAdded, type Filling } from '../draft/edits';
 import type { Draft } from '../draft/useDraft';
 import { ZONE_ICONS } from '../words';
@@ -15,7 +14,6 @@ import { FillingPicker } from './FillingPicker';
 type Props = { draft: Draft; onSuggest: () => void };
 
 export function Tools({ draft, onSuggest }: Props): ReactElement {
-  const { colors } = useTheme();
   const { design } = draft;
   const [picking, setPicking] = useState<'media' | 'app'>();
 
@@ -37,20 +35,8 @@ export function Tools({ draft, onSuggest }: Props): ReactElement {
 
   return (
     <View style={styles.tools}>
-      {tools.map(({ icon, label, onPress }) => (
-        <TouchableRipple
-          key={icon}
-          borderless
-          role="button"
-          onPress={onPress}
-          style={[styles.tool, { backgroundColor: colors.secondaryContainer }]}>
-          <>
-            <Icon name={icon} size={20} color={colors.onSecondaryContainer} />
-            <Text variant="labelMedium" maxFontSizeMultiplier={1.3} style={styles.label}>
-              {label}
-            </Text>
-          </>
-        </TouchableRipple>
+      {tools.map((tool) => (
+        <Tool key={tool.icon} {...tool} />
       ))}
       {picking && (
         <FillingPicker type={picking} onPick={add} onClose={() => setPicking(undefined)} />
@@ -59,15 +45,4 @@ export function Tools({ draft, onSuggest }: Props): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({
-  tools: { flexDirection: 'row', gap: space.sm },
-  tool: {
-    flex: 1,
-    minHeight: 52,
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: 2,
-    borderRadius: radius.md,
-  },
-  label: { textAlign: 'center', letterSpacing: 0 },
-});
+const styles = StyleSheet.create({ tools: { flexDirection: 'row', gap: space.sm } });

@@ -11,7 +11,7 @@ import { t } from '../../services/i18n';
 import { useEditGuard } from '../../services/useEditGuard';
 import { space } from '../../theme';
 import { OrientationNotice } from './OrientationNotice';
-import { Tool } from './Tool';
+import { Tool } from '../../components/Tool';
 import type { Editor } from './useEditor';
 
 const TRANSITION_ICONS = { cut: 'content-cut', fade: 'transition' };

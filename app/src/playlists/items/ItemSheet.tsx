@@ -14,7 +14,7 @@ import { space } from '../../theme';
 import { defaultFor, faultOf } from '../draft/design';
 import { writeDuration } from '../draft/duration';
 import { duplicateItems, setItems, type ItemSettings } from '../draft/edits';
-import { Tool } from '../editor/Tool';
+import { Tool } from '../../components/Tool';
 import type { Editor } from '../editor/useEditor';
 import { moveActions, remove } from './itemActions';
 import { ItemDates } from './ItemDates';

@@ -2,8 +2,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Text, TouchableRipple } from 'react-native-paper';
-import { Icon } from '../../components/Icon';
-import { radius, space, useTheme } from '../../theme';
+import { Icon } from './Icon';
+import { radius, space, useTheme } from '../theme';
 
 type Props = {
   icon: string;
