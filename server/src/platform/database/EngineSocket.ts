@@ -11,6 +11,7 @@ export class EngineSocket extends Duplex {
   /** Settles when the worker has gone, and the folder is free for the next one. */
   readonly exited: Promise<void>;
   private readonly worker: Promise<Worker>;
+  private abandoned = false;
 
   constructor(data: EngineData, previous: Promise<void> | undefined) {
     super();
@@ -28,6 +29,12 @@ export class EngineSocket extends Duplex {
     void this.worker.then(() => this.emit('connect'));
   }
 
+  /** Ends the worker without letting it write anything more. */
+  abandon(cause: Error): void {
+    this.abandoned = true;
+    this.destroy(cause);
+  }
+
   setNoDelay(): void {}
 
   ref(): void {}
@@ -42,7 +49,8 @@ export class EngineSocket extends Duplex {
   }
 
   override _destroy(error: Error | null, done: (error: Error | null) => void): void {
-    this.send('close');
+    if (this.abandoned) void this.worker.then((worker) => worker.terminate());
+    else this.send('close');
     done(error);
   }
 
