@@ -1,12 +1,22 @@
 // Every route is sent malformed, oversized and wrongly typed input, in each of its fields.
 import { errorBody } from '@signage/core/api/errors';
+import { assetRoutes } from '@signage/core/media/api';
+import fc from 'fast-check';
 import { expect, test } from 'vitest';
+import { factsOf, solidImage, TUS_PATCH, uploadAsset } from '../../testing/media';
+import { arbitraryRequest, awkwardText } from '../../testing/routes/arbitrary';
 import { mutations, nameOf, requestsFor } from '../../testing/routes/requests';
 import { createWorld } from '../../testing/routes/world';
 import { useServer } from '../../testing/useServer';
 import { rateLimits } from '../platform/tables';
 
 const server = await useServer();
+
+const DRAWS = {
+  seed: Number(process.env.INPUT_SEED ?? 1),
+  numRuns: Number(process.env.INPUT_RUNS ?? 10),
+  endOnFailure: true,
+};
 
 const cursor = (...key) => Buffer.from(JSON.stringify(key)).toString('base64url');
 const ID = '00000000-0000-4000-8000-000000000000';
@@ -55,6 +65,86 @@ test.each(routes.map((route) => [nameOf(route), route]))(
         expectNoFault(await client.send(route, bad), JSON.stringify(bad).slice(0, 400));
       }
     }
+  },
+);
+
+test.each(routes.map((route) => [nameOf(route), route]))(
+  '%s survives requests drawn from its schemas',
+  async (_, route) => {
+    const world = await createWorld(server, 'shop');
+    const client = route.access === 'device' ? world.device : world.owner;
+    await server.db.delete(rateLimits);
+    const survives = fc.asyncProperty(arbitraryRequest(route, world), async (request) =>
+      expectNoFault(await client.send(route, request), JSON.stringify(request).slice(0, 400)),
+    );
+    await fc.assert(survives, DRAWS);
+  },
+);
+
+// Part of the longer search only: it has timed out on a busy machine.
+test.runIf(process.env.INPUT_RUNS)(
+  'uploads and files survive bad addresses, headers and bytes',
+  async () => {
+    const { owner, device } = await createWorld(server, 'shop');
+    const image = await solidImage('red');
+    const { url, original_url } = await uploadAsset(owner, image);
+    const signed = new URL(url, server.url);
+
+    const text = awkwardText.map(encodeURIComponent);
+    const count = fc.constantFrom('0', '1', '-1', '0.5', '1e9', '9'.repeat(400), 'NaN', '', '0, 1');
+    const range = fc.tuple(count, count).map(([start, end]) => `bytes=${start}-${end}`);
+    const odd = {
+      'upload-offset': count,
+      'upload-length': count,
+      'upload-defer-length': count,
+      'upload-metadata': text,
+      'tus-resumable': text,
+      'content-type': text,
+      'x-forwarded-host': text,
+      forwarded: text,
+      'if-range': text,
+      'if-none-match': text,
+    };
+    const header = fc.oneof(
+      fc.record({ range }),
+      ...Object.entries(odd).map(([name, value]) => fc.record({ [name]: value })),
+    );
+    const check = async (client, path, init) => {
+      const answer = await client.fetch(path, { ...init, signal: AbortSignal.timeout(20_000) });
+      const what = `${init.method} ${path} gave ${await answer.text()}`;
+      expect(answer.status, what.slice(0, 600)).toBeLessThan(500);
+    };
+    const draws = { ...DRAWS, numRuns: 4 * DRAWS.numRuns };
+
+    const filePath = fc.oneof(
+      fc.constantFrom(url, original_url, `/device/files/${signed.pathname.split('/').at(-1)}`),
+      text.map((junk) => `/files/${junk}/${junk}${signed.search}`),
+      text.map((junk) => `${url}&signature=${junk}&expires=${junk}`),
+      fc
+        .tuple(fc.constantFrom('uploads', 'app', 'player', 'docs'), text)
+        .map((parts) => `/${parts.join('/')}`),
+    );
+    const reads = fc.asyncProperty(
+      filePath,
+      fc.constantFrom('GET', 'HEAD'),
+      range,
+      header,
+      (path, method, range, more) =>
+        check(path.startsWith('/device') ? device : owner, path, {
+          method,
+          headers: { range, ...more },
+        }),
+    );
+    await fc.assert(reads, draws);
+
+    const bytes = fc.uint8Array({ maxLength: 2 * image.data.length, size: 'max' });
+    const writes = fc.asyncProperty(header, bytes, async (more, body) => {
+      const { upload_url } = await owner.call(assetRoutes.create, { body: factsOf(image) });
+      const headers = { ...TUS_PATCH, 'upload-offset': '0', ...more };
+      await check(owner, upload_url, { method: 'PATCH', headers, body });
+      await check(owner, upload_url, { method: 'HEAD', headers });
+    });
+    await fc.assert(writes, draws);
   },
 );
 

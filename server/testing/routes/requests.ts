@@ -5,15 +5,27 @@ import { z } from 'zod';
 import { CLIENTS_OWN, COMPLETE, KIND_OF, KIND_OF_TYPE, valuesIn } from './vocabulary';
 import type { World } from './world';
 
-type Schema = z.core.JSONSchema.JSONSchema;
+export type Schema = z.core.JSONSchema.JSONSchema;
 export type Request = { params?: object; query?: object; body?: object };
 
 export const nameOf = ({ method, path }: Pick<Route, 'path'> & { method: string }) =>
   `${method} ${path}`;
 
-const choicesOf = (schema: Schema): Schema[] =>
+export const choicesOf = (schema: Schema): Schema[] =>
   (schema.anyOf ?? schema.oneOf)?.flatMap(choicesOf) ?? [schema];
 const isId = (schema: Schema) => choicesOf(schema).some(({ format }) => format === 'uuid');
+
+/** The JSON schemas that the OpenAPI document shows for a route, as one object. */
+export function requestSchema(route: Route): Schema {
+  const parts = (['params', 'query', 'body'] as const).filter((part) => route[part]);
+  const properties = Object.fromEntries(
+    parts.map((part) => [
+      part,
+      z.toJSONSchema(route[part]!, { io: 'input', unrepresentable: 'any' }),
+    ]),
+  );
+  return { type: 'object', properties, required: parts };
+}
 
 /**
  * The first request has only the required fields. Each of the others adds one field that holds an
@@ -76,14 +88,7 @@ export function requestsFor(route: Route, world: World, everyField = false): Req
     });
   }
 
-  const parts = (['params', 'query', 'body'] as const).filter((part) => route[part]);
-  const properties = Object.fromEntries(
-    parts.map((part) => [
-      part,
-      z.toJSONSchema(route[part]!, { io: 'input', unrepresentable: 'any' }),
-    ]),
-  );
-  const requests: Request[] = ofObject({ properties, required: parts }, []);
+  const requests: Request[] = ofObject(requestSchema(route), []);
   const completed = requests.map((request) => ({
     ...request,
     body: COMPLETE[name]?.({ ...request.body }, world) ?? request.body,

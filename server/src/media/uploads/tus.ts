@@ -40,7 +40,11 @@ function explain(
 ): ApiError {
   if (isDiskFull(error)) return new ApiError(507, 'storage_full', DISK_FULL);
   if (error instanceof ApiError) return error;
-  if ('status_code' in error) return new ApiError(error.status_code, 'invalid', error.body.trim());
+  if ('status_code' in error) {
+    // The library answers 501 to a header of an extension that we do not offer.
+    const status = error.status_code === 501 ? 400 : error.status_code;
+    return new ApiError(status, 'invalid', error.body.trim());
+  }
   log.error({ err: error }, 'An upload could not be stored');
   return new ApiError(503, 'unavailable', 'The server could not store this just now. Retry');
 }
