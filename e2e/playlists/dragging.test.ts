@@ -1,5 +1,7 @@
 import { afterAll, expect, test } from 'vitest';
 import { openApp, see, tap } from '../support/app';
+import { audit } from '../support/audit';
+import { screenshot } from '../support/browser';
 import { startServer } from '../support/server';
 import {
   addImages,
@@ -10,6 +12,7 @@ import {
   frame,
   gripAt,
   lettersOn,
+  lift,
   mouse,
   rowsOf,
 } from './editor';
@@ -36,6 +39,12 @@ function moved(order, from, to) {
   return rest.toSpliced(to - 1, 0, order[from - 1]);
 }
 
+async function savedOrder(app, playlist) {
+  await tap(app, 'Save');
+  await see(app, 'Saved as version 2');
+  return (await fetchPlaylist(owner, playlist)).items.map((item) => item.duration_s - 2);
+}
+
 const POSITIONS = Array.from({ length: 200 }, (_, index) => index + 1);
 
 const scroller = (app) =>
@@ -45,6 +54,12 @@ const scroller = (app) =>
       while (node.scrollHeight < node.clientHeight + 1000) node = node.parentElement;
       return getComputedStyle(node).overflowY === 'visible' ? node.parentElement : node;
     });
+
+/** A person's pause: a swipe glides to a stop, and the list ends the last drag once it is idle. */
+async function settle(app) {
+  await app.waitForTimeout(700);
+  await app.evaluate(() => new Promise((resolve) => requestIdleCallback(resolve)));
+}
 
 async function scrollTo(app, position) {
   const list = await scroller(app);
@@ -76,6 +91,90 @@ test('Acceptance 6: C is dragged to the top by touch, and is still there after r
   expect(items.map(({ item_id, position }) => [item_id, position])).toEqual(
     [2, 0, 1].map((image, index) => [images[image].id, index + 1]),
   );
+});
+
+test('Acceptance 6: in 200 rows, after scrolling, and with a duration half typed', async () => {
+  const playlist = await addLong();
+  const app = await open(playlist);
+  const touch = await finger(app);
+  await gripAt(app, 9).waitFor();
+  const [ninth, footer] = [
+    await gripAt(app, 9).boundingBox(),
+    await app.getByRole('button', { name: 'Add' }).boundingBox(),
+  ];
+  expect(ninth.y + ninth.height).toBeLessThan(footer.y);
+  await audit(app, 'playlist-long');
+
+  // A swipe beside the grips scrolls.
+  const list = await scroller(app);
+  await touch.down(150, 600);
+  for (const y of [560, 500, 440, 400, 400]) await touch.move(150, y).then(() => frame(app));
+  await expect.poll(() => list.evaluate((node) => node.scrollTop)).toBeGreaterThan(100);
+  await touch.up();
+
+  await scrollTo(app, 120);
+  const fieldAt = (position) =>
+    rowsOf(app)
+      .filter({ has: gripAt(app, position) })
+      .getByRole('textbox');
+  // These stay clear of the edges, where the list would scroll.
+  for (const [from, to] of [
+    [124, 124],
+    [124, 127],
+    [126, 123],
+  ]) {
+    const duration = await fieldAt(from).inputValue();
+    await settle(app);
+    await drag(app, touch, from, to);
+    await expect.poll(() => fieldAt(to).inputValue()).toBe(duration);
+  }
+
+  // A keyboard leaves about this much of the view.
+  await app.setViewportSize({ width: 390, height: 640 });
+  const field = fieldAt(125);
+  await field.tap();
+  await field.fill('10:00');
+  await settle(app);
+  await drag(app, touch, 125, 123);
+  await expect.poll(() => fieldAt(123).inputValue()).toBe('10:00');
+
+  const dragged = moved(moved(moved(POSITIONS, 124, 127), 126, 123), 125, 123);
+  expect(await savedOrder(app, playlist)).toEqual(dragged.with(122, 598));
+});
+
+test('Acceptance 6: a row held at the edge scrolls the list, and lands where it is shown', async () => {
+  const playlist = await addLong();
+  const app = await open(playlist);
+  await gripAt(app, 9).waitFor();
+  const list = await scroller(app);
+  const top = () => list.evaluate((node) => node.scrollTop);
+  const { y: listTop, height } = await list.boundingBox();
+  const touch = await finger(app);
+
+  const row = await lift(app, touch, 2);
+  await row.moveTo(listTop + height - 10);
+  await expect.poll(top).toBeGreaterThan(2500);
+  await row.moveTo(listTop + height / 2);
+  await screenshot(app, 'playlist-dragging');
+  await expect.poll(async () => (await top()) - (await frame(app).then(top))).toBe(0);
+  // Lines the row up with a gap, wherever the list has stopped.
+  const offset = async () => (await gripAt(app, 2).boundingBox()).y - listTop + (await top());
+  const shown = Math.round((await offset()) / 60) + 1;
+  await row.moveTo(listTop + height / 2 + (shown - 1) * 60 - (await offset()));
+  await row.drop();
+
+  // Let go while the list is still moving, it stays among the rows that are in view.
+  await settle(app);
+  const second = await lift(app, touch, shown + 1);
+  await second.moveTo(listTop + 5);
+  await expect.poll(top, { interval: 20 }).toBeLessThan((shown - 15) * 60);
+  await second.drop();
+
+  const order = await savedOrder(app, playlist);
+  const landed = order.indexOf(shown + 1) + 1;
+  expect(order).toEqual(moved(moved(POSITIONS, 2, shown), shown + 1, landed));
+  expect(landed).toBeLessThan(shown - 10);
+  expect(Math.abs((landed - 1) * 60 - (await top()))).toBeLessThan(height);
 });
 
 test('Acceptance 6: by mouse, after scrolling', async () => {

@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { KeyboardAvoidingView, Platform, StyleSheet, View } from 'react-native';
 import Modal from 'react-native-modal';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useDialogs } from '../../services/feedback/dialogs';
 import { radius, space, useTheme } from '../../theme';
 
 type Props = {
@@ -32,6 +33,12 @@ export function Overlay({
   const { colors, dark } = useTheme();
   const insets = useSafeAreaInsets();
   const isSheet = place === 'bottom';
+  // Android sends Back to the sheet's own window, even while a question is drawn inside it.
+  const goBack = (): void => {
+    const [question] = useDialogs.getState().queue;
+    if (question && !inline && Platform.OS === 'android') question.close(false);
+    else onClose();
+  };
   return (
     <Modal
       isVisible
@@ -44,7 +51,7 @@ export function Overlay({
       backdropOpacity={1}
       backdropTransitionInTiming={160}
       onBackdropPress={onClose}
-      onBackButtonPress={onClose}
+      onBackButtonPress={goBack}
       style={styles.modal}>
       <KeyboardAvoidingView
         behavior="padding"
