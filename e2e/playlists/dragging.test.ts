@@ -183,6 +183,7 @@ test('Acceptance 6: by mouse, after scrolling', async () => {
   await gripAt(app, 9).waitFor();
   await scrollTo(app, 180);
   await drag(app, mouse(app), 186, 183);
+  await settle(app);
   await drag(app, mouse(app), 182, 185);
   await app.getByRole('button', { name: 'Save' }).click();
   await see(app, 'Saved as version 2');
