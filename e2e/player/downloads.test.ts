@@ -118,11 +118,15 @@ test.each([
 
 test('P10: in 100 MB, five swaps of 40 MB evict what is unused and keep what a future rule needs', async () => {
   const site = await openSite(server);
-  const page = await site.player();
-  const devtools = await page.context().newCDPSession(page);
-  await devtools.send('Storage.overrideQuotaForOrigin', {
-    origin: site.origin,
-    quotaSize: 100 * MB,
+  // Chromium remembers the room that it found for a while, so the limit must come before any write.
+  const page = await site.player({
+    async before(window) {
+      const devtools = await window.context().newCDPSession(window);
+      await devtools.send('Storage.overrideQuotaForOrigin', {
+        origin: site.origin,
+        quotaSize: 100 * MB,
+      });
+    },
   });
   await site.rule(await site.poster('Future'), '06:00', '11:00', { start_date: '2100-01-01' });
   await site.reports({ up_to_date: true });
