@@ -1,5 +1,6 @@
 // This process's line to the others on one PostgreSQL: LISTEN/NOTIFY, and locks that elect one.
 import { randomUUID } from 'node:crypto';
+import pLimit from 'p-limit';
 import pg from 'pg';
 import { rawQuery, type Db } from '../database/db';
 import type { Log } from '../log';
@@ -26,6 +27,8 @@ export async function connectPeers(connectionString: string, log: Log): Promise<
   let retry: NodeJS.Timeout | undefined;
   let closed = false;
   let serial = 0;
+  // Timers fall due together, and a connection takes one query at a time.
+  const inTurn = pLimit(1);
 
   async function connect(): Promise<void> {
     const client = new pg.Client({
@@ -72,7 +75,7 @@ export async function connectPeers(connectionString: string, log: Log): Promise<
   // A connection can die without either end being told.
   const check = setInterval(() => {
     const client = line?.client;
-    client?.query('select 1').catch((error: unknown) => drop(client, error));
+    if (client) inTurn(() => client.query('select 1')).catch((error) => drop(client, error));
   }, CHECK_MS);
 
   return {
@@ -96,9 +99,9 @@ export async function connectPeers(connectionString: string, log: Log): Promise<
       if (!line) return false;
       const { client, led } = line;
       if (led.has(name)) return true;
-      const won = await client.query('select 1 where pg_try_advisory_lock(7460, hashtext($1))', [
-        name,
-      ]);
+      const won = await inTurn(() =>
+        client.query('select 1 where pg_try_advisory_lock(7460, hashtext($1))', [name]),
+      );
       if (won.rowCount) led.add(name);
       return led.has(name);
     },
