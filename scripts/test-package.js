@@ -4,12 +4,12 @@ import assert from 'node:assert/strict';
 import { execFileSync, spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { existsSync, mkdtempSync, readdirSync, rmSync, writeFileSync } from 'node:fs';
-import { createServer } from 'node:net';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { test } from 'node:test';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { pathToFileURL } from 'node:url';
+import getPort from 'get-port';
 import { ROOT } from './lib/run.js';
 
 // What `npm run` exports describes the checkout, and would steer the npm below.
@@ -30,14 +30,6 @@ function scratch(context) {
   writeFileSync(join(folder, 'package.json'), '{}');
   context.after(() => rmSync(folder, { recursive: true, force: true }));
   return folder;
-}
-
-async function freePort() {
-  const server = createServer().listen(0, '127.0.0.1');
-  await once(server, 'listening');
-  const { port } = server.address();
-  await once(server.close(), 'close');
-  return port;
 }
 
 async function use(origin) {
@@ -79,7 +71,7 @@ async function installAndUse(folder, source) {
   for (const tool of ['expo', 'esbuild', 'typescript'])
     assert.ok(!existsSync(join(folder, 'node_modules', tool)), `${tool} was installed`);
 
-  const port = await freePort();
+  const port = await getPort({ host: '127.0.0.1' });
   const origin = `http://127.0.0.1:${port}`;
   const server = spawn(join(folder, 'node_modules/.bin/signage'), ['serve'], {
     cwd: folder,
