@@ -3,10 +3,15 @@ import { eq, sql } from 'drizzle-orm';
 import { devices, nodes } from '../devices/tables';
 import { uploads } from '../media/tables';
 import { rawQuery, type Db } from '../platform/database/db';
-import { appliedMigrations, migrateWithin, tablesAfter } from '../platform/database/migrate';
+import {
+  appliedMigrations,
+  functionsAfter,
+  migrateWithin,
+  tablesAfter,
+} from '../platform/database/migrate';
 import { screens } from '../screens/tables';
 import { contentOf, FILES, readArchive, TABLES, type Heading } from './archive';
-import { loadCounters, loadRows, quoted, withoutForeignKeys } from './rows';
+import { loadCounters, loadRows, quoted, withoutKeysOrTriggers } from './rows';
 
 const VERSION_EPOCH_MS = Date.UTC(2026, 0);
 
@@ -15,6 +20,9 @@ async function dropSchema(tx: Db): Promise<void> {
   if (migrations.length === 0) return;
   for (const table of tablesAfter(migrations.length)) {
     await rawQuery(tx, `drop table ${quoted(table)} cascade`);
+  }
+  for (const name of functionsAfter(migrations.length)) {
+    await rawQuery(tx, `drop function if exists ${name} cascade`);
   }
   await rawQuery(tx, 'drop table drizzle.__drizzle_migrations');
 }
@@ -41,9 +49,9 @@ export async function loadDatabase(tx: Db, file: string, heading: Heading): Prom
   const tables = tablesAfter(count);
   await dropSchema(tx);
   await migrateWithin(tx, count);
-  // A migration may have added rows, which the archive has too.
-  await rawQuery(tx, `truncate ${tables.map(quoted).join()}`);
-  await withoutForeignKeys(tx, tables, async () => {
+  await withoutKeysOrTriggers(tx, tables, async () => {
+    // A migration may have added rows, which the archive has too.
+    await rawQuery(tx, `truncate ${tables.map(quoted).join()}`);
     for await (const entry of readArchive(file)) {
       if (entry.path.startsWith(FILES)) break;
       const [, table] = entry.path.split('/');

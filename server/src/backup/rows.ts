@@ -23,27 +23,45 @@ export async function* dumpRows(tx: Db, table: string): AsyncIterable<Buffer> {
 export async function loadRows(tx: Db, table: string, batch: Buffer): Promise<void> {
   const name = quoted(table);
   const rows: string[] = JSON.parse(String(await promisify(gunzip)(batch)));
+  const stored = await rawQuery(
+    tx,
+    `select string_agg(quote_ident(attname), ',') as columns from pg_attribute
+     where attrelid = $1::text::regclass and attnum > 0 and not attisdropped and attgenerated = ''`,
+    [name],
+  );
+  const { columns } = only(stored.rows);
   // Cast from text, since a prepared statement would outlive a row type that migrations replace.
-  await rawQuery(tx, `insert into ${name} select * from unnest($1::text::${name}[])`, [rows]);
+  await rawQuery(
+    tx,
+    `insert into ${name} (${columns}) overriding system value
+     select ${columns} from unnest($1::text::${name}[])`,
+    [rows],
+  );
 }
 
-/** Rows may point at ones that come later, so the keys between them are checked at the end. */
-export async function withoutForeignKeys(
+/**
+ * Rows may point at ones that come later, so the keys between them are checked at the end.
+ * Triggers are off meanwhile: what they maintain is in the archive, and would be counted twice.
+ */
+export async function withoutKeysOrTriggers(
   tx: Db,
   tables: string[],
   load: () => Promise<void>,
 ): Promise<void> {
+  const names = tables.map(quoted);
   const { rows: keys } = await rawQuery(
     tx,
     `select conrelid::regclass::text as owner, quote_ident(conname) as name,
        pg_get_constraintdef(oid) as definition
      from pg_constraint where contype = 'f' and conrelid = any($1::text::regclass[])`,
-    [tables.map(quoted)],
+    [names],
   );
   for (const { owner, name } of keys) {
     await rawQuery(tx, `alter table ${owner} drop constraint ${name}`);
   }
+  for (const name of names) await rawQuery(tx, `alter table ${name} disable trigger user`);
   await load();
+  for (const name of names) await rawQuery(tx, `alter table ${name} enable trigger user`);
   for (const { owner, name, definition } of keys) {
     await rawQuery(tx, `alter table ${owner} add constraint ${name} ${definition}`);
   }

@@ -55,6 +55,14 @@ export function tablesAfter(count: number): string[] {
   return Object.values(tables).map(({ name }) => name);
 }
 
+/** The functions that the first `count` migrations create. Drizzle's snapshots do not list them. */
+export function functionsAfter(count: number): string[] {
+  const statements = readMigrationFiles(config)
+    .slice(0, count)
+    .flatMap(({ sql }) => sql);
+  return statements.join().match(/(?<=create (?:or replace )?function )[\w."]+/gi) ?? [];
+}
+
 /** Runs those of the first `count` migrations that are missing. Drizzle cannot stop part of the way. */
 export async function migrateWithin(tx: Db, count = Infinity): Promise<void> {
   await rawQuery(tx, 'create schema if not exists drizzle');
