@@ -4,7 +4,7 @@ import { addressField, columnsField, decimalMarkField } from '../fetched/fields'
 import { choice, headingField, optionalText, themeField } from '../kit/fields';
 
 const schema = z.strictObject({
-  url: addressField('CSV or JSON address', 'The first column gives the labels.'),
+  url: addressField('CSV or JSON address', 'It needs a column of labels and one of numbers.'),
   heading: headingField,
   kind: choice('Kind', { bar: 'Bars', line: 'Lines' }).default('bar'),
   columns: columnsField('Leave this empty to draw every column of numbers.', 4),

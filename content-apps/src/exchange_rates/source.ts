@@ -1,19 +1,24 @@
 // Rates services agree on the shape, `{base, date, rates}`, but not on the names.
 import { z } from 'zod';
 import { SourceError, type AppSource } from '../contract';
-import { bodyJson } from '../formats/text';
+import { bodyJson, unixSeconds } from '../formats/text';
 import type { Config } from './app';
 
 export type Rates = { base: string; date: string; rates: { code: string; rate: number }[] };
 
 const table = z.record(z.string(), z.union([z.number(), z.string(), z.null()])).optional();
-const seconds = z.number().min(0).max(1e10).optional();
+const currency = z
+  .string()
+  .trim()
+  .toUpperCase()
+  .regex(/^[A-Z]{3}$/)
+  .optional();
 const answer = z.object({
-  base: z.string().optional(),
-  base_code: z.string().optional(),
+  base: currency,
+  base_code: currency,
   date: z.string().optional(),
-  timestamp: seconds,
-  time_last_update_unix: seconds,
+  timestamp: unixSeconds.optional(),
+  time_last_update_unix: unixSeconds.optional(),
   rates: table,
   conversion_rates: table,
 });
@@ -26,7 +31,7 @@ export default {
       answer,
       'exchange rates',
     );
-    const own = (json.base ?? json.base_code)?.toUpperCase();
+    const own = json.base ?? json.base_code;
     const listed = json.rates ?? json.conversion_rates;
     if (!own || !listed) throw new SourceError('This address gives no “base” and “rates”');
     const stamp = json.timestamp ?? json.time_last_update_unix;

@@ -25,6 +25,10 @@ export function figureOf(written: string, mark: DecimalMark): number | null {
 const isFigure = (cell: string): boolean =>
   (figureOf(cell, 'point') ?? figureOf(cell, 'comma')) !== null;
 
+/** Whether a row with this label adds up the others. */
+export const isSumLabel = (label: string): boolean =>
+  /^((grand|sub) ?)?(totals?|sum):?$/i.test(label);
+
 /** The columns in which most values are numbers. */
 export function figureColumns({ header, rows }: Sheet): number[] {
   return [...header.keys()].filter((column) => {

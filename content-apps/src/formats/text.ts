@@ -1,7 +1,10 @@
 // A fetched body as text or JSON.
 import { decodeBuffer } from 'encoding-sniffer';
-import type { z } from 'zod';
+import { z } from 'zod';
 import { SourceError, type FetchedBody } from '../contract';
+
+/** The bound refuses a time in milliseconds. */
+export const unixSeconds = z.number().min(0).max(1e10);
 
 export function bodyText({ bytes, headers }: FetchedBody): string {
   const charset = /charset="?([\w-]+)/i.exec(headers.get('content-type') ?? '')?.[1];
@@ -38,11 +41,11 @@ export function bodyJson<Schema extends z.ZodType>(
   throw new SourceError(`This address does not give ${what}${path ? ` (see “${path}”)` : ''}`);
 }
 
-/** At most `max` characters, on one line. */
+/** At most `max` characters, on one line and without control characters. */
 export function shorten(text: string, max: number): string {
   const characters = [
     ...text
-      .replace(/\s+/g, ' ')
+      .replace(/[\s\p{Cc}]+/gu, ' ')
       .trim()
       .slice(0, max * 2 + 1),
   ];

@@ -1,6 +1,6 @@
 import { SourceError, type AppSource } from '../contract';
 import { columnIndex, readCsv, type Sheet } from '../formats/csv';
-import { figureColumns, figuresIn } from '../formats/figures';
+import { figureColumns, figuresIn, isSumLabel } from '../formats/figures';
 import { bodyText } from '../formats/text';
 import type { Config } from './app';
 
@@ -9,7 +9,6 @@ export type Standing = { place: number; name: string; score: number; written: st
 export type Standings = { standings: Standing[] };
 
 const MAX_STANDINGS = 200;
-const SUM_ROW = /^((grand|sub) ?)?(totals?|sum):?$/i;
 
 /** The first column of words: not of numbers, dates or times. */
 function wordColumn({ header, rows }: Sheet, figures: number[]): number {
@@ -37,7 +36,7 @@ export default {
     const ranked = sheet.rows
       .flatMap(({ cells }, index) => {
         const [name, written = '', score] = [cells[nameAt], cells[scoreAt], scores[index]];
-        return name && !SUM_ROW.test(name) && typeof score === 'number'
+        return name && !isSumLabel(name) && typeof score === 'number'
           ? [{ name, score, written }]
           : [];
       })

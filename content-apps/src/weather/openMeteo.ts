@@ -1,14 +1,14 @@
 // Open-Meteo's forecast API.
 import { z } from 'zod';
 import type { SourceContext } from '../contract';
-import { bodyJson } from '../formats/text';
+import { bodyJson, unixSeconds } from '../formats/text';
 import type { City } from '../kit/fields';
 import type { Forecast, Sky } from './forecast';
 
 const series = z.array(z.number().nullable()).max(1000);
 const answer = z.object({
   hourly: z.object({
-    time: z.array(z.number()).max(1000),
+    time: z.array(unixSeconds).max(1000),
     temperature_2m: series,
     weather_code: series,
     is_day: series,

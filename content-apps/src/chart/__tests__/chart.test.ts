@@ -33,3 +33,19 @@ test('reads an object of values, and asks for the path to anything deeper', asyn
   ]);
   await expect(load({ url: feeds.put('/deep', { days: [] }) })).rejects.toThrow('JSON path');
 });
+
+test.each([
+  ['a total', 'day,sales,cost\nMon,1.234,0.5\nTue,,-2\nTotal,1.234,-1.5'],
+  ['a row of units', 'day,sales,cost\n,kg,€\nMon,1.234,0.5\nTue,,-2'],
+  ['the labels last', 'sales,cost,day\n1.234,0.5,Mon\n,-2,Tue'],
+])('a sheet with %s gives the same chart', async (_, csv) => {
+  expect(await load({ url: feeds.put('/sheet', csv) })).toEqual(EXPECTED);
+});
+
+test('years stay the labels beside a column of notes', async () => {
+  const url = feeds.put('/years', 'year,sales,note\n2025,40,wet\n2026,31,dry\n2027,52,mild');
+  expect(await load({ url })).toEqual({
+    labels: ['2025', '2026', '2027'],
+    series: [{ name: 'sales', values: [40, 31, 52] }],
+  });
+});

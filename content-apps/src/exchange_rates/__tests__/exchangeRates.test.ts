@@ -21,3 +21,10 @@ test('refuses a missing currency, and rates with no date', async () => {
     'no “date”',
   );
 });
+
+test('the base may have any case and outer spaces, but must be a currency code', async () => {
+  const from = (base) =>
+    load({ url: feeds.put('/base', { base, date: '2027-01-05', rates }), currencies: ['USD'] });
+  expect((await from(' eur ')).base).toBe('EUR');
+  await expect(from('Euro')).rejects.toThrow('see “base”');
+});

@@ -20,6 +20,14 @@ test('asks an Open-Meteo server for the city, and gives each day its range', asy
   expect(await read({ url: feeds.origin, units: 'fahrenheit' })).toMatch(/^32°/);
 });
 
+test('times in milliseconds are refused, not read as a far future', async () => {
+  const url = feeds.put(
+    '/ms',
+    openMeteo(NOW * 1000, () => [0, 0]),
+  );
+  await expect(load({ url })).rejects.toThrow('hourly.time.0');
+});
+
 test('offline, it moves on through the forecast and tells its age', async () => {
   const settings = { url: feeds.origin };
   const text = await read(settings, { at: '2027-01-07T11:30:00Z', online: false });
