@@ -46,6 +46,7 @@ test('a viewer writes about a screen over plain HTTP, and the answer appears', a
   await see(app, 'Try another HDMI cable.');
   await see(app, '<b>Help</b>');
   await audit(app, 'support');
+  await see(await openApp(server.url, owner.session, 'support'), `From ${viewer.email}`);
 });
 
 test('written offline, a message survives a restart and the deletion of its screen', async () => {

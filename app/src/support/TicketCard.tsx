@@ -24,7 +24,9 @@ export function TicketCard({ ticket }: Props): ReactElement {
   const state = { ...LOOK[ticket.state], label: t(`support.state.${ticket.state}`) };
   return (
     <MessageCard of={ticket} state={state}>
-      {ticket.user_id !== user.id && <Hint small>{t('support.fromTeammate')}</Hint>}
+      {ticket.user_id !== user.id && (
+        <Hint small>{t('support.from', { email: ticket.user_email })}</Hint>
+      )}
       {ticket.answers.map(({ text, at }, index) => (
         <View key={index} style={[styles.answer, { backgroundColor: tones.good.container }]}>
           <Hint small>{t('support.answeredAt', { time: formatMoment(at) })}</Hint>

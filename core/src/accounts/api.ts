@@ -194,6 +194,13 @@ export const accountRoutes = defineRoutes({
     body: z.strictObject({ name }),
     response: session,
   },
+  organization: {
+    method: 'GET',
+    path: '/organization',
+    summary: 'The organisation and its plan',
+    access: 'member',
+    response: organization,
+  },
   renameOrganization: {
     method: 'PATCH',
     path: '/organization',

@@ -10,6 +10,7 @@ export const ticket = z.object({
   id,
   org_id: id,
   user_id: id,
+  user_email: z.string(),
   client_id: id.nullable(),
   screen_id: id.nullable(),
   /** As it was when the ticket was opened. */

@@ -11,6 +11,7 @@ export const member = z.object({
   user_id: id,
   email: z.string(),
   role,
+  muted_location_ids: z.array(id),
   created_at: instant,
 });
 export type Member = z.infer<typeof member>;
@@ -34,6 +35,14 @@ export const teamRoutes = defineRoutes({
     access: 'owner_any_plan',
     query: searchQuery,
     response: pageOf(member),
+  },
+  member: {
+    method: 'GET',
+    path: '/members/:id',
+    summary: 'One member',
+    access: 'owner_any_plan',
+    params: idParams,
+    response: member,
   },
   changeRole: {
     method: 'PATCH',

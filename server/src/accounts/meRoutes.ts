@@ -104,6 +104,15 @@ export function mountMeRoutes({ services, mount }: Feature): void {
     }),
   );
 
+  mount(accountRoutes.organization, async ({ caller }) =>
+    describe(
+      found(
+        await db.select().from(organizations).where(eq(organizations.id, caller.orgId)),
+        'Organisation',
+      ),
+    ),
+  );
+
   mount(accountRoutes.renameOrganization, async ({ body, caller: { orgId } }) => {
     const renamed = await db
       .update(organizations)

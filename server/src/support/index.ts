@@ -1,5 +1,6 @@
 import { supportRoutes } from '@signage/core/support/api';
-import { and, eq } from 'drizzle-orm';
+import { and, eq, getTableColumns, type SQL } from 'drizzle-orm';
+import { users } from '../accounts/tables';
 import type { Db } from '../platform/database/db';
 import { paginate } from '../platform/database/paginate';
 import { found, only } from '../platform/errors';
@@ -15,6 +16,13 @@ const TICKETS: Limit = { name: 'ticket', max: 60, windowMs: 3_600_000 };
 const visibleTo = ({ orgId, userId, role }: Member) =>
   and(eq(tickets.org_id, orgId), role === 'owner' ? undefined : eq(tickets.user_id, userId));
 
+const selectTickets = (db: Db, ...where: (SQL | undefined)[]) =>
+  db
+    .select({ ...getTableColumns(tickets), user_email: users.email })
+    .from(tickets)
+    .innerJoin(users, eq(users.id, tickets.user_id))
+    .where(and(...where));
+
 export function register({ services, mount }: Feature): void {
   const { db, clock, limits, realtime } = services;
 
@@ -22,32 +30,20 @@ export function register({ services, mount }: Feature): void {
     paginate(
       { cursor: query.cursor, by: [tickets.created_at, tickets.id], descending: true },
       ({ after, order, limit }) =>
-        db
-          .select()
-          .from(tickets)
-          .where(and(visibleTo(caller), after))
+        selectTickets(db, visibleTo(caller), after)
           .orderBy(...order)
           .limit(limit),
     ),
   );
 
   mount(supportRoutes.get, async ({ params, caller }) =>
-    found(
-      await db
-        .select()
-        .from(tickets)
-        .where(and(visibleTo(caller), eq(tickets.id, params.id))),
-      'Ticket',
-    ),
+    found(await selectTickets(db, visibleTo(caller), eq(tickets.id, params.id)), 'Ticket'),
   );
 
   mount(supportRoutes.create, async ({ body, caller: { orgId, userId } }) => {
     const earlier = async (from: Db) =>
       body.client_id
-        ? from
-            .select()
-            .from(tickets)
-            .where(and(eq(tickets.user_id, userId), eq(tickets.client_id, body.client_id)))
+        ? selectTickets(from, eq(tickets.user_id, userId), eq(tickets.client_id, body.client_id))
         : [];
     const [repeated] = await earlier(db);
     if (repeated) return repeated;
@@ -66,11 +62,11 @@ export function register({ services, mount }: Feature): void {
           created_at: clock.iso(),
         })
         .onConflictDoNothing()
-        .returning();
+        .returning({ id: tickets.id });
       if (!ticket) return only(await earlier(tx));
       await tellOperator(services, tx, ticket.id);
       realtime.toOrg(tx, orgId, { type: 'changed', resource: 'tickets' });
-      return ticket;
+      return only(await selectTickets(tx, eq(tickets.id, ticket.id)));
     });
   });
 }

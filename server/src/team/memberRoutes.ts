@@ -5,7 +5,7 @@ import { members, users } from '../accounts/tables';
 import type { Db } from '../platform/database/db';
 import { paginate } from '../platform/database/paginate';
 import { matches } from '../platform/database/search';
-import { only } from '../platform/errors';
+import { found, only } from '../platform/errors';
 import type { Feature } from '../platform/feature';
 import { asOwner, changeMembership } from './membership';
 
@@ -24,6 +24,15 @@ export function mountMemberRoutes({ services, mount }: Feature): void {
         .where(and(eq(members.org_id, caller.orgId), matches(users.email, query.q), after))
         .orderBy(...order)
         .limit(limit),
+    ),
+  );
+
+  mount(teamRoutes.member, async ({ params, caller }) =>
+    found(
+      await selectMembers(db).where(
+        and(eq(members.org_id, caller.orgId), eq(members.id, params.id)),
+      ),
+      'Member',
     ),
   );
 

@@ -32,7 +32,7 @@ test('a screen’s diagnostics reach the operator', async () => {
   );
 });
 
-test('members see their own tickets, and owners see all', async () => {
+test('members see their own tickets, and owners see all with their writers', async () => {
   const owner = await server.signUp();
   const viewer = await server.addMember(owner, 'viewer');
   const { id } = await owner.call(routes.create, { body: { message: 'About the bill' } });
@@ -41,6 +41,10 @@ test('members see their own tickets, and owners see all', async () => {
   expect([await seenBy(viewer), await seenBy(owner)]).toEqual([
     ['No sound'],
     ['No sound', 'About the bill'],
+  ]);
+  expect((await owner.call(routes.list)).items).toMatchObject([
+    { user_email: viewer.email },
+    { user_email: owner.email },
   ]);
   expect((await viewer.send(routes.get, { params: { id } })).status).toBe(404);
 });

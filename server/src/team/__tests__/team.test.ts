@@ -1,8 +1,10 @@
 import { accountRoutes } from '@signage/core/accounts/api';
 import { DAY_MS } from '@signage/core/accounts/roles';
+import { locationRoutes } from '@signage/core/locations/api';
 import { SOCKET_CLOSE } from '@signage/core/realtime/api';
 import { teamRoutes as routes } from '@signage/core/team/api';
 import { describe, expect, test } from 'vitest';
+import { addLocation } from '../../../testing/players';
 import { useServer } from '../../../testing/useServer';
 
 const server = await useServer();
@@ -177,5 +179,20 @@ describe('members', () => {
     const search = async (q) =>
       (await owner.call(routes.members, { query: { q } })).items.map(({ email }) => email);
     expect([await search('A_Z'), await search('%')]).toEqual([['a_z@example.com'], []]);
+  });
+});
+
+test('the organisation and one member can be read, with that member’s muted locations', async () => {
+  const owner = await server.signUp();
+  const viewer = await server.addMember(owner, 'viewer');
+  const { id } = await addLocation(owner);
+  await viewer.call(locationRoutes.mute, { params: { id }, body: { muted: true } });
+  expect(await owner.call(routes.member, { params: await paramsOf(owner, viewer) })).toMatchObject({
+    email: viewer.email,
+    muted_location_ids: [id],
+  });
+  expect(await viewer.call(accountRoutes.organization)).toMatchObject({
+    id: owner.orgId,
+    plan_status: 'trial',
   });
 });
