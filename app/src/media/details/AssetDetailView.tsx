@@ -105,7 +105,9 @@ export function AssetDetailView({ route }: ViewProps<'AssetDetail'>): ReactEleme
         )}
       </Loaded>
       {asset && sheet === 'move' && <MoveSheet what={[asset]} onClose={close} />}
-      {asset && sheet === 'playlist' && <AddToPlaylistSheet assets={[asset]} onClose={close} />}
+      {asset && sheet === 'playlist' && (
+        <AddToPlaylistSheet type="asset" of={[asset]} onClose={close} />
+      )}
     </Page>
   );
 }

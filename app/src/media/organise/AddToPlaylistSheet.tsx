@@ -1,5 +1,4 @@
-// Adds assets, in their order, to the end of a playlist or to a new one.
-import type { Asset } from '@signage/core/media/asset';
+// Adds assets, layouts or apps, in their order, to the end of a playlist or to a new one.
 import { playlistRoutes, type Playlist } from '@signage/core/playlists/api';
 import type { ReactElement } from 'react';
 import { EditRow } from '../../components/EditControls';
@@ -14,13 +13,18 @@ import { useSearch } from '../../services/useSearch';
 
 const ICON = 'play-box-multiple-outline';
 
-type Props = { assets: Asset[]; onAdded?: () => void; onClose: () => void };
+type Props = {
+  type: 'asset' | 'layout' | 'app';
+  of: { id: string }[];
+  onAdded?: () => void;
+  onClose: () => void;
+};
 
-export function AddToPlaylistSheet({ assets, onAdded, onClose }: Props): ReactElement {
+export function AddToPlaylistSheet({ type, of, onAdded, onClose }: Props): ReactElement {
   const nav = useNav();
   const { q, ...search } = useSearch();
   const list = useApiList(playlistRoutes.list, { query: { q } });
-  const items = assets.map(({ id }) => ({ item_type: 'asset' as const, item_id: id }));
+  const items = of.map(({ id }) => ({ item_type: type, item_id: id }));
 
   const finish = ({ id, name }: Playlist): void => {
     onClose();

@@ -59,7 +59,7 @@ export function AssetSelectionBar({ assets, matching, onSelectAll, onDone }: Pro
       />
       {sheet === 'move' && <MoveSheet what={assets} onMoved={onDone} onClose={close} />}
       {sheet === 'playlist' && (
-        <AddToPlaylistSheet assets={assets} onAdded={onDone} onClose={close} />
+        <AddToPlaylistSheet type="asset" of={assets} onAdded={onDone} onClose={close} />
       )}
     </>
   );

@@ -18,6 +18,7 @@ import { summarise } from '../words';
 import { EditorActions } from './EditorActions';
 import { EditorFooter } from './EditorFooter';
 import { EditorToolbar } from './EditorToolbar';
+import { OrientationNotice } from './OrientationNotice';
 import { PreviewSheet } from './PreviewSheet';
 import { ScreensSheet } from './ScreensSheet';
 import { StaleSheet } from './StaleSheet';
@@ -111,7 +112,12 @@ export function PlaylistEditorView({ route }: ViewProps<'PlaylistEditor'>): Reac
       {sheet === 'preview' && <PreviewSheet editor={editor} onClose={close} />}
       {sheet === 'stale' && editor.stale && <StaleSheet editor={editor} onClose={close} />}
       {sheet === 'screens' && (
-        <ScreensSheet editor={editor} onAssigned={() => setDelivering(true)} onClose={close} />
+        <ScreensSheet
+          content={{ type: 'playlist', id: editor.key }}
+          renderWarning={(shapes) => <OrientationNotice editor={editor} screens={shapes} />}
+          onAssigned={() => setDelivering(true)}
+          onClose={close}
+        />
       )}
       {openId && (
         <ItemSheet

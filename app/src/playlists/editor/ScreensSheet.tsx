@@ -1,18 +1,23 @@
-// Assigns the playlist to the screens that are ticked.
+// Assigns a playlist or a layout to the screens that are ticked.
+import type { Orientation } from '@signage/core/api/fields';
 import { screenRoutes } from '@signage/core/screens/api';
 import type { Screen } from '@signage/core/screens/screen';
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { EditButton } from '../../components/EditControls';
 import { Hint } from '../../components/Hint';
 import { ScreenPicker } from '../../screens/ScreenPicker';
 import { useApiMutation } from '../../services/api/hooks';
 import { t } from '../../services/i18n';
-import { OrientationNotice } from './OrientationNotice';
-import type { Editor } from './useEditor';
 
-type Props = { editor: Editor; onAssigned: () => void; onClose: () => void };
+type Props = {
+  content: { type: 'playlist' | 'layout'; id: string };
+  /** A warning about the shapes of the ticked screens. */
+  renderWarning: (shapes: Partial<Record<Orientation, number>>) => ReactNode;
+  onAssigned: () => void;
+  onClose: () => void;
+};
 
-export function ScreensSheet({ editor, onAssigned, onClose }: Props): ReactElement {
+export function ScreensSheet({ content, renderWarning, onAssigned, onClose }: Props): ReactElement {
   const [screens, setScreens] = useState<Screen[]>([]);
   const screen_ids = screens.map(({ id }) => id);
   const count = screens.length;
@@ -27,11 +32,11 @@ export function ScreensSheet({ editor, onAssigned, onClose }: Props): ReactEleme
         : [...screens, screen],
     );
   const shapes = Object.fromEntries(screens.map(({ orientation }) => [orientation, 1]));
-  const set = { assigned_type: 'playlist', assigned_id: editor.key } as const;
+  const set = { assigned_type: content.type, assigned_id: content.id };
 
   const footer = (
     <>
-      <OrientationNotice editor={editor} screens={shapes} />
+      {renderWarning(shapes)}
       <Hint small>{t('playlists.assign.hint')}</Hint>
       <EditButton
         label={count ? t('playlists.assign.confirm', { count }) : t('playlists.assign.choose')}
