@@ -1,5 +1,5 @@
 // Tokens and signatures. The key lives in the database, so every process shares it.
-import { createHash, createHmac, randomBytes, randomUUID, timingSafeEqual } from 'node:crypto';
+import { createHmac, hash, randomBytes, randomUUID, timingSafeEqual } from 'node:crypto';
 import type { Db } from './database/db';
 import { only } from './errors';
 import { installation } from './tables';
@@ -37,5 +37,5 @@ export function randomToken(): string {
 
 /** The form in which a random token is stored. */
 export function hashToken(token: string): string {
-  return createHash('sha256').update(token).digest('hex');
+  return hash('sha256', token);
 }

@@ -15,11 +15,19 @@ export type Pending = { beforeCommit: (() => Promise<unknown>)[]; afterCommit: (
 
 type Query = (config: QueryConfig, values?: unknown[]) => Promise<QueryResult>;
 
-const handles = new WeakMap<Db, { query: Query; pending?: Pending }>();
+type Handle = { query: Query; pending?: Pending };
+
+const handles = new WeakMap<Db, Handle>();
+
+function handleOf(db: Db): Handle {
+  const handle = handles.get(db);
+  if (!handle) throw new Error('This handle did not come from createDb');
+  return handle;
+}
 
 /** Undefined outside a transaction. */
 export function pendingOf(db: Db): Pending | undefined {
-  return handles.get(db)?.pending;
+  return handleOf(db).pending;
 }
 
 /** Runs `action` once this transaction has committed, or now if `db` is not one. */
@@ -31,24 +39,42 @@ export function afterCommit(db: Db, action: () => void): void {
 
 /** Runs SQL text with `$1` parameters, skipping the query builder. */
 export function rawQuery(db: Db, text: string, values?: unknown[]): Promise<QueryResult> {
-  const handle = handles.get(db);
-  if (!handle) throw new Error('This handle did not come from createDb');
-  return handle.query({ text }, values);
+  return handleOf(db).query({ text }, values);
 }
 
+const over = (query: Query): Db => drizzle({ client: { query } as unknown as PoolClient });
+
+type Values = Record<string, unknown>;
+type Preparable<R> = { prepare(name: string): { execute(values: Values): Promise<R> } };
+
+/**
+ * A query with `sql.placeholder`s, built once and run on any handle or transaction. Building a
+ * query takes longer than running a simple one, so busy paths use this.
+ */
+export function statement<R>(
+  build: (db: Db) => Preparable<R>,
+): (db: Db, values: Values) => Promise<R> {
+  let target: Query;
+  let prepared: ReturnType<Preparable<R>['prepare']> | undefined;
+  return (db, values) => {
+    prepared ??= build(over((...query) => target(...query))).prepare('');
+    // Drizzle calls its client before `execute` first yields, so no other call can come between.
+    target = handleOf(db).query;
+    return prepared.execute(values);
+  };
+}
+
+/** The pool's clients pipeline: queries begun together on a `Tx` cost one round trip. */
 export function createDb(pool: Pool): Db {
   const nameOf = statementNamer();
-  const queryOn =
-    (client: PoolClient): Query =>
-    (config, values) =>
-      client.query({ ...config, name: nameOf(config.text, values) }, values);
-  const over = (query: Query): Db => drizzle({ client: { query } as unknown as PoolClient });
 
   // `pool.query` would throw the connection away after any error, even a broken constraint.
   async function withClient<T>(work: (query: Query) => Promise<T>): Promise<T> {
     const client = await pool.connect();
     try {
-      return await work(queryOn(client));
+      return await work((config, values) =>
+        client.query({ ...config, name: nameOf(config.text, values) }, values),
+      );
     } finally {
       client.release();
     }
@@ -59,17 +85,36 @@ export function createDb(pool: Pool): Db {
   handles.set(db, { query });
   db.transaction = async (work, config) => {
     const pending: Pending = { beforeCommit: [], afterCommit: [] };
-    const result = await withClient((run) =>
-      over(run).transaction(async (tx) => {
-        const value = await work(track(tx, run, pending));
-        for (const step of pending.beforeCommit) await step();
+    const result = await withClient((run) => {
+      const inside = sealedAtEnd(run);
+      return over(inside).transaction(async (tx) => {
+        const value = await work(track(tx, inside, pending));
+        await Promise.all(pending.beforeCommit.map((step) => step()));
         return value;
-      }, config),
-    );
+      }, config);
+    });
     for (const action of pending.afterCommit) action();
     return result;
   };
   return db;
+}
+
+/**
+ * When one of several queries begun together fails, the code behind the others runs on. It must
+ * not write outside its transaction, or into the next one on this connection.
+ */
+function sealedAtEnd(run: Query): Query {
+  let ended = false;
+  return async (config, values) => {
+    // Drizzle follows a failed commit with a rollback.
+    if (ended && config.text !== 'rollback') throw new Error('This transaction has ended');
+    ended = config.text === 'commit' || config.text === 'rollback';
+    const result = await run(config, values);
+    if (config.text === 'commit' && result.command === 'ROLLBACK') {
+      throw new Error('A statement failed, so this transaction was rolled back');
+    }
+    return result;
+  };
 }
 
 /** A nested transaction hands what is pending to its parent, unless it rolls back. */

@@ -53,7 +53,7 @@ export async function openDatabase(settings: Settings, log: Log): Promise<Databa
 
 function createPool(config: pg.PoolConfig, log: Log): pg.Pool {
   return (
-    new pg.Pool(config)
+    new pg.Pool({ ...config, pipeline: true })
       .on('error', (err) => log.warn({ err }, 'Lost a database connection'))
       // A connection that breaks while in use rejects its query, and must not also end the process.
       .on('connect', (client) => client.on('error', () => {}))

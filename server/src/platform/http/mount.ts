@@ -38,7 +38,17 @@ export type Mount = <R extends Route>(
   options?: Options,
 ) => void;
 
-const nothing = z.strictObject({}).nullish();
+const nothing = z.compile(z.strictObject({}).nullish());
+
+/** The route's schemas as generated code, which checks several times faster. */
+function compileSchemas({ params, query, body, response }: Route) {
+  return {
+    params: params && z.compile(params),
+    query: query ? z.compile(query) : nothing,
+    body: body ? z.compile(body) : nothing,
+    response: response && z.compile(response),
+  };
+}
 
 declare module 'fastify' {
   interface FastifyContextConfig {
@@ -52,6 +62,7 @@ export function createMount(http: FastifyInstance, { db, realtime }: Services): 
     const status = route.status ?? (response ? 200 : 204);
     const announces = !quiet && method !== 'GET' && /^(editor|owner)/.test(access);
     const changed: RealtimeMessage = { type: 'changed', resource: path.split('/')[1] ?? '' };
+    let schemas: ReturnType<typeof compileSchemas> | undefined;
 
     http.route({
       method,
@@ -59,10 +70,11 @@ export function createMount(http: FastifyInstance, { db, realtime }: Services): 
       bodyLimit,
       config: { access, declared: route },
       async handler(request, reply) {
+        schemas ??= compileSchemas(route);
         const context = {
-          params: route.params && validate(route.params, request.params),
-          query: validate(route.query ?? nothing, request.query),
-          body: validate(route.body ?? nothing, request.body),
+          params: schemas.params && validate(schemas.params, request.params),
+          query: validate(schemas.query, request.query),
+          body: validate(schemas.body, request.body),
           caller: request.caller,
           request,
           reply,
@@ -75,7 +87,7 @@ export function createMount(http: FastifyInstance, { db, realtime }: Services): 
           return reply.code(answer.status).headers(answer.headers).send(answer.body);
         }
         // Parsing drops every key that the route does not declare, so a row can be returned whole.
-        return reply.code(status).send(response?.parse(answer));
+        return reply.code(status).send(schemas.response?.parse(answer));
       },
     });
   };
