@@ -1,5 +1,6 @@
 // Players at work, each with the alerts that it has earned. Most are steady, some flap, some go dark.
 import { setTimeout as sleep } from 'node:timers/promises';
+import { deviceRoutes } from '@signage/core/device/api';
 import { screenRoutes } from '@signage/core/screens/api';
 import { OFFLINE_AFTER_MS } from '@signage/core/screens/status';
 import { expect } from 'vitest';
@@ -80,11 +81,16 @@ export async function pairFleet(shop: Shop, crew: Crew) {
     steady,
     /** Five minutes pass, in which all but the dark ones are heard from. */
     async passFiveMinutes() {
+      // Not `beat`, which goes on fetching for as long as the editors go on changing things.
+      const report = ({ player }: Paired) =>
+        crew.persist(() =>
+          player.client.call(deviceRoutes.heartbeat, { body: player.heartbeat()! }),
+        );
       for (let part = 0; part < 3; part++) {
-        await eachOf(steady, beat);
+        await eachOf(steady, report);
         advanceClock(OFFLINE_AFTER_MS / 3);
       }
-      await eachOf(steady, beat);
+      await eachOf(steady, report);
       await crew.persist(shop.signIn);
     },
     async expectAllConnected() {
