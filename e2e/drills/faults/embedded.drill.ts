@@ -2,23 +2,25 @@
 import { spawn } from 'node:child_process';
 import { existsSync, readdirSync } from 'node:fs';
 import { join } from 'node:path';
+import { deviceRoutes } from '@signage/core/device/api';
 import { assetRoutes } from '@signage/core/media/api';
 import { screenRoutes } from '@signage/core/screens/api';
 import { tagRoutes } from '@signage/core/tags/api';
 import { WebSocket } from 'ws';
 import { expect, test } from 'vitest';
+import { eachOf } from '../../../bench/src/measure';
 import type { ServerProcess } from '../../../bench/src/serverProcess';
 import { DIST } from '../../../server/src/platform/paths';
 import { uploadAsset } from '../../../server/testing/media';
 import { stopProcess } from '../../../server/testing/services/process';
+import { mountSmallDisk } from '../../../server/testing/smallDisk';
 import { SIZE, diceFor } from '../support/plan';
 import { noise } from '../support/shop';
-import { folder, startNode } from '../support/site';
-import { mountSmallDisk } from '../support/smallDisk';
+import { atEnd, folder, startNode } from '../support/site';
 import { checkOutcome, startWorkday, type Workday } from '../support/workday';
 
 const DATA_DIR = join(folder, 'data');
-const disk = mountSmallDisk(DATA_DIR);
+const disk = mountSmallDisk(DATA_DIR, atEnd);
 const dice = diceFor('embedded');
 let server: ServerProcess;
 let day: Workday;
@@ -61,19 +63,24 @@ test(`${SIZE.killsAtWork} kills in the middle of uploads, jobs and saves`, async
   await day.expectRecovery();
 });
 
-test('a full disk is reported, and work carries on once there is room', async ({ skip }) => {
+test('a full disk refuses edits, while reads and players carry on', async ({ skip }) => {
   if (!disk) return skip('mounting a small file system takes root');
   const { api } = day.shop;
   disk.fill();
   try {
     const body = { name: 'poster.png', mime: 'image/png', bytes: 1_000_000 };
     await expect.poll(async () => (await api.send(assetRoutes.create, { body })).status).toBe(507);
-    // The database has room in its own files for a while.
     let serial = 0;
     const addTag = () => api.send(tagRoutes.create, { body: { name: `Filler ${serial++}` } });
-    // If it is the log that finds no room, the database is down for reads too until there is some.
-    await expect.poll(async () => (await addTag()).status, { interval: 5 }).toBeOneOf([503, 507]);
-    expect((await api.send(screenRoutes.list)).status).toBeOneOf([200, 503, 507]);
+    await expect.poll(addTag).toMatchObject({ status: 507, body: { code: 'storage_full' } });
+    // Nothing here is tried twice: no read and no heartbeat may fail.
+    await eachOf(day.fleet.steady, async ({ id, player }) => {
+      await api.call(screenRoutes.get, { params: { id } });
+      await player.client.call(deviceRoutes.manifest, {});
+      await player.client.call(deviceRoutes.heartbeat, { body: player.heartbeat()! });
+    });
+    await server.restart('SIGKILL');
+    await api.call(screenRoutes.list);
   } finally {
     disk.free();
   }

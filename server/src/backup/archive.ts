@@ -1,4 +1,4 @@
-// A backup is a tar file: a heading, the rows, the files, and last a checksum of them all.
+// A backup is a tar file: a heading, the rows and jobs, the files, and last a checksum of them all.
 import { createHash, type Hash } from 'node:crypto';
 import { on } from 'node:events';
 import { createReadStream } from 'node:fs';
@@ -16,6 +16,7 @@ const BLOCK = 512;
 const SAFE_PATH = /^\w[\w.-]*(\/\w[\w.-]*)*$/;
 
 export const TABLES = 'tables/';
+export const JOBS = 'jobs/';
 export const FILES = 'files/';
 
 const heading = z.object({
@@ -87,6 +88,14 @@ export async function* readArchive(file: string): AsyncIterable<Entry> {
     }
   } finally {
     source.destroy();
+  }
+}
+
+/** The files come last and are most of an archive, so a search for anything else stops at them. */
+export async function* entriesUnder(file: string, folder: string): AsyncIterable<Entry> {
+  for await (const entry of readArchive(file)) {
+    if (entry.path.startsWith(folder)) yield { ...entry, path: entry.path.slice(folder.length) };
+    else if (entry.path.startsWith(FILES)) return;
   }
 }
 

@@ -1,4 +1,5 @@
 // Builds the schema that an archive was made with, fills it, then migrates it as an upgrade would.
+import { posix } from 'node:path';
 import { eq, sql } from 'drizzle-orm';
 import { devices, nodes } from '../devices/tables';
 import { uploads } from '../media/tables';
@@ -10,7 +11,7 @@ import {
   tablesAfter,
 } from '../platform/database/migrate';
 import { screens } from '../screens/tables';
-import { contentOf, FILES, readArchive, TABLES, type Heading } from './archive';
+import { contentOf, entriesUnder, TABLES, type Heading } from './archive';
 import { loadCounters, loadRows, quoted, withoutKeysOrTriggers } from './rows';
 
 const VERSION_EPOCH_MS = Date.UTC(2026, 0);
@@ -52,10 +53,8 @@ export async function loadDatabase(tx: Db, file: string, heading: Heading): Prom
   await withoutKeysOrTriggers(tx, tables, async () => {
     // A migration may have added rows, which the archive has too.
     await rawQuery(tx, `truncate ${tables.map(quoted).join()}`);
-    for await (const entry of readArchive(file)) {
-      if (entry.path.startsWith(FILES)) break;
-      const [, table] = entry.path.split('/');
-      if (entry.path.startsWith(TABLES) && table) await loadRows(tx, table, await contentOf(entry));
+    for await (const entry of entriesUnder(file, TABLES)) {
+      await loadRows(tx, posix.dirname(entry.path), await contentOf(entry));
     }
   });
   await loadCounters(tx, heading.counters);

@@ -7,9 +7,10 @@ import { pieceOf } from '../platform/files/store';
 import { loadKeys } from '../platform/keys';
 import { createLog } from '../platform/log';
 import type { Settings } from '../platform/settings';
-import { checkArchive, contentOf, FILES, readArchive, type Heading } from './archive';
+import { checkArchive, contentOf, entriesUnder, FILES, type Heading } from './archive';
 import { requireEmptyDatabase, requireEmptyStore, requireNoServer } from './installation';
 import { loadDatabase } from './loadDatabase';
+import { loadJobs } from './waitingJobs';
 
 /** A store across a network is slow to answer, so small files are written side by side. */
 const SMALL_BYTES = 2 ** 20;
@@ -19,9 +20,8 @@ async function loadFiles(files: Files, file: string): Promise<number> {
   const keys = new Set<string>();
   const writes: Promise<void>[] = [];
   const settle = (): Promise<unknown> => Promise.all(writes.splice(0));
-  for await (const entry of readArchive(file)) {
-    if (!entry.path.startsWith(FILES)) continue;
-    const key = entry.path.slice(FILES.length);
+  for await (const entry of entriesUnder(file, FILES)) {
+    const key = entry.path;
     const piece = pieceOf(key);
     // The parts of one file must land in their order.
     if (keys.has(piece?.key ?? key) || writes.length >= WRITES_AT_ONCE) await settle();
@@ -55,6 +55,7 @@ async function restoreInto(
   await database.markVersion?.();
   await files.write(STAMP_KEY, Buffer.from(RESTORING));
   const count = await loadFiles(files, file);
+  await loadJobs(database, createLog(settings.logLevel), file);
   await db.transaction(async (tx) => {
     await loadDatabase(tx, file, heading);
     await files.write(STAMP_KEY, Buffer.from((await loadKeys(tx)).installationId));

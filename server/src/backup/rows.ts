@@ -9,9 +9,9 @@ const ROWS_PER_BATCH = 2000;
 
 export const quoted = (table: string): string => `public.${pg.escapeIdentifier(table)}`;
 
-/** A table's rows, as compressed batches. */
-export async function* dumpRows(tx: Db, table: string): AsyncIterable<Buffer> {
-  await rawQuery(tx, `declare dump cursor for select row(t.*)::text from ${quoted(table)} t`);
+/** The values of a query's `row` column, as compressed batches. */
+export async function* batchesOf(tx: Db, query: string): AsyncIterable<Buffer> {
+  await rawQuery(tx, `declare dump cursor for ${query}`);
   for (;;) {
     const { rows } = await rawQuery(tx, `fetch ${ROWS_PER_BATCH} from dump`);
     if (rows.length === 0) break;
@@ -20,9 +20,17 @@ export async function* dumpRows(tx: Db, table: string): AsyncIterable<Buffer> {
   await rawQuery(tx, 'close dump');
 }
 
+export async function unpack<T>(batch: Buffer): Promise<T[]> {
+  return JSON.parse(String(await promisify(gunzip)(batch)));
+}
+
+export function dumpRows(tx: Db, table: string): AsyncIterable<Buffer> {
+  return batchesOf(tx, `select row(t.*)::text from ${quoted(table)} t`);
+}
+
 export async function loadRows(tx: Db, table: string, batch: Buffer): Promise<void> {
   const name = quoted(table);
-  const rows: string[] = JSON.parse(String(await promisify(gunzip)(batch)));
+  const rows = await unpack<string>(batch);
   const stored = await rawQuery(
     tx,
     `select string_agg(quote_ident(attname), ',') as columns from pg_attribute

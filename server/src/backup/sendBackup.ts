@@ -6,9 +6,10 @@ import { pipeline } from 'node:stream/promises';
 import type { Database } from '../platform/database/open';
 import type { Files } from '../platform/files/index';
 import { pieceOf, type StoredFile } from '../platform/files/store';
+import type { Log } from '../platform/log';
 import { FILES, packArchive, type Entry } from './archive';
 import { holdFiles } from './hold';
-import { takeSnapshot, type Snapshot } from './snapshot';
+import { takeSnapshot, takeSnapshotAside, type Snapshot } from './snapshot';
 
 /** Such as `media/<id>/`. */
 const folderIn = (key: string): string => `${key.split('/', 2).join('/')}/`;
@@ -41,16 +42,19 @@ async function* entriesOf(files: Files, { batches, folders }: Snapshot): AsyncIt
   }
 }
 
-/** Leaves `output` open. */
+/** Leaves `output` open. `serving` is given when this process is also the server. */
 export async function sendBackup(
   database: Database,
   files: Files,
   output: Writable,
+  serving?: { log: Log },
 ): Promise<void> {
   const release = await holdFiles(database);
   try {
     await files.scratch.within(`backup.${randomUUID()}`, async (scratch) => {
-      const snapshot = await takeSnapshot(database.db, scratch);
+      const snapshot = await (serving
+        ? takeSnapshotAside(database, serving.log, scratch)
+        : takeSnapshot(database.db, scratch));
       await pipeline(packArchive(snapshot.heading, entriesOf(files, snapshot)), output, {
         end: false,
       });

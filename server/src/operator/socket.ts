@@ -54,7 +54,7 @@ export async function runCommand<N extends CommandName>(
 async function answerWithBackup({ services, database }: OpenServices, socket: Socket) {
   try {
     const { sendBackup } = await import('../backup/sendBackup');
-    await sendBackup(database, services.files, socket);
+    await sendBackup(database, services.files, socket, services);
   } catch (err) {
     services.log.error({ err }, 'A backup failed');
   }

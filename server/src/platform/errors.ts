@@ -35,6 +35,10 @@ export function conflict(code: string, message: string, extras?: Extras): ApiErr
   return new ApiError(409, code, message, extras);
 }
 
+export function diskFull(): ApiError {
+  return new ApiError(507, 'storage_full', 'The server’s disk is full, so this was not saved');
+}
+
 /** The first row, or a 404. */
 export function found<T>(rows: T[], what: string): T {
   const [row] = rows;
@@ -58,4 +62,8 @@ export function rootCause(error: unknown): unknown {
 export function codeOf(error: unknown): string | undefined {
   const cause = rootCause(error);
   return cause instanceof Error && 'code' in cause ? String(cause.code) : undefined;
+}
+
+export function isDiskFull(error: unknown): boolean {
+  return ['storage_full', 'ENOSPC', 'EDQUOT', '53100'].includes(codeOf(error) ?? '');
 }

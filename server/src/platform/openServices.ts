@@ -1,6 +1,7 @@
 // Opens the database and builds everything that rests on it. Nothing is served or run yet.
 import { clockFrom, type Clock } from './clock';
 import { openDatabase, type Database } from './database/open';
+import { isOutOfRoom, watchReserve } from './database/reserve';
 import { createEvents } from './events/events';
 import { connectPeers } from './events/peers';
 import { openFiles } from './files/index';
@@ -23,7 +24,7 @@ export async function openServices(
 ): Promise<OpenServices> {
   const log = createLog(settings.logLevel);
   const database = await openDatabase(settings, log);
-  const { db } = database;
+  const { db, reserve } = database;
   const cleanUps: (() => unknown)[] = [database.close];
   const close = async () => {
     for (const cleanUp of cleanUps.splice(0).reverse()) {
@@ -46,6 +47,7 @@ export async function openServices(
     const limits = createLimits(db, clock);
     timers.every('prune-rate-limits', 3_600_000, limits.prune);
     if (database.tidy) timers.every('tidy-database', 10_000, database.tidy);
+    if (reserve) timers.every('refill-reserve', 1000, watchReserve(reserve, log));
 
     const services: Services = {
       settings,
@@ -60,6 +62,7 @@ export async function openServices(
       realtime: createRealtime(events),
       keys,
       files: await openFiles(settings, keys.installationId),
+      isOutOfRoom: () => reserve !== undefined && isOutOfRoom(reserve),
       outbound: createOutbound({
         allowHosts: settings.fetchAllowHosts,
         contact: settings.supportEmail ?? settings.publicUrl,

@@ -28,6 +28,8 @@ export type Services = {
   limits: Limits;
   outbound: Outbound;
   files: Files;
+  /** True while the embedded database's disk is full, and it lives on its reserve. */
+  isOutOfRoom(): boolean;
   /** Runs at shutdown, after requests, timers and jobs have ended and before the database closes. */
   onStop(cleanUp: () => unknown): void;
 };

@@ -58,10 +58,16 @@ async function check(server: TestServer, evidence: Evidence): Promise<void> {
   expect((await settled(owner, unprocessed.id)).state).toBe('ready');
 }
 
-export async function expectCarriesOn(storage: Storage, evidence: Evidence): Promise<void> {
+export async function expectCarriesOn(
+  storage: Storage,
+  evidence: Evidence,
+  checkMore?: (server: TestServer) => Promise<void>,
+): Promise<void> {
   const clock = createTestClock();
   clock.freeze();
   clock.set(evidence.at);
   const server = await startTestServer({ storage, clock, env: SAME_ADDRESS });
-  await check(server, evidence).finally(server.close);
+  await check(server, evidence)
+    .then(() => checkMore?.(server))
+    .finally(server.close);
 }

@@ -3,6 +3,7 @@ import { readdir, readFile, stat } from 'node:fs/promises';
 import { join } from 'node:path';
 import { Readable } from 'node:stream';
 import { finished } from 'node:stream/promises';
+import { accountRoutes } from '@signage/core/accounts/api';
 import { assetRoutes } from '@signage/core/media/api';
 import { afterAll, describe, expect, test, vi } from 'vitest';
 import {
@@ -18,12 +19,15 @@ import { startTestServer } from '../../../testing/server';
 import { expectCarriesOn } from '../../../testing/stored/carriesOn';
 import { startPopulated } from '../../../testing/stored/populate';
 import { rawQuery } from '../../platform/database/db';
+import { defineJob } from '../../platform/jobs/jobs';
 import { backUp } from '../backUp';
 import { restore } from '../restore';
+import { dumpCounters } from '../rows';
 import { sendBackup } from '../sendBackup';
 import { CLUSTER, emptyPlace, KINDS } from './places';
 
 vi.setConfig({ testTimeout: 180_000 });
+vi.mock('../rows', { spy: true });
 
 describe.each(KINDS)('from %s', async (kind) => {
   const { storage, settings } = await emptyPlace(kind, afterAll);
@@ -33,15 +37,27 @@ describe.each(KINDS)('from %s', async (kind) => {
   const storedKeys = async () =>
     (await Readable.from(server.services.files.list('')).toArray()).map(({ key }) => key);
 
-  test('a backup of a running server is its owner’s alone', async () => {
+  test('a server answers while its rows are read, and the backup is its owner’s alone', async () => {
+    const letter = { to: 'late@example.com', subject: 'Still to be sent', paragraphs: [] };
+    await server.services.jobs.enqueue(server.db, defineJob('send-mail'), letter, 3600);
+    let answer;
+    vi.mocked(dumpCounters).mockImplementationOnce(async (tx) => {
+      answer = await server.as(evidence.owner.accessToken).send(accountRoutes.me);
+      return dumpCounters(tx);
+    });
     expect(await backUp(settings, file)).toContain('Saved');
+    expect(answer.status).toBe(200);
     expect((await stat(file)).mode & 0o077).toBe(0);
   });
 
-  test.each(KINDS)('into %s, sessions, players and uploads carry on', async (target) => {
+  test.each(KINDS)('into %s, sessions, players, uploads and mail carry on', async (target) => {
     const place = await emptyPlace(target);
     await restore(place.settings, file);
-    await expectCarriesOn(place.storage, evidence);
+    await expectCarriesOn(place.storage, evidence, async (restored) => {
+      expect(await restored.mailTo('late@example.com')).toMatchObject([
+        { subject: 'Still to be sent' },
+      ]);
+    });
   });
 
   test('what changes during a backup does not spoil it', async () => {

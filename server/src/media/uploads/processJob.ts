@@ -3,6 +3,7 @@
 import { randomUUID } from 'node:crypto';
 import { and, eq, sql } from 'drizzle-orm';
 import type { Attempt } from '../../platform/jobs/jobs';
+import { isDiskFull } from '../../platform/errors';
 import type { Services } from '../../platform/services';
 import { announceAssets } from '../library/live';
 import { Refusal } from '../processing/work';
@@ -12,7 +13,7 @@ import { removeIfDiscarded } from './cleanUp';
 import { prepare } from './prepare';
 import { publish } from './publish';
 import type { Change, Pending } from './states';
-import { DISK_FULL, beginUpload, fail, isDiskFull, isPending, whilePending } from './states';
+import { DISK_FULL, beginUpload, fail, isPending, whilePending } from './states';
 
 const REPORT_MS = 1000;
 /** A file that has brought the server down this often is not tried again unasked. */

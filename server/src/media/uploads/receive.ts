@@ -1,21 +1,13 @@
 // Stores an upload's bytes piece by piece. Each piece is durable before the database counts it.
 import { UPLOAD_CHUNK_BYTES } from '@signage/core/media/rules';
 import { and, eq, inArray, type SQL } from 'drizzle-orm';
-import { conflict } from '../../platform/errors';
+import { conflict, isDiskFull } from '../../platform/errors';
 import type { Services } from '../../platform/services';
 import { announceAssets } from '../library/live';
 import { originalKey } from '../storedFiles';
 import { uploads, type UploadRow } from '../tables';
 import { removeIfDiscarded } from './cleanUp';
-import {
-  DISK_FULL,
-  carryOn,
-  fail,
-  isDiskFull,
-  isPending,
-  requireRoom,
-  whilePending,
-} from './states';
+import { DISK_FULL, carryOn, fail, isPending, requireRoom, whilePending } from './states';
 
 /** On a slow link a piece is cut short this often, to show progress and to keep the upload alive. */
 const PIECE_MS = 2000;

@@ -3,7 +3,7 @@ import type { AssetKind } from '@signage/core/media/rules';
 import { and, eq, isNotNull, isNull, ne, sql, type SQL } from 'drizzle-orm';
 import { lockContent } from '../../content/lock';
 import type { Tx } from '../../platform/database/db';
-import { ApiError, codeOf } from '../../platform/errors';
+import { ApiError } from '../../platform/errors';
 import { defineJob, type JobType } from '../../platform/jobs/jobs';
 import type { Services } from '../../platform/services';
 import { announceAssets } from '../library/live';
@@ -29,10 +29,6 @@ export type Change = (tx: Tx, upload: Pending) => Promise<unknown>;
 
 export async function requireRoom({ files }: Services, bytes: number): Promise<void> {
   if ((await files.spareBytes()) < bytes) throw new ApiError(507, 'storage_full', DISK_FULL);
-}
-
-export function isDiskFull(error: unknown): boolean {
-  return ['storage_full', 'ENOSPC', 'EDQUOT'].includes(codeOf(error) ?? '');
 }
 
 /** Runs `change` under the content lock, if the upload is still pending and meets `condition`. */

@@ -3,7 +3,7 @@ import type { Readable } from 'node:stream';
 import { idParams } from '@signage/core/api/fields';
 import { DataStore, Server, Upload } from '@tus/server';
 import { and, eq, isNotNull } from 'drizzle-orm';
-import { ApiError, found } from '../../platform/errors';
+import { ApiError, found, isDiskFull } from '../../platform/errors';
 import type { Feature } from '../../platform/feature';
 import { callerOf } from '../../platform/http/access';
 import { validate } from '../../platform/http/validate';
@@ -11,7 +11,7 @@ import type { Services } from '../../platform/services';
 import { uploads, type UploadRow } from '../tables';
 import { UPLOADS_PATH } from '../urls';
 import { receive } from './receive';
-import { DISK_FULL, isDiskFull } from './states';
+import { DISK_FULL } from './states';
 
 async function findUpload({ db }: Services, id: string, orgId?: string): Promise<UploadRow> {
   const own = orgId === undefined ? undefined : eq(uploads.org_id, orgId);

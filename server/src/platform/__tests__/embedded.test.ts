@@ -6,6 +6,7 @@ import { startTestServer } from '../../../testing/server';
 import { createStorage } from '../../../testing/storage';
 import { rawQuery } from '../database/db';
 import { lockFolder } from '../database/folderLock';
+import { openEmbedded } from '../database/open';
 
 const storage = await createStorage(false);
 const { DATA_DIR } = storage.env;
@@ -98,6 +99,54 @@ test('a lost engine is replaced, with every committed row', async () => {
   client.release(true);
   expect(await query('select n from notes where n = 99')).toEqual([{ n: 99 }]);
 });
+
+test('after a PANIC it starts again by itself, with every committed row', async () => {
+  await query('insert into notes values (100)');
+  // A folder in the place of the log's next file fails a commit at the point of no return.
+  const [{ next }] = await query(
+    `select pg_walfile_name(pg_current_wal_lsn() + 2 ^ 24::numeric) as next`,
+  );
+  const obstacle = join(DATA_DIR, 'database', 'pg_wal', next);
+  await rm(obstacle, { force: true });
+  await mkdir(obstacle);
+  const write = query('select pg_switch_wal()').then(() => query('insert into notes values (101)'));
+  await expect(write).rejects.toMatchObject({ severity: 'PANIC' });
+  await rm(obstacle, { recursive: true });
+  await query('insert into notes values (102)');
+  expect(await query('select n from notes where n >= 100')).toEqual([{ n: 100 }, { n: 102 }]);
+});
+
+test('a copy made among writes holds the database as of one instant', async () => {
+  // Larger than the engine's buffers, so that changed pages reach the files during the copy.
+  await query(
+    `create table tills as select n, 0 as cash, repeat('x', 1900) as padding
+     from generate_series(0, 19999) n`,
+  );
+  await query('create index on tills (n)');
+  await server.runTimer('tidy-database');
+  let transfers = 0;
+  let copying = true;
+  async function transfer() {
+    await server.db.transaction(async (tx) => {
+      await rawQuery(tx, `update tills set cash = cash - 1 where n % 100 = ${transfers % 50}`);
+      await rawQuery(
+        tx,
+        `update tills set cash = cash + 1 where n % 100 = ${50 + (transfers % 50)}`,
+      );
+    });
+    transfers++;
+  }
+  await transfer();
+  const folder = join(DATA_DIR, 'copy');
+  const copied = server.running.database.copyTo(folder).finally(() => (copying = false));
+  while (copying) await transfer();
+  await copied;
+
+  const copy = await openEmbedded(folder, server.services.log);
+  const totals = 'select count(*)::int, sum(cash)::int, max(cash) > 0 as moved from tills';
+  const { rows } = await rawQuery(copy.db, totals).finally(copy.close);
+  expect(rows).toEqual([{ count: 20_000, sum: 0, moved: true }]);
+}, 180_000);
 
 test('a folder from a newer version is refused untouched', async () => {
   await server.stop();

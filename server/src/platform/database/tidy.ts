@@ -13,12 +13,14 @@ const UNTIDY_TABLES = `
       and pg_stat_get_dead_tuples(c.reltoastrelid) > 500
     or pg_relation_size(c.oid) / 8192 > 8 + 1.5 * c.relpages)`;
 
-export async function tidy(db: Db): Promise<void> {
+export async function vacuum(db: Db): Promise<void> {
   await rawQuery(db, 'select pg_stat_force_next_flush()');
   const untidy = await rawQuery(db, UNTIDY_TABLES);
   // One table at a time, so that requests get a turn in between.
   for (const { name } of untidy.rows) await rawQuery(db, `vacuum (analyze) ${name}`);
+}
 
+export async function checkpoint(db: Db): Promise<void> {
   const due = await rawQuery(
     db,
     'select 1 from pg_control_checkpoint() where pg_current_wal_lsn() - redo_lsn > $1',

@@ -3,6 +3,7 @@ import type { Route, RouteRequest, RouteResponse } from '@signage/core/api/route
 import type { RealtimeMessage } from '@signage/core/realtime/api';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { z } from 'zod';
+import { diskFull } from '../errors';
 import type { Services } from '../services';
 import type { CallerOf, Member } from './access';
 import { validate } from './validate';
@@ -56,11 +57,13 @@ declare module 'fastify' {
   }
 }
 
-export function createMount(http: FastifyInstance, { db, realtime }: Services): Mount {
+export function createMount(http: FastifyInstance, { db, realtime, isOutOfRoom }: Services): Mount {
   return (route, handler, { bodyLimit, quiet } = {}) => {
     const { method, path, access, response } = route;
     const status = route.status ?? (response ? 200 : 204);
     const announces = !quiet && method !== 'GET' && /^(editor|owner)/.test(access);
+    // What room is left on a full disk goes to heartbeats, signing in and deleting.
+    const needsRoom = announces && method !== 'DELETE' && !path.endsWith('/delete');
     const changed: RealtimeMessage = { type: 'changed', resource: path.split('/')[1] ?? '' };
     let schemas: ReturnType<typeof compileSchemas> | undefined;
 
@@ -71,6 +74,7 @@ export function createMount(http: FastifyInstance, { db, realtime }: Services): 
       config: { access, declared: route },
       async handler(request, reply) {
         schemas ??= compileSchemas(route);
+        if (needsRoom && isOutOfRoom()) throw diskFull();
         const context = {
           params: schemas.params && validate(schemas.params, request.params),
           query: validate(schemas.query, request.query),

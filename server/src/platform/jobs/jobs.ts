@@ -5,7 +5,15 @@ import { rawQuery, type Db } from '../database/db';
 import type { Database } from '../database/open';
 import { defineEvent, type Events } from '../events/events';
 import type { Log } from '../log';
-import { dueNames, LEASE_S, openBoss, renewLeases, requeue, retryAbandoned } from './queue';
+import {
+  createQueues,
+  dueNames,
+  LEASE_S,
+  openBoss,
+  renewLeases,
+  requeue,
+  retryAbandoned,
+} from './queue';
 
 type JobOptions = {
   /** Further attempts after a throw. */
@@ -57,7 +65,7 @@ const SHUTDOWN_GRACE_MS = 5000;
 
 export async function createJobs(database: Database, events: Events, log: Log): Promise<Jobs> {
   const { db } = database;
-  const boss = await openBoss(database, log);
+  const boss = await database.exclusively(() => openBoss(database, log));
   const workers = new Map<string, Worker>();
   const lanes = new Set<Promise<void>>();
   const activeIds = new Set<string>();
@@ -133,10 +141,7 @@ export async function createJobs(database: Database, events: Events, log: Log): 
       for (await poll(); lanes.size > 0; await poll()) await Promise.all(lanes);
     },
     async start() {
-      await database.exclusively(async () => {
-        const known = new Set((await boss.getQueues()).map((queue) => queue.name));
-        for (const name of workers.keys()) if (!known.has(name)) await boss.createQueue(name);
-      });
+      await database.exclusively(() => createQueues(boss, workers.keys()));
       if (database.lock) await retryAbandoned(db);
       intervals.push(
         setInterval(() => poll().catch(warn), POLL_MS),

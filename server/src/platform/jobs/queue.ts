@@ -7,7 +7,8 @@ import type { Log } from '../log';
 /** A running job's lease is renewed, so a job may take hours, yet a dead process's is soon retried. */
 export const LEASE_S = 60;
 
-export async function openBoss({ db, pool, exclusively }: Database, log: Log): Promise<PgBoss> {
+/** It may change the schema, as `createQueues` may, so call both inside `exclusively`. */
+export async function openBoss({ db, pool }: Database, log: Log): Promise<PgBoss> {
   async function executeSql(text: string, values?: unknown[]) {
     if (values) return rawQuery(db, text, values);
     // A script brings its own BEGIN, which a failure would leave open.
@@ -23,7 +24,12 @@ export async function openBoss({ db, pool, exclusively }: Database, log: Log): P
   }
   const boss = new PgBoss({ db: { executeSql }, schedule: false, maintenanceIntervalSeconds: 30 });
   boss.on('error', (err) => log.warn({ err }, 'The job queue could not be maintained'));
-  return exclusively(() => boss.start());
+  return boss.start();
+}
+
+export async function createQueues(boss: PgBoss, names: Iterable<string>): Promise<void> {
+  const known = new Set((await boss.getQueues()).map((queue) => queue.name));
+  for (const name of new Set(names)) if (!known.has(name)) await boss.createQueue(name);
 }
 
 /** The names of jobs that are ready to start. */
