@@ -1,5 +1,6 @@
 // Makes an image fit for screens: decoded in full, upright, sRGB, at most 4K, with no metadata.
 import { MAX_MEGAPIXELS, STILL_DURATION_S } from '@signage/core/media/rules';
+import { fileTypeFromBuffer } from 'file-type';
 import sharp from 'sharp';
 import type { Metadata, Sharp, SharpOptions } from 'sharp';
 import { thumbnailOf } from './pictures';
@@ -13,12 +14,12 @@ const STILL_APNG =
   'Screens show only the first frame of an animated PNG. To animate it, export an MP4 or a WebP.';
 
 async function decode<T>(
-  path: string,
+  file: string | Buffer,
   options: SharpOptions,
   encode: (image: Sharp) => Promise<T>,
 ): Promise<T> {
   const attempt = (failOn: SharpOptions['failOn']): Promise<T> =>
-    encode(sharp(path, { ...options, failOn, autoOrient: true, limitInputPixels: false }));
+    encode(sharp(file, { ...options, failOn, autoOrient: true, limitInputPixels: false }));
   try {
     return await attempt('warning').catch((error: Error) => {
       if (LOST_PIXELS.test(error.message)) throw error;
@@ -49,22 +50,41 @@ async function encodeForScreens(image: Sharp, source: Metadata): Promise<Picture
   return { data: await image.jpeg(options).toBuffer(), mime: 'image/jpeg' };
 }
 
-export async function processImage(work: Work): Promise<Processed> {
-  const source = await decode(work.path, {}, (image) => image.metadata());
+async function inspect(file: string | Buffer): Promise<Metadata> {
+  const source = await decode(file, {}, (image) => image.metadata());
   checkPixels(source);
-  const size = source.autoOrient;
-  // Left to itself, sharp turns a 16-bit picture that has a profile into Display P3.
-  const toSrgb = (image: Sharp): Sharp =>
-    source.depth === 'ushort' ? image.withIccProfile('srgb', { attach: false }) : image;
+  return source;
+}
 
-  await work.showThumbnail(
-    await decode(work.path, {}, (image) => thumbnailOf(toSrgb(image), source.hasAlpha)),
-  );
+/** Left to itself, sharp turns a 16-bit picture that has a profile into Display P3. */
+function toSrgb(image: Sharp, { depth }: Metadata): Sharp {
+  return depth === 'ushort' ? image.withIccProfile('srgb', { attach: false }) : image;
+}
+
+function decodeThumbnail(file: string | Buffer, source: Metadata): Promise<Picture> {
+  return decode(file, {}, (image) => thumbnailOf(toSrgb(image, source), source.hasAlpha));
+}
+
+/** Only of a baseline JPEG, as cameras save: it decodes in little memory whatever its size. */
+export async function thumbnailOfPhoto(file: Buffer): Promise<Picture | undefined> {
+  if ((await fileTypeFromBuffer(file))?.mime !== 'image/jpeg') return undefined;
+  const source = await inspect(file);
+  return source.isProgressive ? undefined : decodeThumbnail(file, source);
+}
+
+export async function processImage(work: Work): Promise<Processed> {
+  const source = await inspect(work.path);
+  const size = source.autoOrient;
+  const thumbnail = (await work.earlyThumbnail) ?? (await decodeThumbnail(work.path, source));
 
   const target = scaled(size, Math.min(1, scaleTo4k(size)));
-  const copy = await decode(work.path, { animated: (source.pages ?? 1) > 1 }, (image) =>
-    encodeForScreens(toSrgb(image).resize({ ...target, fit: 'fill' }), source),
+  const encoding = decode(work.path, { animated: (source.pages ?? 1) > 1 }, (image) =>
+    encodeForScreens(toSrgb(image, source).resize({ ...target, fit: 'fill' }), source),
   );
+  // Its failure is thrown below, once the thumbnail is no longer being written.
+  encoding.catch(() => {});
+  await work.showThumbnail(thumbnail);
+  const copy = await encoding;
   return {
     ...size,
     duration_s: STILL_DURATION_S,

@@ -1,6 +1,7 @@
 // Makes a video fit for screens: whole, 8-bit H.264, at most 4K, with no metadata.
 import { join } from 'node:path';
 import sharp from 'sharp';
+import { syncWhileWritten } from '../../platform/files/syncWhileWritten';
 import { convert, decodeKeyFrames, findFfmpeg, savePoster } from './ffmpeg';
 import type { Mp4Calls } from './mp4.worker';
 import { thumbnailOf } from './pictures';
@@ -33,12 +34,12 @@ export function processVideo(work: Work): Promise<Processed> {
     }
 
     const copy = join(work.scratch, 'screen.mp4');
-    if (ffmpeg) {
-      if (plan.picture === 'copy') await decodeKeyFrames(work, video);
-      await convert(ffmpeg, work, video, plan, copy);
-    } else {
-      await call('repack', work.path, copy, plan.sound === 'copy');
-    }
+    if (ffmpeg && plan.picture === 'copy') await decodeKeyFrames(work, video);
+    await syncWhileWritten(copy, () =>
+      ffmpeg
+        ? convert(ffmpeg, work, video, plan, copy)
+        : call('repack', work.path, copy, plan.sound === 'copy'),
+    );
 
     return {
       width: video.width,

@@ -23,6 +23,8 @@ export type Work = {
   mime: string;
   scratch: string;
   signal: AbortSignal;
+  /** A thumbnail that was begun as the file arrived. */
+  earlyThumbnail?: Promise<Picture | undefined>;
   /** Called as early as possible, so that the library has something to show. */
   showThumbnail(picture: Picture): Promise<void>;
   /** From 0 to 1. */

@@ -6,7 +6,8 @@ import { lookOf } from '../processing/pictures';
 import { processFile } from '../processing/processFile';
 import type { Picture, Work } from '../processing/work';
 import { measure, storeDerived } from '../storedFiles';
-import { assets, mediaFiles, uploads, type MediaFileRow } from '../tables';
+import { assets, mediaFiles, uploads, type AssetRow, type MediaFileRow } from '../tables';
+import { earlyThumbnailOf } from './earlyThumbnail';
 import type { Outcome } from './publish';
 import { requireRoom, whilePending, type Pending } from './states';
 
@@ -17,12 +18,11 @@ export async function prepare(
 ): Promise<Outcome> {
   const { id: upload_id, org_id, asset_id, bytes } = upload;
   const files: MediaFileRow[] = [];
-  let thumbnail: (Picture & { hash: string }) | undefined;
+  const shown: Pick<AssetRow, 'thumbnail_hash' | 'look'> = { thumbnail_hash: null, look: null };
 
-  async function showThumbnail(picture: Picture): Promise<void> {
-    const { data, mime } = picture;
+  async function showThumbnail({ data, mime, standIn }: Picture): Promise<void> {
     const file = await storeDerived(services.files, { upload_id, role: 'thumbnail', mime }, data);
-    thumbnail = { ...picture, hash: file.hash };
+    shown.thumbnail_hash = file.hash;
     await whilePending(services, upload, eq(uploads.run_id, upload.run_id), async (tx) => {
       await tx.insert(mediaFiles).values(file).onConflictDoNothing();
       // A replacement's thumbnail waits until screens play the replacement too.
@@ -32,6 +32,7 @@ export async function prepare(
         .where(and(eq(assets.id, asset_id), isNull(assets.playable)));
       announceAssets(services, tx, org_id, [asset_id]);
     });
+    if (!standIn) shown.look = await lookOf(data);
   }
 
   const keep: Work['keep'] = async (source, mime) => {
@@ -43,18 +44,11 @@ export async function prepare(
   };
 
   await requireRoom(services, bytes);
-  const processed = await processFile({ ...work, showThumbnail, keep }, bytes);
-  const [original, look] = await Promise.all([
-    measure(work.path),
-    thumbnail && !thumbnail.standIn ? lookOf(thumbnail.data) : null,
-  ]);
+  const earlyThumbnail = earlyThumbnailOf(upload_id);
+  const processed = await processFile({ ...work, earlyThumbnail, showThumbnail, keep }, bytes);
+  const original = await measure(work.path);
   return {
-    facts: {
-      ...processed,
-      look,
-      thumbnail_hash: thumbnail?.hash ?? null,
-      original_hash: original.hash,
-    },
+    facts: { ...processed, ...shown, original_hash: original.hash },
     files: [...files, { upload_id, role: 'original', mime: processed.mime, ...original }],
   };
 }

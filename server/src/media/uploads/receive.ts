@@ -7,6 +7,7 @@ import { announceAssets } from '../library/live';
 import { originalKey } from '../storedFiles';
 import { uploads, type UploadRow } from '../tables';
 import { removeIfDiscarded } from './cleanUp';
+import { beginThumbnail } from './earlyThumbnail';
 import { DISK_FULL, carryOn, fail, isPending, requireRoom, whilePending } from './states';
 
 /** On a slow link a piece is cut short this often, to show progress and to keep the upload alive. */
@@ -69,6 +70,7 @@ async function storePiece(
   offset: number,
   piece: Buffer,
 ): Promise<boolean> {
+  if (piece.length === upload.bytes) beginThumbnail(upload.id, piece);
   if ((await services.db.$count(uploads, waitsAt(upload, offset))) === 0) return false;
   await requireRoom(services, piece.length);
   await services.files.writePiece(originalKey(upload.id), offset, piece);
