@@ -1,13 +1,21 @@
 import { z } from 'zod';
 import { forceQuery } from '../api/errors';
 import { id, idParams, instant, name, text } from '../api/fields';
-import { pageOf, pageQuery } from '../api/page';
+import { PAGE_SIZE, pageOf, pageQuery } from '../api/page';
 import { defineRoutes } from '../api/route';
 import { contentRef } from '../content/refs';
 import { commandKind } from '../device/api';
 import { pairCode } from './pairCode';
 import type { Screen } from './screen';
-import { assignedType, rotation, screen, screenDetail, screenStatus, statusCounts } from './screen';
+import {
+  assignedType,
+  playing,
+  rotation,
+  screen,
+  screenDetail,
+  screenStatus,
+  statusCounts,
+} from './screen';
 
 export const MAX_SELECTED_SCREENS = 10_000;
 export const MAX_TAGS_PER_SCREEN = 50;
@@ -164,6 +172,14 @@ export const screenRoutes = defineRoutes({
     access: 'editor',
     body: bulkRequest,
     response: z.object({ count: z.int() }),
+  },
+  playing: {
+    method: 'POST',
+    path: '/screens/playing',
+    summary: 'What a page of screens last reported on show. Idle and unknown screens are left out',
+    access: 'member',
+    body: z.strictObject({ screen_ids: z.array(id).max(PAGE_SIZE) }),
+    response: z.object({ by_screen: z.record(z.string(), playing) }),
   },
   delivery: {
     method: 'POST',

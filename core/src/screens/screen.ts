@@ -53,11 +53,13 @@ export const screen = z.object({
 export type Screen = z.infer<typeof screen>;
 
 /** What the last heartbeat said was on show. */
-const playing = z.object({
+export const playing = z.object({
   /** Of the file, app or layout. */
+  id,
   name: z.string(),
   kind: z.enum(['image', 'video', 'document', 'app', 'layout']),
   thumbnail_url: z.string().nullable(),
+  app_key: z.string().nullable(),
   /** The playlist or layout that it is part of. */
   content_name: z.string().nullable(),
 });

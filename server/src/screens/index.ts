@@ -13,6 +13,7 @@ import { commandsChanged, screensChanged } from './events';
 import { commandsOf, heartbeatsOf, pruneHistory, uptimeOf } from './history';
 import { relayToApps } from './live';
 import { deleteScreen, pairNewScreen, replaceDevice, unpair } from './pairing';
+import { playingOn } from './playing';
 import { markSilentScreens } from './sweep';
 import { screens } from './tables';
 import { inSelection, matchingFilter, requireScreens } from './targets';
@@ -28,6 +29,9 @@ export function register({ services, mount }: Feature): void {
   );
   mount(screenRoutes.counts, ({ caller, query }) => countScreens(db, caller.orgId, query));
   mount(screenRoutes.delivery, ({ caller, body }) => deliveryOf(services, caller.orgId, body));
+  mount(screenRoutes.playing, async ({ caller, body }) => ({
+    by_screen: await playingOn(services, caller.orgId, body.screen_ids),
+  }));
   mount(screenRoutes.get, ({ caller, params }) => screenDetail(services, caller.orgId, params.id));
   mount(screenRoutes.uptime, ({ caller, params }) => uptimeOf(services, caller.orgId, params.id));
 

@@ -129,6 +129,9 @@ it.each([
       up_to_date: true,
       playing: { name: 'Spring layout', content_name: 'Spring' },
     });
+    const screen_ids = [till.screenId, (await fleet.pair()).screenId];
+    const { by_screen } = await fleet.owner.call(screenRoutes.playing, { body: { screen_ids } });
+    expect(by_screen).toEqual({ [till.screenId]: (await fleet.get(till)).playing });
   },
 );
 
