@@ -1,6 +1,7 @@
 import { appRoutes } from '@signage/core/apps/api';
 import { layoutRoutes } from '@signage/core/layouts/api';
 import { locationRoutes } from '@signage/core/locations/api';
+import { playlistRoutes } from '@signage/core/playlists/api';
 import { screenRoutes } from '@signage/core/screens/api';
 import { afterAll, expect, test } from 'vitest';
 import { fill, openApp, see, tap } from './support/app';
@@ -101,7 +102,7 @@ test('a menu is typed into nested lists, with each fault beside its field', asyn
 
   await fill(phone, 'Section', 'Cakes');
   await fill(phone, 'Name', 'Scone');
-  await tap(phone, 'Add to items');
+  await tap(phone, 'Add an item');
   await fill(phone, 'Name', 'Brownie');
   await phone.getByRole('switch', { name: 'Sold out' }).tap();
   await previewed(phone, 'Brownie');
@@ -113,6 +114,45 @@ test('a menu is typed into nested lists, with each fault beside its field', asyn
   expect((await savedBy(owner)).config.sections).toMatchObject([
     { name: 'Cakes', items: [{ name: 'Brownie', sold_out: true }, { name: 'Scone' }] },
   ]);
+});
+
+test('a date, a time and a zone are picked by touch, and the app is added to a playlist', async () => {
+  const owner = await server.signUp();
+  const config = { date: '2031-02-10', time: '17:00', message: 'Doors open' };
+  const { id } = await owner.call(appRoutes.create, {
+    body: { app_key: 'countdown', name: 'Opening', config },
+  });
+  const phone = await openApp(server.url, owner.session, `apps/${id}`, {
+    viewport: { width: 320, height: 568 },
+    timezoneId: 'Pacific/Auckland',
+  });
+  await tap(phone, 'Add to playlist');
+  await tap(phone, 'New playlist');
+  await fill(phone, 'Name', 'Window');
+  await tap(phone, 'Create');
+  await see(phone, 'Added to “Window”');
+  expect((await owner.call(playlistRoutes.list)).items).toMatchObject([{ item_count: 1 }]);
+
+  await tap(phone, /^Date: /);
+  await screenshot(phone, 'apps-date');
+  await phone.getByTestId('react-native-paper-dates-day-2031-1-14').tap();
+  await tap(phone, /^Time: /);
+  await phone.getByRole('dialog').getByText('9', { exact: true }).waitFor();
+  await screenshot(phone, 'apps-time');
+  for (const mark of ['9', '30'])
+    await phone.getByRole('dialog').getByText(mark, { exact: true }).last().tap({ force: true });
+  await tap(phone, 'OK');
+  await tap(phone, /^Time zone: /);
+  await search(phone, 'tokyo');
+  await screenshot(phone, 'apps-zone');
+  await phone.getByRole('radio', { name: /Tokyo/ }).tap();
+  await tap(phone, 'Save');
+  await see(phone, /^Saved/);
+  expect((await savedBy(owner)).config).toMatchObject({
+    date: '2031-02-14',
+    time: '09:30',
+    time_zone: 'Asia/Tokyo',
+  });
 });
 
 test('a viewer sees the preview and no controls', async () => {

@@ -5,7 +5,6 @@ import { appRoutes } from '@signage/core/apps/api';
 import { layoutRoutes as routes, SUGGESTIONS_UNAVAILABLE } from '@signage/core/layouts/api';
 import type { Page } from 'playwright-core';
 import { afterAll, describe, expect, test } from 'vitest';
-import { assign } from '../server/testing/content';
 import { solidImage, uploadAsset } from '../server/testing/media';
 import { button, fill, openApp, see, tap, text } from './support/app';
 import { audit } from './support/audit';
@@ -34,7 +33,7 @@ const choose = (phone: Page, name: string) =>
 const valueOf = (phone: Page, name: string) =>
   phone.getByRole('textbox', { name, exact: true }).inputValue();
 
-/** One finger, between two points of a landscape canvas. */
+/** A quick flick of one finger, between two points of a landscape canvas. */
 async function drag(phone: Page, from: number[], to: number[]) {
   const canvas = phone.getByRole('img', { name: 'Canvas' });
   await phone.getByRole('dialog').waitFor({ state: 'detached' });
@@ -44,13 +43,12 @@ async function drag(phone: Page, from: number[], to: number[]) {
     return [{ x: x + (across * width) / 1920, y: y + (down * width) / 1920 }];
   };
   const input = await phone.context().newCDPSession(phone);
-  // The finger rests before it lifts. Chromium takes a quicker one for a fling, and drops the next tap.
-  const start = Date.now() / 1000 - 2;
-  const send = (type, touchPoints, after: number) =>
-    input.send('Input.dispatchTouchEvent', { type, touchPoints, timestamp: start + after });
+  const start = Date.now() / 1000;
+  const send = (type, touchPoints, share: number) =>
+    input.send('Input.dispatchTouchEvent', { type, touchPoints, timestamp: start + share * 0.04 });
   await send('touchStart', at(0), 0);
   for (const share of [0.25, 0.5, 0.75, 1]) await send('touchMove', at(share), share);
-  await send('touchEnd', [], 2);
+  await send('touchEnd', [], 1);
 }
 
 async function saveAs(phone: Page, name: string) {
@@ -110,8 +108,12 @@ test('a layout designed by touch plays on the real player', async () => {
     { type: 'text', x: 960, text: 'Fresh at 7', color: '#f6c445' },
     { type: 'app', x: 1060, y: 596 },
   ]);
-  const { player, id } = await addRealScreen(server, owner, 'Window');
-  await assign(owner, id, layout, 'layout');
+  const { player } = await addRealScreen(server, owner, 'Window');
+  await tap(phone, 'Put on screens');
+  await phone.getByRole('checkbox', { name: /^Window/ }).tap();
+  await tap(phone, 'Put on 1 screen');
+  await see(phone, 'On 1 of 1 screen');
+  await audit(phone, 'layouts-assigned');
   const shown = player.locator('[data-role=shown]');
   await shown.getByText('Fresh at 7').waitFor();
   const picture = await shown.locator('.zone').first().boundingBox();
@@ -120,6 +122,16 @@ test('a layout designed by touch plays on the real player', async () => {
   await tap(phone, 'Back');
   await see(phone, 'Landscape · 3 zones');
   await audit(phone, 'layouts-list');
+});
+
+test('a tap straight after a flick is not lost', async () => {
+  const owner = await server.signUp();
+  const { id } = await owner.call(routes.create, { body: LOBBY });
+  const phone = await openApp(server.url, owner.session, `layouts/design/${id}`);
+  const { x, y } = (await button(phone, 'Add text').boundingBox())!;
+  await drag(phone, [200, 150], [1100, 800]);
+  await phone.touchscreen.tap(x + 20, y + 20);
+  await expect.poll(() => valueOf(phone, 'Text')).toBe('Your text');
 });
 
 test('a suggested draft is edited and saved, and an app that is missing is named', async () => {
@@ -215,6 +227,13 @@ test('a save over someone else’s keeps the draft, which can be copied, renamed
   await see(phone, 'Unsaved changes');
   await tap(phone, 'Save');
   await expect.poll(() => savedBy(owner)).toMatchObject([{ name: 'Lobby' }, { name: 'Spare' }]);
+
+  await tap(phone, 'More actions');
+  await tap(phone, 'Schedule');
+  await tap(phone, 'Add rule');
+  await button(phone, /: Spare/).waitFor();
+  await tap(phone, 'Back');
+  await tap(phone, 'Back');
 
   await tap(phone, 'More actions');
   await tap(phone, 'Delete');

@@ -46,6 +46,7 @@ test('a magic link signs in once, and leaves no token in the address', async () 
 
   const again = await openApp(server.url, null, path);
   await expect.poll(() => again.getByRole('alert').innerText()).toMatch(/link/);
+  expect(await button(again, 'Try again').count()).toBe(0);
   await tap(again, 'Back to sign in');
   await button(again, 'Sign in').waitFor();
 });

@@ -12,8 +12,10 @@ export type AppCategory =
 export type FieldMeta = {
   title: string;
   description?: string;
-  input?: 'multiline' | 'colour' | 'date' | 'time' | 'time_zone' | 'city' | 'address';
+  input?: 'multiline' | 'colour' | 'date' | 'time' | 'weekdays' | 'time_zone' | 'city' | 'address';
   labels?: Record<string, string>;
+  /** A list's button, such as "Add a dish". */
+  add?: string;
 };
 
 /** The default export of `app.ts`. Read by the server and the phone app; never by the player. */

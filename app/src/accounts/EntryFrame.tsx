@@ -1,7 +1,13 @@
 // The frame of everything before the tabs: a curved header with the app's icon, then a form.
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import {
+  KeyboardAvoidingView,
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import { Text } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Svg, { Path, Rect } from 'react-native-svg';
@@ -14,6 +20,8 @@ type Props = { title: string; hint?: string; children: ReactNode };
 export function EntryFrame({ title, hint, children }: Props): ReactElement {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  // On a short phone, the form needs the room more than the header does.
+  const header = useWindowDimensions().height < 640 ? 112 : 184;
   return (
     <KeyboardAvoidingView role="main" behavior="padding" style={styles.fill}>
       <StatusBar style="light" />
@@ -21,7 +29,7 @@ export function EntryFrame({ title, hint, children }: Props): ReactElement {
       <ScrollView
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={{ paddingBottom: insets.bottom + space.xl }}>
-        <View aria-hidden style={styles.header}>
+        <View aria-hidden style={[styles.header, { height: header }]}>
           <Svg
             width="100%"
             height="100%"
@@ -31,7 +39,11 @@ export function EntryFrame({ title, hint, children }: Props): ReactElement {
             <Path d="M0 0H100V74Q50 124 0 74Z" fill={BRAND.primary} opacity={0.25} />
             <Path d="M0 0H100V66Q50 116 0 66Z" fill={BRAND.primary} />
           </Svg>
-          <Svg width={104} height={104} viewBox="128 128 768 768" style={styles.mark}>
+          <Svg
+            width="100%"
+            height={header * 0.56}
+            viewBox="128 128 768 768"
+            style={[styles.mark, { marginTop: header * 0.15 }]}>
             <Rect x={192} y={260} width={640} height={420} rx={56} fill={BRAND.surface} />
             <Path
               d="M448 376v188l164-94z"
@@ -63,8 +75,8 @@ export function EntryFrame({ title, hint, children }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  header: { height: 184, alignItems: 'center' },
-  mark: { position: 'relative', marginTop: 28 },
+  header: { alignItems: 'center' },
+  mark: { position: 'relative' },
   form: {
     width: '100%',
     maxWidth: 420,

@@ -4,6 +4,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useEffect, type ReactElement } from 'react';
 import { Button } from '../components/Button';
 import { FormError } from '../components/forms/FormError';
+import { ApiError } from '../services/api/ApiError';
 import { call } from '../services/api/client';
 import { t } from '../services/i18n';
 import { useSession } from '../services/session';
@@ -22,16 +23,19 @@ export function MagicLinkView({ token }: Props): ReactElement {
   useEffect(() => {
     if (!signedIn) mutate();
   }, [signedIn, mutate]);
+  const dead = error instanceof ApiError && error.code === 'link_invalid';
   return (
     <EntryFrame
       title={t('accounts.link.title')}
-      hint={signedIn ? t('accounts.link.replaces') : undefined}>
+      hint={signedIn && !dead ? t('accounts.link.replaces') : undefined}>
       <FormError message={error?.message} />
-      <Button
-        label={t(error ? 'common.action.retry' : 'accounts.link.continue')}
-        onPress={mutate}
-        loading={isPending}
-      />
+      {!dead && (
+        <Button
+          label={t(error ? 'common.action.retry' : 'accounts.link.continue')}
+          onPress={mutate}
+          loading={isPending}
+        />
+      )}
       <LeaveLinkButton />
     </EntryFrame>
   );

@@ -12,6 +12,7 @@ import { Notice } from '../components/Notice';
 import { Page } from '../components/Page';
 import { ScrollBody } from '../components/ScrollBody';
 import { ContentPreview } from '../content/ContentPreview';
+import { AddToPlaylistSheet } from '../media/organise/AddToPlaylistSheet';
 import { useNav } from '../navigation/useNav';
 import { save, type Loadable } from '../services/api/hooks';
 import { confirmDelete } from '../services/feedback/confirmDelete';
@@ -32,6 +33,7 @@ export function AppEditor({ app, instance, query }: Props): ReactElement {
   const { allowed } = useEditGuard();
   const { form, settings, validConfig, startEmpty } = useAppForm(app, instance);
   const leave = useDiscardGuard(form.dirty);
+  const [adding, setAdding] = useState(false);
   const [previewing, setPreviewing] = useState(true);
 
   // Emptying the form also drops the example's preview, and which entries were unfolded.
@@ -92,7 +94,16 @@ export function AppEditor({ app, instance, query }: Props): ReactElement {
       footer={
         <>
           <FormError message={form.error ?? (marked ? t('apps.checkFields') : undefined)} />
-          <EditButton label={t('common.action.save')} loading={form.saving} onPress={submit} />
+          {instance && !form.dirty && !instance.problem ? (
+            <EditButton
+              mode="tonal"
+              icon="playlist-plus"
+              label={t('media.playlist.add')}
+              onPress={() => setAdding(true)}
+            />
+          ) : (
+            <EditButton label={t('common.action.save')} loading={form.saving} onPress={submit} />
+          )}
         </>
       }>
       <ScrollBody>
@@ -123,6 +134,9 @@ export function AppEditor({ app, instance, query }: Props): ReactElement {
         <TextField control={form.control} name="name" label={t('common.field.name')} />
         <Setting key={emptied} {...settings} />
       </ScrollBody>
+      {instance && adding && (
+        <AddToPlaylistSheet type="app" of={[instance]} onClose={() => setAdding(false)} />
+      )}
     </Page>
   );
 }

@@ -1,26 +1,22 @@
 // The designer: the canvas and its tools stay in view, above a panel about whatever is selected.
 import type { LayoutDetail } from '@signage/core/layouts/api';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 import { useKeyboardShown } from '../apps/useKeyboardShown';
-import { Button } from '../components/Button';
-import { EditButton } from '../components/EditControls';
-import { FormError } from '../components/forms/FormError';
 import { IconAction } from '../components/IconAction';
-import { Notice } from '../components/Notice';
 import { Page } from '../components/Page';
 import { ScrollBody } from '../components/ScrollBody';
+import { AddToPlaylistSheet } from '../media/organise/AddToPlaylistSheet';
 import type { Loadable } from '../services/api/hooks';
 import { t } from '../services/i18n';
-import { space } from '../theme';
 import { TouchCanvas } from './canvas/TouchCanvas';
+import { DesignerFooter } from './DesignerFooter';
 import { useCards } from './draft/useCards';
 import { useDraft } from './draft/useDraft';
 import { useSaving } from './draft/useSaving';
 import { CanvasPanel } from './panels/CanvasPanel';
 import { Tools } from './panels/Tools';
 import { ZonePanel } from './panels/ZonePanel';
-import { PreviewSheet } from './PreviewSheet';
 import { SuggestionStatus } from './suggestions/SuggestionStatus';
 import { SuggestPanel } from './suggestions/SuggestPanel';
 import { useSuggestions } from './suggestions/useSuggestions';
@@ -33,11 +29,15 @@ export function Designer({ layout, query, deleted = false }: Props): ReactElemen
   const typing = useKeyboardShown();
   const draft = useDraft(layout);
   const { design, selected } = draft;
-  const saving = useSaving(deleted ? undefined : layout, draft);
+  const saved = deleted ? undefined : layout;
+  const saving = useSaving(saved, draft);
   const suggester = useSuggestions();
   const cards = useCards(design, [...(layout?.cards ?? []), ...(suggester.answer?.cards ?? [])]);
-  const [previewing, setPreviewing] = useState(false);
+  const [adding, setAdding] = useState(false);
   const zone = selected === null ? undefined : design.zones[selected];
+
+  // On a short phone the canvas gives way, so that the panel still shows a whole field.
+  const canvasHeight = height * (height < 640 ? 0.21 : 0.33);
 
   const openSuggestions = (): void => {
     draft.select(null);
@@ -63,45 +63,28 @@ export function Designer({ layout, query, deleted = false }: Props): ReactElemen
             disabled={!draft.canRedo}
             onPress={draft.redo}
           />
-          {layout && !deleted && (
+          {saved && (
             <IconAction
               icon="dots-vertical"
               label={t('common.action.more')}
-              onPress={saving.showMenu}
+              onPress={() => saving.showMenu(() => setAdding(true))}
             />
           )}
         </>
       }
       toolbar={
         <>
-          <TouchCanvas draft={draft} cards={cards} maxHeight={height * (typing ? 0.14 : 0.33)} />
+          <TouchCanvas
+            draft={draft}
+            cards={cards}
+            maxHeight={typing ? height * 0.14 : canvasHeight}
+          />
           {!typing && <Tools draft={draft} onSuggest={openSuggestions} />}
         </>
       }
-      footer={
-        !typing && (
-          <>
-            {deleted && <Notice tone="warning" text={t('layouts.deleted')} />}
-            <FormError message={saving.error} />
-            <View style={styles.buttons}>
-              <Button
-                mode="outlined"
-                icon="play-outline"
-                label={t('layouts.preview')}
-                onPress={() => setPreviewing(true)}
-              />
-              <EditButton
-                label={t('common.action.save')}
-                disabled={!draft.dirty && !deleted}
-                loading={saving.busy}
-                onPress={saving.submit}
-                style={styles.save}
-              />
-            </View>
-          </>
-        )
-      }>
-      <ScrollBody key={selected ?? String(suggester.isOpen)}>
+      footer={!typing && <DesignerFooter id={saved?.id} {...{ draft, saving, deleted }} />}>
+      {/* Each panel, and each new set of drafts, is shown from its top. */}
+      <ScrollBody key={selected ?? (suggester.isOpen ? String(suggester.state === 'ready') : '')}>
         {zone ? (
           <>
             <SuggestionStatus suggester={suggester} onShow={openSuggestions} />
@@ -113,12 +96,9 @@ export function Designer({ layout, query, deleted = false }: Props): ReactElemen
           <CanvasPanel draft={draft} cards={cards} />
         )}
       </ScrollBody>
-      {previewing && <PreviewSheet design={design} onClose={() => setPreviewing(false)} />}
+      {saved && adding && (
+        <AddToPlaylistSheet type="layout" of={[saved]} onClose={() => setAdding(false)} />
+      )}
     </Page>
   );
 }
-
-const styles = StyleSheet.create({
-  buttons: { flexDirection: 'row', gap: space.sm },
-  save: { flex: 1 },
-});

@@ -1,7 +1,7 @@
 // The organisation's layouts, each with a small drawing.
 import { layoutRoutes } from '@signage/core/layouts/api';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { EditFab } from '../components/EditControls';
 import { noMatches } from '../components/EmptyState';
 import { PagedList } from '../components/lists/PagedList';
@@ -15,12 +15,12 @@ import { useSearch } from '../services/useSearch';
 import { LayoutDrawing, scaleToFit } from './canvas/LayoutDrawing';
 import { summaryOf } from './words';
 
-const THUMBNAIL = { width: 128, height: 72 };
-
 export function LayoutsView(): ReactElement {
   const nav = useNav();
   const { search, onSearch, q } = useSearch();
   const list = useApiList(layoutRoutes.list, { query: { q } }, { alsoOn: ['assets'] });
+  const width = useWindowDimensions().width < 360 ? 80 : 128;
+  const thumbnail = { width, height: (width * 9) / 16 };
   const empty = q
     ? noMatches()
     : { icon: 'view-quilt-outline', title: t('layouts.empty'), hint: t('layouts.emptyHint') };
@@ -39,11 +39,11 @@ export function LayoutsView(): ReactElement {
             title={item.name}
             description={summaryOf(item)}
             left={
-              <View style={styles.thumbnail}>
+              <View style={[styles.thumbnail, thumbnail]}>
                 <LayoutDrawing
                   design={item}
                   cards={item.cards}
-                  scale={scaleToFit(item, THUMBNAIL)}
+                  scale={scaleToFit(item, thumbnail)}
                 />
               </View>
             }
@@ -56,4 +56,4 @@ export function LayoutsView(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ thumbnail: { ...THUMBNAIL, alignItems: 'center' } });
+const styles = StyleSheet.create({ thumbnail: { alignItems: 'center' } });

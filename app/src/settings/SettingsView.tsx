@@ -5,6 +5,7 @@ import { FoldingGroup } from '../components/lists/FoldingGroup';
 import { Row } from '../components/lists/Row';
 import { Page } from '../components/Page';
 import { ScrollBody } from '../components/ScrollBody';
+import { useNav } from '../navigation/useNav';
 import { confirm } from '../services/feedback/dialogs';
 import { t } from '../services/i18n';
 import { signOut } from '../services/signOut';
@@ -25,6 +26,7 @@ async function signOutUnlessUnsent(): Promise<void> {
 }
 
 export function SettingsView(): ReactElement {
+  const nav = useNav();
   return (
     <Page title={t('settings.title')}>
       <ScrollBody flush>
@@ -38,6 +40,12 @@ export function SettingsView(): ReactElement {
           <NotificationSettings />
         </FoldingGroup>
         <PermissionsGroup />
+        <Row
+          chevron
+          icon="lifebuoy"
+          title={t('support.contact')}
+          onPress={() => nav.push('Support')}
+        />
         <Row icon="logout" title={t('accounts.signOut')} onPress={signOutUnlessUnsent} />
       </ScrollBody>
     </Page>

@@ -22,7 +22,7 @@ export function SupportView({ route }: ViewProps<'Support'>): ReactElement {
     .reverse();
   const items = unsent.length > 0 ? [...unsent, ...(list.items ?? [])] : list.items;
   return (
-    <Page title={t('support.title')} query={list}>
+    <Page title={t('support.contact')} query={list}>
       <PagedList
         cards
         list={{ ...list, items }}

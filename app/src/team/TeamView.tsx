@@ -19,6 +19,7 @@ export function TeamView(): ReactElement {
   const { search, onSearch, q } = useSearch();
   const list = useApiList(teamRoutes.members, { query: { q } }, { enabled: role === 'owner' });
   const [inviting, setInviting] = useState(false);
+  const alone = !q && list.items?.length === 1;
 
   if (role !== 'owner') {
     return (
@@ -44,6 +45,15 @@ export function TeamView(): ReactElement {
         list={list}
         empty={{ ...noMatches(), title: t('team.noMatches') }}
         ListHeaderComponent={<Invitations search={q} />}
+        {...(alone && {
+          ListFooterComponent: (
+            <EmptyState
+              icon="account-multiple-plus-outline"
+              title={t('team.alone')}
+              hint={t('team.aloneHint')}
+            />
+          ),
+        })}
         renderItem={({ item }) => <MemberRow member={item} />}
       />
       {inviting && <InviteSheet onClose={() => setInviting(false)} />}

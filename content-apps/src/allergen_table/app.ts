@@ -12,7 +12,7 @@ const dish = z.strictObject({
 });
 
 const schema = z.strictObject({
-  dishes: list('Dishes', dish, 1, 200),
+  dishes: list('Dishes', dish, 1, 200, { add: 'Add a dish' }),
   theme: themeField('daylight'),
 });
 export type Config = z.output<typeof schema>;

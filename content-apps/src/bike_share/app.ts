@@ -5,7 +5,9 @@ import { headingField, list, requiredText, themeField } from '../kit/fields';
 
 const schema = z.strictObject({
   url: addressField('GBFS address', 'The operator’s gbfs.json.'),
-  stations: list('Stations', requiredText('Name or part of it', 80), 1, 12),
+  stations: list('Stations', requiredText('Name or part of it', 80), 1, 12, {
+    add: 'Add a station',
+  }),
   heading: headingField,
   theme: themeField('forest'),
 });

@@ -23,7 +23,7 @@ const celebration = z
 
 const schema = z.strictObject({
   heading: headingField,
-  celebrations: list('Celebrations', celebration, 1, 500),
+  celebrations: list('Celebrations', celebration, 1, 500, { add: 'Add a celebration' }),
   theme: themeField('berry'),
 });
 export type Config = z.output<typeof schema>;

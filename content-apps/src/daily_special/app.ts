@@ -16,7 +16,10 @@ const dish = z.strictObject({
 });
 
 const schema = z.strictObject({
-  dishes: list('Dishes', dish, 1, 62, { description: 'One for each serving day, in order.' }),
+  dishes: list('Dishes', dish, 1, 62, {
+    add: 'Add a dish',
+    description: 'One for each serving day, in order.',
+  }),
   days: weekdaysField,
   starts_on: dateField('Day of the first dish'),
   theme: themeField('paper'),

@@ -26,7 +26,7 @@ const entry = z.strictObject({
 
 const schema = z.strictObject({
   heading: headingField,
-  entries: list('Entries', entry, 1, 300),
+  entries: list('Entries', entry, 1, 300, { add: 'Add an entry' }),
   alphabetical: toggle('Sort by name', true),
   theme: themeField('charcoal'),
 });

@@ -46,4 +46,7 @@ export const columnsField = (
   description: string,
   max: number,
 ): z.ZodDefault<z.ZodArray<z.ZodString>> =>
-  list('Columns', requiredText('Column name', 80), 0, max, { description }).default([]);
+  list('Columns', requiredText('Column name', 80), 0, max, {
+    add: 'Add a column',
+    description,
+  }).default([]);

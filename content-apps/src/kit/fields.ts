@@ -140,4 +140,6 @@ const WEEKDAY_LABELS: Record<Weekday, string> = {
   sun: 'Sunday',
 };
 
-export const weekdaysField = list('Days', choice('Day', WEEKDAY_LABELS), 1, 7);
+export const weekdaysField = list('Days', choice('Day', WEEKDAY_LABELS), 1, 7, {
+  input: 'weekdays',
+});

@@ -11,12 +11,12 @@ const item = z.strictObject({
 
 const section = z.strictObject({
   name: requiredText('Section', 40),
-  items: list('Items', item, 1, 40),
+  items: list('Items', item, 1, 40, { add: 'Add an item' }),
 });
 
 const schema = z.strictObject({
   heading: headingField,
-  sections: list('Sections', section, 1, 12),
+  sections: list('Sections', section, 1, 12, { add: 'Add a section' }),
   footnote: optionalText('Footnote', 140),
   theme: themeField('charcoal'),
 });

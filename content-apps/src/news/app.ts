@@ -4,8 +4,9 @@ import { addressField, secondsEachField } from '../fetched/fields';
 import { headingField, list, requiredText, themeField } from '../kit/fields';
 
 const schema = z.strictObject({
-  urls: list('Feeds', addressField('Feed address'), 1, 8),
+  urls: list('Feeds', addressField('Feed address'), 1, 8, { add: 'Add a feed' }),
   blocked_words: list('Blocked words', requiredText('Word or phrase', 60), 0, 100, {
+    add: 'Add a word',
     description: 'A story with one of these is left out. “crash*” also blocks “crashes”.',
   }).default([]),
   heading: headingField,

@@ -8,7 +8,10 @@ const call = z.strictObject({
 });
 
 const schema = z.strictObject({
-  calls: list('Calls', call, 0, 50, { description: 'Add each new call at the end.' }),
+  calls: list('Calls', call, 0, 50, {
+    add: 'Add a call',
+    description: 'Add each new call at the end.',
+  }),
   theme: themeField('midnight'),
 });
 export type Config = z.output<typeof schema>;

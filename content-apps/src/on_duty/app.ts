@@ -22,7 +22,7 @@ const shift = z.strictObject({
 
 const schema = z.strictObject({
   heading: headingField,
-  shifts: list('Shifts', shift, 1, 200),
+  shifts: list('Shifts', shift, 1, 200, { add: 'Add a shift' }),
   hour_format: hourFormatField,
   theme: themeField('ocean'),
 });

@@ -29,8 +29,8 @@ const exception = z
   });
 
 const schema = z.strictObject({
-  hours: list('Usual hours', hours, 1, 28),
-  exceptions: list('Exceptions', exception, 0, 100).default([]),
+  hours: list('Usual hours', hours, 1, 28, { add: 'Add hours' }),
+  exceptions: list('Exceptions', exception, 0, 100, { add: 'Add an exception' }).default([]),
   hour_format: hourFormatField,
   theme: themeField('forest'),
 });

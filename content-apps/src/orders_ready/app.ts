@@ -8,7 +8,7 @@ const order = z.strictObject({
 });
 
 const schema = z.strictObject({
-  orders: list('Orders', order, 0, 100),
+  orders: list('Orders', order, 0, 100, { add: 'Add an order' }),
   theme: themeField('charcoal'),
 });
 export type Config = z.output<typeof schema>;

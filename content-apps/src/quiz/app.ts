@@ -6,12 +6,13 @@ const question = z.strictObject({
   question: requiredText('Question', 200),
   answer: requiredText('Right answer', 80),
   wrong_answers: list('Wrong answers', requiredText('Wrong answer', 80), 0, 3, {
+    add: 'Add a wrong answer',
     description: 'Leave empty for an open question.',
   }).default([]),
 });
 
 const schema = z.strictObject({
-  questions: list('Questions', question, 1, 100),
+  questions: list('Questions', question, 1, 100, { add: 'Add a question' }),
   think_seconds: wholeNumber('Seconds to think', 3, 120).default(10),
   answer_seconds: wholeNumber('Seconds for the answer', 2, 60).default(5),
   theme: themeField('ocean'),

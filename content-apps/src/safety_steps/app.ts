@@ -9,7 +9,7 @@ const step = z.strictObject({
 
 const schema = z.strictObject({
   heading: headingField,
-  steps: list('Steps', step, 1, 12),
+  steps: list('Steps', step, 1, 12, { add: 'Add a step' }),
   theme: themeField('daylight'),
 });
 export type Config = z.output<typeof schema>;

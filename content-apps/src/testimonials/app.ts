@@ -9,7 +9,7 @@ const quote = z.strictObject({
 });
 
 const schema = z.strictObject({
-  quotes: list('Quotes', quote, 1, 50),
+  quotes: list('Quotes', quote, 1, 50, { add: 'Add a quote' }),
   seconds: wholeNumber('Seconds for each', 5, 120).default(12),
   theme: themeField('paper'),
 });

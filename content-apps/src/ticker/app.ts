@@ -4,7 +4,7 @@ import { list, optionalText, requiredText, themeField, tickerSpeedField } from '
 
 const schema = z.strictObject({
   label: optionalText('Label', 30, { description: 'Stays in place at the start.' }),
-  messages: list('Messages', requiredText('Message', 300), 1, 30),
+  messages: list('Messages', requiredText('Message', 300), 1, 30, { add: 'Add a message' }),
   speed: tickerSpeedField,
   theme: themeField('midnight'),
 });

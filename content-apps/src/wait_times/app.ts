@@ -10,7 +10,7 @@ const service = z.strictObject({
 
 const schema = z.strictObject({
   heading: headingField,
-  services: list('Services', service, 1, 50),
+  services: list('Services', service, 1, 50, { add: 'Add a service' }),
   long_minutes: wholeNumber('Minutes that count as a long wait', 1, 1440).default(30),
   theme: themeField('daylight'),
 });

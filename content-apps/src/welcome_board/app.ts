@@ -10,7 +10,7 @@ const guest = z.strictObject({
 
 const schema = z.strictObject({
   greeting: requiredText('Greeting', 80),
-  guests: list('Guests', guest, 0, 200),
+  guests: list('Guests', guest, 0, 200, { add: 'Add a guest' }),
   theme: themeField('berry'),
 });
 export type Config = z.output<typeof schema>;

@@ -5,7 +5,7 @@ import { hourFormatField, list, requiredText, themeField, timeZoneField } from '
 const place = z.strictObject({ label: requiredText('Name', 40), time_zone: timeZoneField });
 
 const schema = z.strictObject({
-  places: list('Places', place, 1, 24),
+  places: list('Places', place, 1, 24, { add: 'Add a place' }),
   hour_format: hourFormatField,
   theme: themeField('ocean'),
 });

@@ -11,7 +11,8 @@ import { TintedCard } from '../../components/TintedCard';
 import { showActions } from '../../services/feedback/dialogs';
 import { t } from '../../services/i18n';
 import { space } from '../../theme';
-import { blankOf, partOf, summaryOf, wordsOf, type SettingProps } from './schema';
+import { blankOf, partOf, wordsOf, type SettingProps } from './schema';
+import { summaryOf } from './summary';
 
 type Props = SettingProps & { renderEntry: (entry: SettingProps) => ReactElement };
 
@@ -105,7 +106,7 @@ export function ListSetting({ renderEntry, ...props }: Props): ReactElement {
         <Button
           mode="text"
           icon="plus"
-          label={t('apps.setting.add', { list: label.toLowerCase() })}
+          label={schema.add ?? t('common.action.add')}
           onPress={() => change([...entries, blankOf(item)], entries.length)}
           style={styles.add}
         />

@@ -57,15 +57,3 @@ export function blankOf(schema: SettingSchema): unknown {
   const parts = Object.entries(schema.properties).filter(([key]) => !isOptional(schema, key));
   return Object.fromEntries(parts.map(([key, part]) => [key, blankOf(part)]));
 }
-
-/** The first few things written in a list's entry, to stand for it while it is folded. */
-export function summaryOf(schema: SettingSchema, value: unknown): string[] {
-  if (typeof value === 'number') return [`${schema.title}: ${value}`];
-  if (typeof value === 'string') return value ? [schema.labels?.[value] ?? value] : [];
-  if (Array.isArray(value))
-    return value.flatMap((item) => summaryOf(schema.items ?? {}, item).slice(0, 1));
-  if (value === true) return [schema.title ?? ''];
-  return Object.entries(schema.properties ?? {}).flatMap(([key, part]) =>
-    summaryOf(part, partOf(value, key)),
-  );
-}

@@ -7,6 +7,7 @@ import { t } from '../../services/i18n';
 import { radius, space, TOUCH, useTheme } from '../../theme';
 import { withZone } from '../draft/edits';
 import type { Draft } from '../draft/useDraft';
+import { claimTouches } from './claimTouches';
 import { dragBox, frontmostAt, holdAt, type Dragged, type Hold, type Point } from './dragging';
 import { LayoutDrawing, scaleToFit } from './LayoutDrawing';
 import { SelectionFrame } from './SelectionFrame';
@@ -70,6 +71,7 @@ export function TouchCanvas({ draft, cards, maxHeight }: Props): ReactElement {
   return (
     <GestureDetector gesture={Gesture.Race(drag, tap)}>
       <View
+        ref={claimTouches}
         collapsable={false}
         onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.width || room)}
         style={[styles.desk, { backgroundColor: colors.elevation.level3 }]}>

@@ -14,11 +14,11 @@ import { t } from '../../services/i18n';
 import { useEditGuard } from '../../services/useEditGuard';
 import type { Draft } from './useDraft';
 
-type Saving = {
+export type Saving = {
   busy: boolean;
   error: string | undefined;
   submit: () => unknown;
-  showMenu: () => void;
+  showMenu: (onAddToPlaylist: () => void) => void;
 };
 
 /** Without `layout`, a save makes a new one. */
@@ -103,8 +103,14 @@ export function useSaving(layout: Layout | undefined, draft: Draft): Saving {
     busy,
     error,
     submit: () => (layout ? saveOver(draft.version) : saveAsNew(t('layouts.nameIt'))),
-    showMenu: () =>
+    showMenu: (onAddToPlaylist) =>
       showActions(design.name, [
+        { label: t('media.playlist.add'), icon: 'playlist-plus', onPress: guard(onAddToPlaylist) },
+        {
+          label: t('layouts.schedule'),
+          icon: 'calendar-clock-outline',
+          onPress: () => nav.push('Schedules', { content_id: params.id }),
+        },
         { label: t('common.action.rename'), icon: 'pencil-outline', onPress: rename },
         saveCopy,
         {

@@ -1,23 +1,28 @@
 // The frame of a server-drawn page, in the app's colours.
 import { html, Html } from '../../platform/html';
 
+const CURVES = `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 100 100" preserveAspectRatio="none" fill="#0074a8">
+<path d="M0 0H100V74Q50 124 0 74Z" opacity=".25"/><path d="M0 0H100V66Q50 116 0 66Z"/></svg>`;
+
 const STYLE = new Html(`
-:root { color-scheme: light dark; --primary: #0074a8; --on-primary: #fff; --header: #0074a8; --surface: #f9fdff;
+:root { color-scheme: light dark; --primary: #0074a8; --on-primary: #fff; --surface: #f9fdff;
   --text: #151c22; --quiet: #465561; --outline: #6f7d89; --danger: #c0201f; }
 @media (prefers-color-scheme: dark) {
-  :root { --primary: #8ccdff; --on-primary: #00344e; --header: #004b6f; --surface: #0f161c;
+  :root { --primary: #8ccdff; --on-primary: #00344e; --surface: #0f161c;
     --text: #e1e8ee; --quiet: #b3c1cd; --outline: #84929e; --danger: #ffa59c; }
 }
 * { box-sizing: border-box; }
-body { margin: 0; background: var(--surface); color: var(--text); font: 16px/1.4 system-ui, sans-serif; }
-header { padding: 36px 24px 44px; border-radius: 0 0 50% 50% / 0 0 40px 40px; background: var(--header);
-  color: #fff; text-align: center; }
-h1 { margin: 10px 0 4px; font-size: 26px; font-weight: 600; }
-header p { margin: 0; text-wrap: balance; }
-main { max-width: 440px; margin: auto; padding: 24px 20px 32px; }
+body { margin: 0; background: var(--surface); color: var(--text); font: 16px/1.4 -apple-system, 'Segoe UI', Roboto, Helvetica, Arial, sans-serif; }
+header { height: 184px; background: url("data:image/svg+xml,${encodeURIComponent(CURVES)}") 0 0 / 100% 100%; }
+header svg { display: block; height: 56%; margin: auto; position: relative; top: 15%; }
+@media (max-height: 639px) { header { height: 112px; } }
+h1 { margin: 0 0 4px; font-size: 24px; font-weight: 600; text-align: center; }
+.lead { margin: 0 0 20px; color: var(--quiet); font-size: 14px; text-align: center; text-wrap: balance; }
+main { max-width: 440px; margin: auto; padding: 16px 24px 32px; }
 label { display: block; margin-bottom: 4px; font-size: 14px; font-weight: 600; }
 input { width: 100%; height: 50px; padding: 0 14px; border: 1px solid var(--outline); border-radius: 12px;
   background: none; color: inherit; font: inherit; }
+input::placeholder { color: var(--quiet); }
 input[aria-invalid='true'] { border: 2px solid var(--danger); }
 :focus-visible { outline: 2px solid var(--primary); outline-offset: 1px; }
 .secret { position: relative; }
@@ -49,23 +54,22 @@ export function page(title: string, lead: string, content: Html): string {
       </head>
       <body>
         <header>
-          <svg width="64" height="56" viewBox="0 0 64 56" fill="currentColor" aria-hidden="true">
-            <rect
-              x="2"
-              y="2"
-              width="60"
-              height="42"
-              rx="7"
-              fill="none"
-              stroke="currentColor"
-              stroke-width="4" />
-            <path d="M26 14v18l15-9z" />
-            <rect x="20" y="51" width="24" height="4" rx="2" />
+          <svg viewBox="128 128 768 768" aria-hidden="true">
+            <rect x="192" y="260" width="640" height="420" rx="56" fill="#f9fdff" />
+            <path
+              d="M448 376v188l164-94z"
+              fill="#0074a8"
+              stroke="#0074a8"
+              stroke-width="28"
+              stroke-linejoin="round" />
+            <rect x="372" y="728" width="280" height="48" rx="24" fill="#c0e2ff" />
           </svg>
-          <h1>${title}</h1>
-          <p>${lead}</p>
         </header>
-        <main>${content}</main>
+        <main>
+          <h1>${title}</h1>
+          <p class="lead">${lead}</p>
+          ${content}
+        </main>
       </body>
     </html>`.text;
 }
