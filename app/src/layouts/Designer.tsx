@@ -1,12 +1,15 @@
 // The designer: the canvas and its tools stay in view, above a panel about whatever is selected.
 import type { LayoutDetail } from '@signage/core/layouts/api';
+import { orientationOf } from '@signage/core/layouts/zones';
 import { useState, type ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useKeyboardShown } from '../apps/useKeyboardShown';
 import { IconAction } from '../components/IconAction';
+import { Notice } from '../components/Notice';
 import { Page } from '../components/Page';
 import { ScrollBody } from '../components/ScrollBody';
 import { AddToPlaylistSheet } from '../media/organise/AddToPlaylistSheet';
+import { ScreensSheet } from '../playlists/editor/ScreensSheet';
 import type { Loadable } from '../services/api/hooks';
 import { t } from '../services/i18n';
 import { TouchCanvas } from './canvas/TouchCanvas';
@@ -17,6 +20,7 @@ import { useSaving } from './draft/useSaving';
 import { CanvasPanel } from './panels/CanvasPanel';
 import { Tools } from './panels/Tools';
 import { ZonePanel } from './panels/ZonePanel';
+import { PreviewSheet } from './PreviewSheet';
 import { SuggestionStatus } from './suggestions/SuggestionStatus';
 import { SuggestPanel } from './suggestions/SuggestPanel';
 import { useSuggestions } from './suggestions/useSuggestions';
@@ -33,7 +37,11 @@ export function Designer({ layout, query, deleted = false }: Props): ReactElemen
   const saving = useSaving(saved, draft);
   const suggester = useSuggestions();
   const cards = useCards(design, [...(layout?.cards ?? []), ...(suggester.answer?.cards ?? [])]);
-  const [adding, setAdding] = useState(false);
+  // Kept here and not in the footer, which leaves when a sheet's search brings up the keyboard.
+  const [sheet, setSheet] = useState<'preview' | 'screens' | 'playlist'>();
+  const [delivering, setDelivering] = useState(false);
+  const close = (): void => setSheet(undefined);
+  const shape = orientationOf(design);
   const zone = selected === null ? undefined : design.zones[selected];
 
   // On a short phone the canvas gives way, so that the panel still shows a whole field.
@@ -67,7 +75,7 @@ export function Designer({ layout, query, deleted = false }: Props): ReactElemen
             <IconAction
               icon="dots-vertical"
               label={t('common.action.more')}
-              onPress={() => saving.showMenu(() => setAdding(true))}
+              onPress={() => saving.showMenu(() => setSheet('playlist'))}
             />
           )}
         </>
@@ -82,7 +90,16 @@ export function Designer({ layout, query, deleted = false }: Props): ReactElemen
           {!typing && <Tools draft={draft} onSuggest={openSuggestions} />}
         </>
       }
-      footer={!typing && <DesignerFooter id={saved?.id} {...{ draft, saving, deleted }} />}>
+      footer={
+        !typing && (
+          <DesignerFooter
+            id={saved?.id}
+            {...{ draft, saving, deleted, delivering }}
+            onDismissDelivery={() => setDelivering(false)}
+            onOpen={setSheet}
+          />
+        )
+      }>
       {/* Each panel, and each new set of drafts, is shown from its top. */}
       <ScrollBody key={selected ?? (suggester.isOpen ? String(suggester.state === 'ready') : '')}>
         {zone ? (
@@ -96,8 +113,21 @@ export function Designer({ layout, query, deleted = false }: Props): ReactElemen
           <CanvasPanel draft={draft} cards={cards} />
         )}
       </ScrollBody>
-      {saved && adding && (
-        <AddToPlaylistSheet type="layout" of={[saved]} onClose={() => setAdding(false)} />
+      {sheet === 'preview' && <PreviewSheet design={design} onClose={close} />}
+      {sheet === 'playlist' && saved && (
+        <AddToPlaylistSheet type="layout" of={[saved]} onClose={close} />
+      )}
+      {sheet === 'screens' && saved && (
+        <ScreensSheet
+          content={{ type: 'layout', id: saved.id }}
+          renderWarning={(shapes) =>
+            Object.keys(shapes).some((other) => other !== shape) && (
+              <Notice tone="warning" icon="screen-rotation" text={t(`layouts.bars.${shape}`)} />
+            )
+          }
+          onAssigned={() => setDelivering(true)}
+          onClose={close}
+        />
       )}
     </Page>
   );
