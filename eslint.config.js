@@ -5,6 +5,16 @@ import ts from 'typescript-eslint';
 
 const TESTS = ['**/__tests__/**', '**/__mocks__/**', '**/testing/**', 'e2e/**'];
 
+/** The types promise these, and Node and browsers have them. */
+const NOT_IN_HERMES = [
+  { property: 'toSorted' },
+  { property: 'groupBy' },
+  { property: 'fromAsync' },
+  { property: 'formatRange' },
+  { object: 'crypto' },
+  { object: 'Intl', allowProperties: ['Collator', 'DateTimeFormat', 'NumberFormat'] },
+].map((rule) => ({ ...rule, message: 'Hermes, the engine on phones, lacks it.' }));
+
 /** Keeps one workspace's source from importing the others named. */
 const boundary = (workspace, others) => ({
   files: [`${workspace}/**`],
@@ -63,8 +73,13 @@ export default ts.config(
     },
   },
   {
+    files: ['app/src/**', 'core/src/**'],
+    ignores: ['**/*.web.*', ...TESTS],
+    rules: { 'no-restricted-properties': ['error', ...NOT_IN_HERMES] },
+  },
+  {
     // Metro, Babel and Jest load these as CommonJS.
-    files: ['app/*.js', ...TESTS],
+    files: ['app/**/*.js', ...TESTS],
     languageOptions: { globals: globals.jest },
     rules: {
       '@typescript-eslint/no-require-imports': 'off',

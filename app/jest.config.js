@@ -11,7 +11,7 @@ const project = (platform) => {
       ...preset.moduleNameMapper,
     },
     testMatch: ['<rootDir>/src/**/__tests__/**/*.test.ts?(x)'],
-    setupFiles: [...preset.setupFiles, '<rootDir>/testing/setup.js'],
+    setupFiles: [...preset.setupFiles, '<rootDir>/testing/hermes.js', '<rootDir>/testing/setup.js'],
     transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>
       pattern.replace('.pnpm|', '.pnpm|@shopify/flash-list|color|'),
     ),

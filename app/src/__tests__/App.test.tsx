@@ -4,6 +4,7 @@ import NetInfo from '@react-native-community/netinfo';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import * as Linking from 'expo-linking';
 import { fakeServer, fakeSockets, ME, SESSION } from '../../testing/fakeServer';
+import { NOTHING, SLOW } from '../../testing/phone';
 import { App } from '../App';
 import { queryClient } from '../services/api/cache';
 import { useServer } from '../services/server';
@@ -14,12 +15,7 @@ jest.mock('expo-linking', () => ({
   addEventListener: jest.fn(),
   openURL: jest.fn(),
 }));
-jest.mock('expo-notifications', () => {
-  throw new Error('Not in Expo Go');
-});
 
-const SLOW = { timeout: 30_000 };
-const NOTHING = { items: [], next_cursor: null };
 const type = (label, text) => fireEvent.changeText(screen.getByLabelText(label), text);
 let requests;
 

@@ -4,8 +4,8 @@ import { t } from '../services/i18n';
 
 const ADDRESS =
   /^(?:(https?):\/\/)?((?:[a-z0-9][a-z0-9.-]*|\[[0-9a-f:]+\])(?::\d{1,5})?)(?:[/?#].*)?$/;
-/** A number, a bare machine name or a `.local` one: these have no certificate. */
-const ON_A_LAN = /^([\d.]+|\[.*\]|[^.:]+|.*\.local)(:\d+)?$/;
+/** A number, a bare machine name or a private one: these have no certificate. As in app.json. */
+const ON_A_LAN = /^([\d.]+|\[.*\]|[^.:]+|.*\.(local|lan|internal|home\.arpa))(:\d+)?$/;
 
 export const serverAddress = z.string().transform((typed, context) => {
   const [, scheme, host] = ADDRESS.exec(typed.trim().toLowerCase()) ?? [];

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { ProgressBar, Text } from 'react-native-paper';
 import { AlertBell } from '../alerts/AlertBell';
 import { useNav } from '../navigation/useNav';
+import { useSystemBack } from '../navigation/useSystemBack';
 import { t } from '../services/i18n';
 import { useDebounced } from '../services/useDebounced';
 import { space, useTheme } from '../theme';
@@ -25,6 +26,7 @@ export function TopBar({ title, subtitle, actions, loading, onBack }: TopBarProp
   const { key } = useRoute();
   const isFirst = nav.getState().routes[0]?.key === key;
   const back = onBack ?? (isFirst ? undefined : nav.goBack);
+  useSystemBack(onBack);
   // Most requests end before this, so the line does not flicker with each live update.
   const slow = useDebounced(loading, 300);
   useEffect(() => nav.setOptions({ title }), [nav, title]);

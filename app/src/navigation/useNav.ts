@@ -22,7 +22,12 @@ export function useNav(): Nav {
 
 /** For code outside any view, such as a tapped notification. */
 export function openView<N extends ViewName>(name: N, ...[params]: ParamsArgument<N>): void {
-  if (rootNav.isReady()) rootNav.dispatch(StackActions.push(name, params));
+  const open = (): void => rootNav.dispatch(StackActions.push(name, params));
+  if (rootNav.isReady()) return open();
+  const stop = rootNav.addListener('ready', () => {
+    stop();
+    open();
+  });
 }
 
 /** Switches to a tab's first view. */

@@ -4,16 +4,11 @@ import type { ReactElement } from 'react';
 import { EditRow } from '../components/EditControls';
 import { FoldingGroup } from '../components/lists/FoldingGroup';
 import { useAccount } from '../services/account';
-import { call } from '../services/api/client';
 import { save } from '../services/api/hooks';
 import { promptName, showActions } from '../services/feedback/dialogs';
 import { t } from '../services/i18n';
-import { setSession } from '../services/session';
+import { switchOrganization } from '../services/switchOrganization';
 import { leaveOrganization } from '../team/leaveOrganization';
-
-async function switchTo(id: string): Promise<void> {
-  setSession(await call(accountRoutes.switchOrganization, { body: { organization_id: id } }));
-}
 
 export function OrganizationGroup(): ReactElement {
   const { organization, organizations, role } = useAccount();
@@ -30,7 +25,7 @@ export function OrganizationGroup(): ReactElement {
         label: name,
         hint: t(`team.role.${roleThere}`),
         selected: id === organization.id,
-        onPress: () => id !== organization.id && switchTo(id),
+        onPress: () => id !== organization.id && switchOrganization(id),
       })),
     );
   return (

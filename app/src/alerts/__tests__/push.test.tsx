@@ -2,8 +2,9 @@ import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-
 import * as Notifications from 'expo-notifications';
 import { Linking, Platform } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
-import { fakeServer, SESSION } from '../../../testing/fakeServer';
+import { fakeServer, ME, SESSION } from '../../../testing/fakeServer';
 import { FeedbackHost } from '../../components/overlays/FeedbackHost';
+import { AccountContext } from '../../services/account';
 import { deliver } from '../../services/realtime/messages';
 import { setSession } from '../../services/session';
 import { signOut } from '../../services/signOut';
@@ -12,16 +13,6 @@ import { createLocalGateway, LOCAL_TOKEN } from '../push/localGateway';
 import { NotificationPermission } from '../push/NotificationPermission';
 import { PushRelay } from '../push/PushRelay';
 import { createSocketGateway } from '../push/socketGateway';
-
-jest.mock('expo-notifications', () => ({
-  AndroidImportance: { HIGH: 6 },
-  setNotificationHandler: jest.fn(),
-  setNotificationChannelAsync: jest.fn(),
-  getPermissionsAsync: jest.fn(),
-  requestPermissionsAsync: jest.fn(),
-  scheduleNotificationAsync: jest.fn(),
-  addNotificationResponseReceivedListener: jest.fn(() => ({ remove: jest.fn() })),
-}));
 
 const PUSH = {
   title: 'Till is offline',
@@ -32,7 +23,7 @@ const PUSH = {
 const show = (children) =>
   render(
     <PaperProvider theme={lightTheme}>
-      {children}
+      <AccountContext value={ME}>{children}</AccountContext>
       <FeedbackHost />
     </PaperProvider>,
   );
@@ -55,6 +46,7 @@ test('the token is sent on connecting and withdrawn at sign-out, and pushes show
     { line: `DELETE /push-tokens/${LOCAL_TOKEN}`, token: SESSION.access_token },
     { line: 'POST /auth/logout' },
   ]);
+  expect(Notifications.dismissAllNotificationsAsync).toHaveBeenCalled();
 });
 
 test('a push from the socket becomes a local notification, until the gateway is unregistered', async () => {

@@ -14,6 +14,8 @@ export type Notifier = {
   permission: () => Promise<PermissionState>;
   askPermission: () => Promise<unknown>;
   show: (push: Push) => Promise<void>;
+  /** Takes away those still on show. */
+  clear: () => Promise<void>;
   /** Sets what a tap on a notification does. Returns a function that withdraws it. */
   onTap: (handler: (push: Push) => void) => () => void;
 };

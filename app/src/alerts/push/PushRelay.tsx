@@ -3,7 +3,6 @@ import { alertRoutes, type Push } from '@signage/core/alerts/api';
 import * as Device from 'expo-device';
 import { useEffect, useState } from 'react';
 import { Platform } from 'react-native';
-import { openView } from '../../navigation/useNav';
 import { call } from '../../services/api/client';
 import { toast } from '../../services/feedback/toast';
 import { t } from '../../services/i18n';
@@ -13,16 +12,12 @@ import { beforeSignOut } from '../../services/signOut';
 import { notifier } from './notifier';
 import type { PushGateway } from './PushGateway';
 import { createSocketGateway } from './socketGateway';
-
-function openSubject({ screen_id: id, location_id }: Push): void {
-  if (id) openView('ScreenDetail', { id });
-  else openView('Screens', { location_id });
-}
+import { openPush, useOpenPush } from './useOpenPush';
 
 function showInApp(push: Push): void {
   toast.info(`${push.title}\n${push.body}`, {
     label: t('alerts.open'),
-    onPress: () => openSubject(push),
+    onPress: () => openPush(push),
   });
 }
 
@@ -31,6 +26,7 @@ type Props = { gateway?: PushGateway };
 export function PushRelay(props: Props): null {
   const [gateway] = useState(() => props.gateway ?? createSocketGateway());
   useMessage('alerts', () => refreshSoon('alerts'));
+  useOpenPush();
 
   useEffect(() => {
     const token = gateway.register();
@@ -39,9 +35,10 @@ export function PushRelay(props: Props): null {
       call(alertRoutes.addPushToken, { body: { token: await token, platform } });
     const stops = [
       gateway.onReceive(showInApp),
-      notifier.onTap(openSubject),
+      notifier.onTap(openPush),
       // Sent on each connection, so a start without network or a failure mends itself.
       onMessage('ready', () => void announce().catch(() => undefined)),
+      beforeSignOut(notifier.clear),
       beforeSignOut(async () =>
         call(alertRoutes.removePushToken, { params: { token: await token } }),
       ),

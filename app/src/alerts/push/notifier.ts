@@ -1,60 +1,57 @@
 // Local notifications on a phone.
 import type { Push } from '@signage/core/alerts/api';
-import type * as ExpoNotifications from 'expo-notifications';
+import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 import { t } from '../../services/i18n';
 import type { Notifier } from './PushGateway';
 
 const CHANNEL = 'alerts';
 
-async function setUp(): Promise<typeof ExpoNotifications> {
-  // Loaded late, and allowed to fail: it throws on import in Android's Expo Go.
-  // eslint-disable-next-line @typescript-eslint/no-require-imports
-  const system = require('expo-notifications') as typeof ExpoNotifications;
-  system.setNotificationHandler({
-    // While the app is open it shows a toast, so a banner would say it twice.
-    handleNotification: async () => ({
-      shouldShowBanner: false,
-      shouldShowList: true,
-      shouldPlaySound: true,
-      shouldSetBadge: false,
-    }),
-  });
-  if (Platform.OS === 'android') {
-    await system.setNotificationChannelAsync(CHANNEL, {
-      name: t('alerts.title'),
-      importance: system.AndroidImportance.HIGH,
-    });
-  }
-  return system;
-}
+Notifications.setNotificationHandler({
+  // While the app is open it shows a toast, so a banner would say it twice.
+  handleNotification: async () => ({
+    shouldShowBanner: false,
+    shouldShowList: true,
+    shouldPlaySound: true,
+    shouldSetBadge: false,
+  }),
+});
 
-let loading: Promise<typeof ExpoNotifications | null> | undefined;
-const load = (): Promise<typeof ExpoNotifications | null> =>
-  (loading ??= setUp().catch(() => null));
+/** Android asks for permission only once there is a channel. Making it again changes nothing. */
+async function makeChannel(): Promise<void> {
+  if (Platform.OS !== 'android') return;
+  await Notifications.setNotificationChannelAsync(CHANNEL, {
+    name: t('alerts.title'),
+    importance: Notifications.AndroidImportance.HIGH,
+  });
+}
 
 export const notifier: Notifier = {
   async permission() {
-    const answer = await (await load())?.getPermissionsAsync();
-    if (!answer) return 'unavailable';
-    return answer.granted ? 'granted' : answer.canAskAgain ? 'undetermined' : 'denied';
+    const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
+    return granted ? 'granted' : canAskAgain ? 'undetermined' : 'denied';
   },
-  askPermission: async () => (await load())?.requestPermissionsAsync(),
+  async askPermission() {
+    await makeChannel();
+    await Notifications.requestPermissionsAsync();
+  },
   async show(push) {
-    const content = { title: push.title, body: push.body, data: push };
-    await (
-      await load()
-    )?.scheduleNotificationAsync({
-      content,
+    await makeChannel();
+    await Notifications.scheduleNotificationAsync({
+      content: { title: push.title, body: push.body, data: push, sound: true },
       trigger: Platform.OS === 'android' ? { channelId: CHANNEL } : null,
     });
   },
+  clear: () => Notifications.dismissAllNotificationsAsync(),
   onTap(handler) {
-    const subscription = load().then((system) =>
-      system?.addNotificationResponseReceivedListener(({ notification }) =>
-        handler(notification.request.content.data as Push),
-      ),
-    );
-    return () => void subscription.then((listener) => listener?.remove());
+    const take = ({ notification }: Notifications.NotificationResponse): void => {
+      Notifications.clearLastNotificationResponse();
+      handler(notification.request.content.data as Push);
+    };
+    // The tap that started the app came before anything listened.
+    const earlier = Notifications.getLastNotificationResponse();
+    if (earlier) take(earlier);
+    const listener = Notifications.addNotificationResponseReceivedListener(take);
+    return () => listener.remove();
   },
 };

@@ -18,6 +18,7 @@ export const notifier: Notifier = {
       tapHandler?.(push);
     };
   },
+  clear: async () => undefined,
   onTap(handler) {
     tapHandler = handler;
     return () => (tapHandler = undefined);

@@ -2,6 +2,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text, TouchableRipple } from 'react-native-paper';
+import { useSystemBack } from '../../navigation/useSystemBack';
 import { t } from '../../services/i18n';
 import { useEditGuard } from '../../services/useEditGuard';
 import { radius, space, useTheme } from '../../theme';
@@ -21,6 +22,7 @@ type Props = {
 export function SelectionBar({ count, onClear, extend, actions }: Props): ReactElement {
   const { colors } = useTheme();
   const edit = useEditGuard();
+  useSystemBack(onClear);
   const disabled = edit.disabled || count === 0;
   const color = disabled ? colors.onSurfaceDisabled : colors.primary;
   return (

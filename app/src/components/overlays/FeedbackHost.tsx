@@ -5,6 +5,7 @@ import Toast, { type ToastConfig } from 'react-native-toast-message';
 import { create } from 'zustand';
 import { useDialogs } from '../../services/feedback/dialogs';
 import { resumeToast } from '../../services/feedback/toast';
+import { space } from '../../theme';
 import { OpenQuestion } from './OpenQuestion';
 import { ToastBubble } from './ToastBubble';
 
@@ -32,7 +33,7 @@ export function FeedbackHost(): ReactElement | null {
   return (
     <>
       {dialog && <OpenQuestion key={dialog.id} dialog={dialog} />}
-      <Toast config={TOASTS} position="bottom" bottomOffset={insets.bottom + TOAST_OFFSET} />
+      <Toast config={TOASTS} topOffset={insets.top + space.sm} bottomOffset={insets.bottom + TOAST_OFFSET} />
     </>
   );
 }

@@ -1,6 +1,7 @@
 // A panel that rises from the bottom. It is open for as long as it is rendered.
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useInView } from '../../navigation/useInView';
 import { space } from '../../theme';
 import { FeedbackHost } from './FeedbackHost';
 import { Overlay } from './Overlay';
@@ -15,7 +16,9 @@ type Props = {
   children: ReactNode;
 };
 
-export function Sheet({ title, onClose, tall, footer, children }: Props): ReactElement {
+export function Sheet({ title, onClose, tall, footer, children }: Props): ReactElement | null {
+  // A link or a notification can open another view, which the sheet would lie on top of.
+  if (!useInView()) return null;
   return (
     <Overlay label={title} place="bottom" tall={tall} onClose={onClose} above={<FeedbackHost />}>
       <SheetHeader title={title} onClose={onClose} />

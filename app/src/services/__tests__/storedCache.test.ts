@@ -13,6 +13,11 @@ test('keeps the newest queries that Android can read back', () => {
   expect(kept.map(({ queryKey }) => queryKey[0])).toEqual(['new', 'small']);
 });
 
+test('counts bytes, of which a Japanese letter has three', () => {
+  const japanese = { queryKey: ['menu'], state: { data: '麺'.repeat(800_000), dataUpdatedAt: 1 } };
+  expect(stored(japanese)).toEqual([]);
+});
+
 test('keeps a list whose last refresh failed', () => {
   expect(stored(query('screens', 1, 3, 'error'))[0].state).toMatchObject({
     status: 'success',

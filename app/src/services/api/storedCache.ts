@@ -8,7 +8,7 @@ import type {
 import Constants from 'expo-constants';
 
 const PREFIX = 'cache:';
-/** In characters. Android cannot read back a stored value of more than 2 MB. */
+/** In bytes. Android cannot read back a stored value of more than 2 MB. */
 const BUDGET = 1_500_000;
 
 /** Keeps the newest queries that fit, each as it last loaded well. */
@@ -23,8 +23,9 @@ export function serializeCache({ clientState, timestamp, buster }: PersistedClie
       }),
     )
     .filter((json) => {
-      if (json.length > room) return false;
-      room -= json.length;
+      const bytes = new TextEncoder().encode(json).length;
+      if (bytes > room) return false;
+      room -= bytes;
       return true;
     });
   // Joined as text, since stringifying a thousand screens twice makes scrolling stutter.

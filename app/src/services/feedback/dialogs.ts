@@ -1,4 +1,5 @@
 // Questions, callable from anywhere. `FeedbackHost` shows them one at a time.
+import { Keyboard } from 'react-native';
 import type { z } from 'zod';
 import { create } from 'zustand';
 
@@ -48,6 +49,8 @@ export const useDialogs = create<{ queue: OpenDialog[] }>(() => ({ queue: [] }))
 let lastId = 0;
 
 function ask(question: Question): Promise<boolean> {
+  // On a phone a question is drawn within the view, where an open keyboard would cover it.
+  if (Keyboard.isVisible()) Keyboard.dismiss();
   return new Promise((resolve) => {
     const id = ++lastId;
     const close = (accepted: boolean): void => {

@@ -1,5 +1,5 @@
 // Short messages, callable from anywhere.
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, Keyboard } from 'react-native';
 import Toast, { type ToastShowParams } from 'react-native-toast-message';
 import { messageOf } from '../api/ApiError';
 
@@ -10,7 +10,9 @@ let current: { params: ToastShowParams; until: number } | undefined;
 /** Shows the toast for the time it has left: when a sheet opens over it, or closes under it. */
 export function resumeToast(): void {
   const visibilityTime = (current?.until ?? 0) - Date.now();
-  if (visibilityTime > 0) Toast.show({ ...current?.params, visibilityTime });
+  // The library lifts a toast over the keyboard only on iOS.
+  const position = Keyboard.isVisible() ? 'top' : 'bottom';
+  if (visibilityTime > 0) Toast.show({ ...current?.params, visibilityTime, position });
 }
 
 function show(type: 'success' | 'info' | 'error', text: string, action?: ToastAction): void {
