@@ -27,9 +27,9 @@ if (Platform.OS === 'ios') {
   test('allows plain HTTP to the private names that Sign in gives it to', () => {
     const { NSAllowsLocalNetworking, NSExceptionDomains } = ios.infoPlist.NSAppTransportSecurity;
     expect(NSAllowsLocalNetworking).toBe(true);
-    expect(Object.keys(NSExceptionDomains).map((name) => serverAddress.parse(`tv.${name}`))).toEqual(
-      ['http://tv.lan', 'http://tv.internal', 'http://tv.home.arpa'],
-    );
+    expect(
+      Object.keys(NSExceptionDomains).map((name) => serverAddress.parse(`tv.${name}`)),
+    ).toEqual(['http://tv.lan', 'http://tv.internal', 'http://tv.home.arpa']);
   });
 } else {
   const { manifest } = android.manifest;

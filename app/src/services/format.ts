@@ -1,6 +1,7 @@
 // Times, lengths and sizes as people read them.
+import { FORMER_NAMES } from '@signage/core/schedules/wallClock';
 import humanizeDuration from 'humanize-duration';
-import { DateTime, Settings } from 'luxon';
+import { DateTime, IANAZone, Settings } from 'luxon';
 import { t } from './i18n';
 
 type Instant = string | number;
@@ -45,10 +46,12 @@ export function formatDate(date: string): string {
 
 /** The time in a zone, with the date unless it is today, and the zone if the phone's differs. */
 export function formatMoment(at: Instant, zone = phoneZone()): string {
-  const time = DateTime.fromMillis(toMs(at), { zone });
+  // A phone's zones are as old as its system.
+  const known = IANAZone.create(zone).isValid ? zone : (FORMER_NAMES[zone] ?? 'UTC');
+  const time = DateTime.fromMillis(toMs(at), { zone: known });
   return time.toLocaleString({
     ...DateTime.TIME_SIMPLE,
-    ...(!time.hasSame(DateTime.now().setZone(zone), 'day') && { month: 'short', day: 'numeric' }),
+    ...(!time.hasSame(DateTime.now().setZone(known), 'day') && { month: 'short', day: 'numeric' }),
     ...(time.offset !== time.toLocal().offset && { timeZoneName: 'short' }),
   });
 }

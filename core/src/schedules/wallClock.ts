@@ -3,7 +3,7 @@
 import { DAY_MS, MINUTE_MS, dateOf, dayOf, minuteOf, timeOf } from './calendar';
 
 /** What a browser whose zone data predates these names calls the same clock. */
-const FORMER_NAMES: Record<string, string> = {
+export const FORMER_NAMES: Record<string, string> = {
   'America/Ciudad_Juarez': 'America/Denver',
   'America/Coyhaique': 'America/Punta_Arenas',
   'America/Nuuk': 'America/Godthab',

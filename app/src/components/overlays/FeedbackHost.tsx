@@ -33,7 +33,11 @@ export function FeedbackHost(): ReactElement | null {
   return (
     <>
       {dialog && <OpenQuestion key={dialog.id} dialog={dialog} />}
-      <Toast config={TOASTS} topOffset={insets.top + space.sm} bottomOffset={insets.bottom + TOAST_OFFSET} />
+      <Toast
+        config={TOASTS}
+        topOffset={insets.top + space.sm}
+        bottomOffset={insets.bottom + TOAST_OFFSET}
+      />
     </>
   );
 }

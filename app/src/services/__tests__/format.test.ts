@@ -1,5 +1,6 @@
 import { Settings } from 'luxon';
 import { formatAgo, formatBytes, formatMoment } from '../format';
+import { t } from '../i18n';
 
 const NOW = Date.parse('2027-02-14T12:00:00Z');
 
@@ -11,6 +12,24 @@ test('a time is the location’s, with its zone only where the phone’s differs
   expect(formatMoment(NOW, 'Europe/Lisbon')).toBe('12:00');
   expect(formatMoment(NOW, 'Asia/Tokyo')).toBe('21:00 GMT+9');
   expect(formatMoment('2027-02-12T12:00:00Z')).toBe('12 Feb, 12:00');
+});
+
+test('a zone that an old phone lacks is read by its former name', () => {
+  const { DateTimeFormat } = Intl;
+  const old = jest.spyOn(Intl, 'DateTimeFormat').mockImplementation((locale, options) => {
+    if (options?.timeZone === 'Europe/Kyiv') throw new RangeError('Invalid timezone name!');
+    return new DateTimeFormat(locale, options);
+  });
+  expect(formatMoment(NOW, 'Europe/Kyiv')).toBe('14:00 EET');
+  old.mockRestore();
+});
+
+test('plurals and thousands need no more of Intl than Hermes has', () => {
+  expect(Intl.PluralRules).toBeUndefined();
+  expect([1, 1000].map((count) => t('screens.count', { count }))).toEqual([
+    '1 screen',
+    '1,000 screens',
+  ]);
 });
 
 test('an age is never negative, whatever the phone’s clock says', () => {

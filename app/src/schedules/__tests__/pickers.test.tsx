@@ -1,0 +1,49 @@
+// The real date and time pickers, whose calendar has other code on phones than on the web.
+import { fireEvent, render, screen } from '@testing-library/react-native';
+import { Modal } from 'react-native';
+import { PaperProvider } from 'react-native-paper';
+import { lightTheme } from '../../theme';
+import { DateField } from '../fields/DateField';
+import { TimeField } from '../fields/TimeField';
+
+const onChange = jest.fn();
+
+function open(field) {
+  render(<PaperProvider theme={lightTheme}>{field}</PaperProvider>);
+  fireEvent.press(screen.getByRole('button'));
+  // The calendar draws once it knows its size.
+  const layout = { x: 0, y: 0, width: 390, height: 600 };
+  for (const view of screen.UNSAFE_root.findAll((node) => node.type === 'View'))
+    if (view.props.onLayout) fireEvent(view, 'layout', { nativeEvent: { layout } });
+}
+
+beforeEach(() => {
+  jest.useFakeTimers();
+  onChange.mockClear();
+});
+
+test('a tapped day is that date, also where the clocks change on it', () => {
+  open(<DateField label="From" value="2027-03-01" onChange={onChange} />);
+  fireEvent.press(screen.getByTestId('react-native-paper-dates-day-2027-2-28'));
+  expect(onChange.mock.calls).toEqual([['2027-03-28']]);
+  expect(screen.UNSAFE_queryByType(Modal)).toBeNull();
+});
+
+test('a typed midnight ends a window as 24:00', () => {
+  open(<TimeField ends label="Until" value="17:30" onChange={onChange} />);
+  fireEvent.press(screen.getByLabelText('toggle keyboard'));
+  fireEvent.changeText(screen.getByDisplayValue('17'), '0');
+  fireEvent.changeText(screen.getByDisplayValue('30'), '0');
+  fireEvent.press(screen.getByText('OK'));
+  expect(onChange.mock.calls).toEqual([['24:00']]);
+});
+
+test.each([
+  ['date', <DateField label="From" value="2027-03-01" onChange={onChange} />],
+  ['time', <TimeField label="Until" value="17:30" onChange={onChange} />],
+])('the system closes the %s picker with nothing changed', (_, field) => {
+  open(field);
+  fireEvent(screen.UNSAFE_getByType(Modal), 'requestClose');
+  expect(screen.UNSAFE_queryByType(Modal)).toBeNull();
+  expect(onChange).not.toHaveBeenCalled();
+});
