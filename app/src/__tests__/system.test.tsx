@@ -23,7 +23,10 @@ const LISTS = Object.fromEntries(
   ]),
 );
 
-const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }, SLOW));
+const press = async (name) => {
+  const button = await screen.findByRole('button', { name }, SLOW);
+  await act(async () => fireEvent.press(button));
+};
 const type = async (label, text) => {
   const field = await screen.findByLabelText(label, {}, SLOW);
   await act(async () => fireEvent.changeText(field, text));
@@ -56,10 +59,10 @@ describe('Back', () => {
     await isOn('Team');
   });
 
-  testOnAndroid('asks before leaving a form, and leaves the app only from a tab', async () => {
+  testOnAndroid('asks before leaving a form that a link opened, for its tab', async () => {
     const exit = jest.spyOn(BackHandler, 'exitApp').mockImplementation();
     await startApp('signage://locations/edit', LISTS);
-    await type('Name', 'High Street');
+    await type('Location name', 'High Street');
     await pressBack();
     await pressBack();
     expect(screen.queryByText(QUESTION)).toBeNull();
@@ -88,7 +91,7 @@ describe('the keyboard', () => {
   test('lifts a form’s button, and gives way to a question', async () => {
     const dismiss = jest.spyOn(Keyboard, 'dismiss');
     await startApp('signage://locations/edit', LISTS);
-    await type('Name', 'High Street');
+    await type('Location name', 'High Street');
     const [page] = screen.UNSAFE_getAllByType(KeyboardAvoidingView).at(-1).children;
     const layout = { x: 0, y: 0, width: 390, height: 742 };
     await act(() => page.props.onLayout({ persist: jest.fn(), nativeEvent: { layout } }));
@@ -108,7 +111,7 @@ describe('the keyboard', () => {
   });
 });
 
-test('views, tabs and sheets keep clear of the notch and the home bar', async () => {
+test('views and sheets keep clear of the notch and the home bar', async () => {
   useSafeAreaInsets.mockReturnValue({ top: 59, bottom: 34, left: 0, right: 0 });
   await typeInSheet();
   expect(screen.UNSAFE_getAllByType(SafeAreaView).at(-1).props.edges).toContain('top');
@@ -124,4 +127,6 @@ test('a link puts an open sheet aside, with what was typed, until its view is ba
   await followLink('signage://screens');
   await isOn('Screens');
   expect(screen.queryByLabelText('Email', { includeHiddenElements: true })).toBeNull();
+  await act(async () => fireEvent.press(screen.getByRole('tab', { name: 'More' })));
+  expect(screen.getByLabelText('Email').props.value).toBe('cook@example.com');
 });

@@ -14,7 +14,7 @@ function open(field) {
   // The calendar draws once it knows its size.
   const layout = { x: 0, y: 0, width: 390, height: 600 };
   for (const view of screen.UNSAFE_root.findAll((node) => node.type === 'View'))
-    if (view.props.onLayout) fireEvent(view, 'layout', { nativeEvent: { layout } });
+    if (view.props.onLayout) fireEvent(view, 'layout', { persist: jest.fn(), nativeEvent: { layout } });
 }
 
 beforeEach(() => {
