@@ -14,7 +14,8 @@ function open(field) {
   // The calendar draws once it knows its size.
   const layout = { x: 0, y: 0, width: 390, height: 600 };
   for (const view of screen.UNSAFE_root.findAll((node) => node.type === 'View'))
-    if (view.props.onLayout) fireEvent(view, 'layout', { persist: jest.fn(), nativeEvent: { layout } });
+    if (view.props.onLayout)
+      fireEvent(view, 'layout', { persist: jest.fn(), nativeEvent: { layout } });
 }
 
 beforeEach(() => {
@@ -22,7 +23,7 @@ beforeEach(() => {
   onChange.mockClear();
 });
 
-test('a tapped day is that date, also where the clocks change on it', () => {
+test('a tapped day is that date', () => {
   open(<DateField label="From" value="2027-03-01" onChange={onChange} />);
   fireEvent.press(screen.getByTestId('react-native-paper-dates-day-2027-2-28'));
   expect(onChange.mock.calls).toEqual([['2027-03-28']]);
@@ -32,6 +33,7 @@ test('a tapped day is that date, also where the clocks change on it', () => {
 test('a typed midnight ends a window as 24:00', () => {
   open(<TimeField ends label="Until" value="17:30" onChange={onChange} />);
   fireEvent.press(screen.getByLabelText('toggle keyboard'));
+  expect(screen.getByText('Hour')).toBeTruthy();
   fireEvent.changeText(screen.getByDisplayValue('17'), '0');
   fireEvent.changeText(screen.getByDisplayValue('30'), '0');
   fireEvent.press(screen.getByText('OK'));

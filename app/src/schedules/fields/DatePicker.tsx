@@ -1,10 +1,8 @@
 // Picks a calendar date. It is open for as long as it is rendered.
 import { DateTime } from 'luxon';
 import type { ReactElement } from 'react';
-import { DatePickerModal, enGB, registerTranslation } from 'react-native-paper-dates';
-
-const LOCALE = 'en-GB';
-registerTranslation(LOCALE, enGB);
+import { DatePickerModal } from 'react-native-paper-dates';
+import { PICKER_LOCALE } from './pickerLocale';
 
 type Props = {
   label: string;
@@ -24,7 +22,7 @@ export function DatePicker({ label, value, onPick, onClose }: Props): ReactEleme
     <DatePickerModal
       visible
       mode="single"
-      locale={LOCALE}
+      locale={PICKER_LOCALE}
       label={label}
       startWeekOnMonday
       startYear={2000}

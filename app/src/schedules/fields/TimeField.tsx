@@ -4,6 +4,7 @@ import { useState, type ComponentProps, type ReactElement } from 'react';
 import { TimePickerModal } from 'react-native-paper-dates';
 import { ChoiceField } from '../../components/forms/ChoiceField';
 import { t } from '../../services/i18n';
+import { PICKER_LOCALE } from './pickerLocale';
 
 type Props = Omit<ComponentProps<typeof ChoiceField>, 'value' | 'onPress'> & {
   value: string;
@@ -22,6 +23,7 @@ export function TimeField({ value, onChange, ends, ...field }: Props): ReactElem
         <TimePickerModal
           visible
           use24HourClock
+          locale={PICKER_LOCALE}
           label={field.label}
           cancelLabel={t('common.action.cancel')}
           confirmLabel={t('common.action.ok')}
