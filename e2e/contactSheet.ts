@@ -4,6 +4,7 @@ import { fileURLToPath } from 'node:url';
 import { catalogue } from '@signage/content-apps/catalogue';
 import { openRenderer } from './contentApps/renderer';
 import { startSamples } from './contentApps/samples';
+import { LAUNCH_OPTIONS } from './support/chromium';
 
 const PICTURE = fileURLToPath(new URL('../docs/images/content-apps.jpg', import.meta.url));
 const SCREENS = [
@@ -16,7 +17,7 @@ const STYLE = `<style>
   img { height: 243px; margin: 0 6px 4px 0; border-radius: 6px }
 </style>`;
 
-const { page, play, close } = await openRenderer({ executablePath: process.env.CHROMIUM_PATH });
+const { page, play, close } = await openRenderer(LAUNCH_OPTIONS);
 const samples = await startSamples();
 try {
   const figures = [];
