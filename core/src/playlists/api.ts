@@ -19,7 +19,13 @@ export const playlistInput = z.strictObject({
   items: items.default([]),
 });
 
-const heading = z.object({ id, name: z.string(), version: z.int(), updated_at: instant });
+const heading = z.object({
+  id,
+  org_id: id,
+  name: z.string(),
+  version: z.int(),
+  updated_at: instant,
+});
 
 export const playlist = heading.extend({ transition, items: z.array(playlistItem) });
 export type Playlist = z.infer<typeof playlist>;

@@ -34,6 +34,7 @@ export const itemInput = z
     end_date: date.nullable().default(null),
     /** Ignored, so that a fetched item can be sent back: the array's order decides. */
     position: z.int().optional(),
+    playlist_id: z.string().optional(),
   })
   .refine((item) => !item.start_date || !item.end_date || item.start_date <= item.end_date, {
     path: ['end_date'],
@@ -43,6 +44,7 @@ export type ItemInput = z.output<typeof itemInput>;
 
 export const playlistItem = z.object({
   id,
+  playlist_id: id,
   position: z.int(),
   item_type: itemType,
   item_id: id,

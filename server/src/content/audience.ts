@@ -1,45 +1,112 @@
 // Which screens have a playlist or layout in their manifest.
-import type { SQL } from 'drizzle-orm';
-import { sql } from 'drizzle-orm';
+import type { Placeholder, SQL } from 'drizzle-orm';
+import { and, count, eq, or, sql } from 'drizzle-orm';
+import { among, amongFew } from '../platform/database/among';
+import { statement, type Db } from '../platform/database/db';
 import { scheduleRules as rules, takeovers } from '../schedules/tables';
 import { screens } from '../screens/tables';
 
-const DAY_MS = 86_400_000;
+const instantOf = (now: number | Placeholder): SQL => sql`to_timestamp(${now}::float8 / 1000)`;
 
 /** Rules that can still play. Three days cover every time zone and a window past midnight. */
-export function ruleIsLive(now: number): SQL {
-  const earliest = new Date(now - 3 * DAY_MS).toISOString().slice(0, 10);
+export function ruleIsLive(now: number | Placeholder): SQL {
+  const earliest = sql`(${instantOf(now)} at time zone 'UTC')::date - 3`;
   return sql`(not ${rules.paused} and (${rules.end_date} is null or ${rules.end_date} >= ${earliest}))`;
 }
 
-export function takeoverIsLive(now: number): SQL {
-  return sql`(${takeovers.ends_at} is null or ${takeovers.ends_at} > ${new Date(now).toISOString()})`;
+export function takeoverIsLive(now: number | Placeholder): SQL {
+  return sql`(${takeovers.ends_at} is null or ${takeovers.ends_at} > ${instantOf(now)})`;
 }
 
-/** A subquery of distinct `(content_id, screen_id)` pairs. */
-export function audienceOf(orgId: string, programmeIds: string[], now: number): SQL {
-  return sql`(
-    with wanted as (select unnest(${sql.param(programmeIds)}::uuid[]) as id),
-    r as (
-      select distinct content_id, screen_id, location_id, tag_id from ${rules}
-      where org_id = ${orgId} and content_id in (table wanted) and ${ruleIsLive(now)}
-    ),
-    t as (
-      select * from ${takeovers}
-      where org_id = ${orgId} and content_id in (table wanted) and ${takeoverIsLive(now)}
-    ),
-    s as not materialized (select * from ${screens} where org_id = ${orgId})
-    select assigned_id as content_id, id as screen_id from s where assigned_id in (table wanted)
-    union select content_id, screen_id from r where screen_id is not null
-    union select content_id, s.id from r join s using (location_id)
-    union select content_id, s.id from r join s on r.tag_id is not null and r.tag_id = any(s.tag_ids)
-    union select content_id, s.id from r join s on num_nonnulls(r.screen_id, r.location_id, r.tag_id) = 0
-    union select content_id, s.id from t join s
-      on t.all_screens or s.id = any(t.screen_ids) or s.location_id = any(t.location_ids)
-  )`;
+/** A programme is scheduled on the screen, location or tag with this id, or on every screen. */
+type Booking = { content_id: string; kind: 'screen' | 'location' | 'tag' | 'all'; target: string };
+
+// Read apart from the screens, since one query for both takes longer to plan than to run.
+const bookingsOf = statement((db) => {
+  const now = sql.placeholder('now');
+  const wanted = sql`org_id = ${sql.placeholder('orgId')} and ${amongFew(sql`content_id`, sql.placeholder('ids'))}`;
+  return db.select({
+    content_id: sql<string>`content_id`,
+    kind: sql<Booking['kind']>`kind`,
+    target: sql<string>`target`,
+  }).from(sql`(
+      select content_id, coalesce(screen_id, location_id, tag_id) as target,
+        case when screen_id is not null then 'screen' when location_id is not null then 'location'
+          when tag_id is not null then 'tag' else 'all' end as kind
+      from ${rules} where ${wanted} and ${ruleIsLive(now)}
+      union
+      select content_id, target, case when all_screens then 'all'
+        when target = any(location_ids) then 'location' else 'screen' end
+      from ${takeovers} left join unnest(screen_ids || location_ids) target on true
+      where ${wanted} and ${takeoverIsLive(now)}
+    ) bookings`);
+});
+
+/** A condition on `screens`. The caller adds the organisation. */
+export async function playsAnyOf(
+  db: Db,
+  orgId: string,
+  ids: string[],
+  now: number,
+): Promise<SQL | undefined> {
+  const bookings = await bookingsOf(db, { orgId, ids, now });
+  if (bookings.some(({ kind }) => kind === 'all')) return undefined;
+  const meets = (kind: Booking['kind'], condition: (targets: string[]) => SQL): SQL | undefined => {
+    const targets = bookings.flatMap((booking) => (booking.kind === kind ? booking.target : []));
+    return targets.length > 0 ? condition(targets) : undefined;
+  };
+  return or(
+    amongFew(screens.assigned_id, ids),
+    meets('screen', (targets) => among(screens.id, targets)),
+    meets('location', (targets) => among(screens.location_id, targets)),
+    meets('tag', (targets) => sql`${screens.tag_ids} && ${sql.param(targets)}::uuid[]`),
+  );
 }
 
-/** A condition on `screens`. */
-export function playsAnyOf(orgId: string, programmeIds: string[], now: number): SQL {
-  return sql`${screens.id} in (select screen_id from ${audienceOf(orgId, programmeIds, now)} audience)`;
+const countAssigned = statement((db) =>
+  db
+    .select({ id: screens.assigned_id, screens: count() })
+    .from(screens)
+    .where(eq(screens.org_id, sql.placeholder('orgId')))
+    .groupBy(screens.assigned_id),
+);
+
+/** Screens that a booking reaches, and that do not also have its programme assigned. */
+async function countBooked(db: Db, orgId: string, bookings: Booking[]) {
+  if (bookings.length === 0) return [];
+  const through = (kind: Booking['kind'], meets: SQL): SQL => sql`
+    select content_id, ${screens.id} from booking join ${screens} on kind = ${kind} and ${meets}
+    where ${and(eq(screens.org_id, orgId), sql`assigned_id is distinct from content_id`)}`;
+  const { rows } = await db.execute<{ id: string; screens: number }>(sql`
+    with booking as (
+      select * from json_to_recordset(${JSON.stringify(bookings)})
+        as b(content_id uuid, kind text, target uuid))
+    select content_id as id, count(*)::int as screens from (
+      ${through('screen', sql`target = ${screens.id}`)}
+      union ${through('location', sql`target = location_id`)}
+      union ${through('tag', sql`target = any(tag_ids)`)}
+    ) reached group by content_id`);
+  return rows;
+}
+
+/** How many screens each of these programmes has. */
+export async function audienceSizes(
+  db: Db,
+  orgId: string,
+  ids: string[],
+  now: number,
+): Promise<Map<string, number>> {
+  const [assigned, bookings] = await Promise.all([
+    countAssigned(db, { orgId }),
+    bookingsOf(db, { orgId, ids, now }),
+  ]);
+  const everywhere = new Set(bookings.flatMap((b) => (b.kind === 'all' ? b.content_id : [])));
+  const partial = bookings.filter(({ content_id }) => !everywhere.has(content_id));
+  const sizes = new Map(ids.map((id) => [id, 0]));
+  for (const { id, screens: size } of [...assigned, ...(await countBooked(db, orgId, partial))]) {
+    if (id && sizes.has(id)) sizes.set(id, (sizes.get(id) ?? 0) + size);
+  }
+  const total = assigned.reduce((sum, group) => sum + group.screens, 0);
+  for (const id of everywhere) sizes.set(id, total);
+  return sizes;
 }

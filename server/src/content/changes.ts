@@ -41,5 +41,6 @@ export async function tellAudience(
   orgId: string,
   programmeIds: string[],
 ): Promise<void> {
-  await touchScreens(services, tx, orgId, playsAnyOf(orgId, programmeIds, services.clock.now()));
+  const audience = await playsAnyOf(tx, orgId, programmeIds, services.clock.now());
+  await touchScreens(services, tx, orgId, audience);
 }

@@ -1,5 +1,4 @@
-import { sql } from 'drizzle-orm';
-import type { Db, Tx } from '../platform/database/db';
+import { rawQuery, type Db, type Tx } from '../platform/database/db';
 
 /**
  * Lets one transaction at a time change what an organisation's screens play. Without it, a pointer
@@ -7,16 +6,17 @@ import type { Db, Tx } from '../platform/database/db';
  * Take it before any row lock.
  */
 export async function lockContent(tx: Tx, orgId: string): Promise<void> {
-  await tx.execute(sql`select pg_advisory_xact_lock(hashtextextended(${orgId}, 0))`);
+  await rawQuery(tx, 'select pg_advisory_xact_lock(hashtextextended($1, 0))', [orgId]);
 }
 
+/** The database holds back the queries of `work` until the lock is won, which saves a round trip. */
 export function withContentLock<T>(
   db: Db,
   orgId: string,
   work: (tx: Tx) => Promise<T>,
 ): Promise<T> {
   return db.transaction(async (tx) => {
-    await lockContent(tx, orgId);
-    return work(tx);
+    const [, result] = await Promise.all([lockContent(tx, orgId), work(tx)]);
+    return result;
   });
 }

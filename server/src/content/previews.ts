@@ -11,7 +11,7 @@ import { fileUrl } from '../media/urls';
 import type { Db } from '../platform/database/db';
 import { notFound } from '../platform/errors';
 import type { Services } from '../platform/services';
-import { completeItems } from '../playlists/items';
+import { fromStored, toStored } from '../playlists/items';
 import { compileAlone, compilePlaylist, itemContent, layoutContent } from './compile';
 import { idsOf } from './holders';
 import { loadLibrary } from './library';
@@ -27,7 +27,7 @@ async function compileSource(
 ): Promise<Programme | undefined> {
   const draft = { id: randomUUID(), name: '' };
   if ('playlist' in source) {
-    const items = await completeItems(db, orgId, source.playlist.items);
+    const items = fromStored(draft.id, await toStored(db, orgId, source.playlist.items));
     const library = await loadLibrary(
       db,
       orgId,

@@ -14,7 +14,8 @@ type Known = Pick<
 /** Equal for two heartbeats when the second brings no news. Null when one always does. */
 export function signatureOf(beat: Heartbeat): string | null {
   if (beat.errors.length > 0 || beat.download) return null;
-  const { attention_reason } = judgeHeartbeat({ ...beat, behind_ms: 0 });
+  const { cache_ok, storage_free_mb, errors } = beat;
+  const { attention_reason } = judgeHeartbeat({ cache_ok, storage_free_mb, errors, behind_ms: 0 });
   const { manifest_version, resolution, orientation, player_version } = beat;
   return [attention_reason, manifest_version, resolution, orientation, player_version].join('\n');
 }

@@ -9,7 +9,7 @@ import type { Feature } from '../platform/feature';
 import { screens } from '../screens/tables';
 import { listPlaylists } from './summaries';
 import { playlistVersions as versions, playlists } from './tables';
-import { currentVersions, versionColumns } from './versions';
+import { currentVersions, earlierVersion } from './versions';
 
 export function mountReading({ services, mount }: Feature): void {
   const { db, clock } = services;
@@ -29,10 +29,11 @@ export function mountReading({ services, mount }: Feature): void {
 
   mount(routes.get, async ({ caller: { orgId }, params: { id } }) => {
     const playlist = found(await currentVersions(db, orgId, [id]), 'Playlist');
+    const audience = await playsAnyOf(db, orgId, [id], clock.now());
     const shapes = await db
       .select({ orientation: screens.orientation, screens: count() })
       .from(screens)
-      .where(playsAnyOf(orgId, [id], clock.now()))
+      .where(and(eq(screens.org_id, orgId), audience))
       .groupBy(screens.orientation);
     const counts = { landscape: 0, portrait: 0 };
     for (const shape of shapes) counts[shape.orientation] = shape.screens;
@@ -52,12 +53,7 @@ export function mountReading({ services, mount }: Feature): void {
     return { items, next_cursor: null };
   });
 
-  mount(routes.version, async ({ caller: { orgId }, params }) => {
-    const rows = await db
-      .select(versionColumns)
-      .from(versions)
-      .innerJoin(playlists, versionsOf(orgId, params.id))
-      .where(eq(versions.version, params.version));
-    return withCards(orgId, found(rows, 'Version'));
-  });
+  mount(routes.version, async ({ caller: { orgId }, params }) =>
+    withCards(orgId, await earlierVersion(db, orgId, params)),
+  );
 }

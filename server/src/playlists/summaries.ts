@@ -2,9 +2,9 @@
 import type { Page } from '@signage/core/api/page';
 import type { PlaylistSummary } from '@signage/core/playlists/api';
 import { slotSeconds } from '@signage/core/playlists/items';
-import { and, eq, sql } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import { LRUCache } from 'lru-cache';
-import { audienceOf } from '../content/audience';
+import { audienceSizes } from '../content/audience';
 import { cardsOf } from '../content/cards';
 import { assets } from '../media/tables';
 import { among } from '../platform/database/among';
@@ -50,22 +50,6 @@ async function digest(services: Services, orgId: string, rows: Row[]): Promise<D
   return [...keys.values()].map((key) => cache.get(key) ?? EMPTY);
 }
 
-async function screenCounts(
-  { db, clock }: Services,
-  orgId: string,
-  rows: Row[],
-): Promise<Map<string, number>> {
-  const audience = audienceOf(
-    orgId,
-    rows.map(({ id }) => id),
-    clock.now(),
-  );
-  const counts = await db.execute<{ content_id: string; screens: number }>(
-    sql`select content_id, count(*)::int as screens from ${audience} audience group by content_id`,
-  );
-  return new Map(counts.rows.map((row) => [row.content_id, row.screens]));
-}
-
 export async function listPlaylists(
   services: Services,
   orgId: string,
@@ -88,7 +72,12 @@ export async function listPlaylists(
     digests.flatMap(({ coverIds }) => coverIds),
   );
   const cardById = new Map(cards.map((card) => [card.id, card]));
-  const counts = await screenCounts(services, orgId, page.items);
+  const counts = await audienceSizes(
+    services.db,
+    orgId,
+    page.items.map(({ id }) => id),
+    services.clock.now(),
+  );
   const items = page.items.map((row, index) => {
     const { coverIds, ...totals } = digests[index] ?? EMPTY;
     const cover = coverIds.flatMap((id) => cardById.get(id) ?? []);

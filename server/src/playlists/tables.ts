@@ -3,6 +3,12 @@ import { index, integer, json, pgTable, primaryKey, text, uuid } from 'drizzle-o
 import { owned, users } from '../accounts/tables';
 import { folded, instant } from '../platform/database/columns';
 
+type Essentials = Pick<PlaylistItem, 'id' | 'item_type' | 'item_id' | 'duration_s'>;
+
+/** Settings at their defaults are left out, which nearly halves what a save writes. */
+export type StoredItem = Essentials &
+  Partial<Pick<PlaylistItem, 'fit' | 'sound' | 'start_date' | 'end_date'>>;
+
 export const playlists = pgTable(
   'playlists',
   {
@@ -29,7 +35,7 @@ export const playlistVersions = pgTable(
     version: integer().notNull(),
     name: text().notNull(),
     transition: text({ enum: ['cut', 'fade'] }).notNull(),
-    items: json().$type<PlaylistItem[]>().notNull(),
+    items: json().$type<StoredItem[]>().notNull(),
     saved_by: uuid().references(() => users.id, { onDelete: 'set null' }),
     saved_at: instant().notNull(),
   },

@@ -5,40 +5,65 @@ import type { Transition } from '@signage/core/content/refs';
 import type { Playlist } from '@signage/core/playlists/api';
 import { KEPT_VERSIONS } from '@signage/core/playlists/api';
 import type { ItemInput } from '@signage/core/playlists/items';
-import { and, eq, lte, sql } from 'drizzle-orm';
+import { and, eq, sql, type SQL } from 'drizzle-orm';
 import { tellAudience } from '../content/changes';
 import { recordUses } from '../content/holders';
-import { among } from '../platform/database/among';
-import type { Db, Tx } from '../platform/database/db';
+import { amongFew } from '../platform/database/among';
+import { rawQuery, statement, type Db, type Tx } from '../platform/database/db';
 import { conflict, found } from '../platform/errors';
 import type { Services } from '../platform/services';
-import { completeItems } from './items';
-import { playlistVersions as versions, playlists } from './tables';
+import { fromStored, toStored } from './items';
+import { playlistVersions as versions, playlists, type StoredItem } from './tables';
 
 /** `userId` is null when a deletion elsewhere makes the version. */
 export type Author = { orgId: string; userId: string | null };
 
 type Draft = { name: string; transition?: Transition; items: ItemInput[] };
 
-export const versionColumns = {
-  id: playlists.id,
-  name: versions.name,
-  version: versions.version,
-  transition: versions.transition,
-  items: versions.items,
-  updated_at: versions.saved_at,
-};
+const selectVersions = (db: Db, which: SQL | undefined) =>
+  db
+    .select({
+      id: playlists.id,
+      org_id: playlists.org_id,
+      name: versions.name,
+      version: versions.version,
+      transition: versions.transition,
+      items: versions.items,
+      updated_at: versions.saved_at,
+    })
+    .from(playlists)
+    .innerJoin(versions, eq(versions.playlist_id, playlists.id))
+    .where(and(eq(playlists.org_id, sql.placeholder('orgId')), which));
+
+const selectCurrent = statement((db) =>
+  selectVersions(
+    db,
+    and(amongFew(playlists.id, sql.placeholder('ids')), eq(versions.version, playlists.version)),
+  ),
+);
+
+const selectEarlier = statement((db) =>
+  selectVersions(
+    db,
+    and(eq(playlists.id, sql.placeholder('id')), eq(versions.version, sql.placeholder('version'))),
+  ),
+);
+
+const whole = (row: Omit<Playlist, 'items'> & { items: StoredItem[] }): Playlist => ({
+  ...row,
+  items: fromStored(row.id, row.items),
+});
 
 export async function currentVersions(db: Db, orgId: string, ids: string[]): Promise<Playlist[]> {
-  if (ids.length === 0) return [];
-  return db
-    .select(versionColumns)
-    .from(playlists)
-    .innerJoin(
-      versions,
-      and(eq(versions.playlist_id, playlists.id), eq(versions.version, playlists.version)),
-    )
-    .where(and(eq(playlists.org_id, orgId), among(playlists.id, ids)));
+  return ids.length === 0 ? [] : (await selectCurrent(db, { orgId, ids })).map(whole);
+}
+
+export async function earlierVersion(
+  db: Db,
+  orgId: string,
+  which: { id: string; version: number },
+): Promise<Playlist> {
+  return whole(found(await selectEarlier(db, { orgId, ...which }), 'Version'));
 }
 
 /** The caller holds `lockContent`. */
@@ -62,6 +87,20 @@ export async function createPlaylist(
   return saveVersion(services, tx, author, { ...draft, id, version: 0 });
 }
 
+const ADD_VERSION = `
+  with saved as (
+    update playlists set name = $4, folded_name = $5, transition = coalesce($6, transition),
+      version = version + 1, revision = revision + 1, updated_at = $7
+    where org_id = $1 and id = $2 and version = $3
+    returning id, version, name, transition, updated_at
+  ), pruned as (
+    delete from playlist_versions
+    where playlist_id = (select id from saved) and version = $3 + 1 - ${KEPT_VERSIONS}
+  )
+  insert into playlist_versions (playlist_id, version, name, transition, saved_at, saved_by, items)
+  select *, $8, $9 from saved
+  returning version, transition`;
+
 /** Saves the version after `draft.version`, which must be current. The caller holds `lockContent`. */
 export async function saveVersion(
   services: Services,
@@ -69,45 +108,23 @@ export async function saveVersion(
   { orgId, userId }: Author,
   draft: Draft & { id: string; version: number },
 ): Promise<Playlist> {
-  const { id, name } = draft;
+  const { id, name, version, transition } = draft;
   const updated_at = services.clock.iso();
-  const isThis = and(eq(playlists.org_id, orgId), eq(playlists.id, id));
-  const [saved] = await tx
-    .update(playlists)
-    .set({
-      name,
-      folded_name: fold(name),
-      transition: draft.transition,
-      version: sql`${playlists.version} + 1`,
-      revision: sql`${playlists.revision} + 1`,
-      updated_at,
-    })
-    .where(and(isThis, eq(playlists.version, draft.version)))
-    .returning({ version: playlists.version, transition: playlists.transition });
+  const items = await toStored(tx, orgId, draft.items);
+  const heading = [orgId, id, version, name, fold(name), transition, updated_at, userId];
+  const [saved] = (await rawQuery(tx, ADD_VERSION, [...heading, JSON.stringify(items)])).rows;
   if (!saved) {
-    const current = found(await tx.select().from(playlists).where(isThis), 'Playlist');
+    const current = found(await currentVersions(tx, orgId, [id]), 'Playlist');
     throw conflict(
       'stale_version',
       `Someone saved version ${current.version} of this playlist first`,
     );
   }
 
-  const refs = draft.items.map((item) => ({ type: item.item_type, id: item.item_id }));
-  await recordUses(tx, orgId, { type: 'playlist', id }, refs);
-  const items = await completeItems(tx, orgId, draft.items);
-  const pruned = tx
-    .$with('pruned')
-    .as(
-      tx
-        .delete(versions)
-        .where(
-          and(eq(versions.playlist_id, id), lte(versions.version, saved.version - KEPT_VERSIONS)),
-        ),
-    );
-  await tx
-    .with(pruned)
-    .insert(versions)
-    .values({ ...saved, playlist_id: id, name, items, saved_by: userId, saved_at: updated_at });
-  await tellAudience(services, tx, orgId, [id]);
-  return { ...saved, id, name, items, updated_at };
+  const refs = items.map((item) => ({ type: item.item_type, id: item.item_id }));
+  await Promise.all([
+    recordUses(tx, orgId, { type: 'playlist', id }, refs),
+    tellAudience(services, tx, orgId, [id]),
+  ]);
+  return whole({ ...saved, id, org_id: orgId, name, items, updated_at });
 }

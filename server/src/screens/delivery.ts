@@ -27,7 +27,7 @@ async function audience(
   await requireContent(db, orgId, [content]);
   // At most two steps up: a file is in a layout, which is in a playlist.
   const direct = [content.id, ...idsOf(await holdersOf(db, [content.id]))];
-  return playsAnyOf(orgId, [...direct, ...idsOf(await holdersOf(db, direct))], clock.now());
+  return playsAnyOf(db, orgId, [...direct, ...idsOf(await holdersOf(db, direct))], clock.now());
 }
 
 export async function deliveryOf(

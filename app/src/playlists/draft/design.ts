@@ -10,7 +10,7 @@ import {
 } from '@signage/core/playlists/items';
 import { parseDuration, writeDuration } from './duration';
 
-export type DraftItem = Omit<PlaylistItem, 'position' | 'duration_s'> & {
+export type DraftItem = Omit<PlaylistItem, 'playlist_id' | 'position' | 'duration_s'> & {
   /** As typed, valid or not. Empty stands for the default, which for a video is its length. */
   duration: string;
 };
@@ -31,7 +31,7 @@ export function designOf({ name, transition, items }: Playlist): Design {
   return {
     name,
     transition,
-    items: items.map(({ position, duration_s, ...item }) => ({
+    items: items.map(({ playlist_id, position, duration_s, ...item }) => ({
       ...item,
       duration: writeDuration(duration_s),
     })),
