@@ -11,7 +11,12 @@ export async function openApp(
   path = '',
   options: BrowserContextOptions = {},
 ): Promise<Page> {
-  const page = await openWindow({ ...phoneOptions(origin, session), ...options });
+  // Playwright does not see what a service worker fetches.
+  const page = await openWindow({
+    ...phoneOptions(origin, session),
+    serviceWorkers: 'block',
+    ...options,
+  });
   await page.goto(`${origin}/app/${path}`);
   return page;
 }

@@ -20,6 +20,8 @@ function chromiumPath() {
 
 export const LAUNCH_OPTIONS = {
   executablePath: chromiumPath(),
+  // The whole browser, as a system's package is, rather than Playwright's headless shell.
+  channel: 'chromium',
   args: [
     '--disable-background-networking',
     '--no-proxy-server',

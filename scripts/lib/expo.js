@@ -12,5 +12,6 @@ export function startExpo(flags) {
   console.error(`The app will talk to ${server}`);
   return run(`npm exec -w app -- expo start ${flags}`, {
     env: { ...EXPO_ENV, EXPO_PUBLIC_SERVER_URL: server },
+    keys: true,
   });
 }

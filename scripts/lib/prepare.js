@@ -10,7 +10,7 @@ const SHARED = ['package-lock.json', 'patches', 'core/src', 'content-apps/src'];
 const PARTS = {
   server: ['server/src', 'scripts/build-server.js'],
   player: ['player'],
-  app: ['app'],
+  app: ['app', 'scripts/build-offline.js'],
 };
 
 const NOT_INPUT = /^(node_modules|__tests__|__mocks__|\..*)$/;

@@ -1,26 +1,27 @@
-// Notifications in a browser, which offers them only to pages served over HTTPS.
+// Notifications in a browser, which offers them only to pages served over HTTPS. They go through
+// the service worker, as a phone's browser shows no others.
 import type { Push } from '@signage/core/alerts/api';
 import type { Notifier } from './PushGateway';
 
 const STATES = { granted: 'granted', denied: 'denied', default: 'undetermined' } as const;
-const offered = window.isSecureContext && 'Notification' in window;
-
-let tapHandler: ((push: Push) => void) | undefined;
+const workers = 'Notification' in window ? navigator.serviceWorker : undefined;
 
 export const notifier: Notifier = {
-  permission: async () => (offered ? STATES[Notification.permission] : 'unavailable'),
+  permission: async () => (workers ? STATES[Notification.permission] : 'unavailable'),
   askPermission: () => Notification.requestPermission(),
   async show(push) {
     // A page in view shows a toast instead.
-    if (!offered || !document.hidden) return;
-    new Notification(push.title, { body: push.body }).onclick = () => {
-      window.focus();
-      tapHandler?.(push);
-    };
+    if (!document.hidden) return;
+    const worker = await workers?.getRegistration();
+    await worker?.showNotification(push.title, { body: push.body, data: push });
   },
-  clear: async () => undefined,
+  async clear() {
+    const worker = await workers?.getRegistration();
+    for (const shown of (await worker?.getNotifications()) ?? []) shown.close();
+  },
   onTap(handler) {
-    tapHandler = handler;
-    return () => (tapHandler = undefined);
+    const take = ({ data }: MessageEvent<Push>): void => handler(data);
+    workers?.addEventListener('message', take);
+    return () => workers?.removeEventListener('message', take);
   },
 };

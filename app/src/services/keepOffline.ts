@@ -1,0 +1,2 @@
+// An installed app has its code on the phone already.
+export function keepOffline(): void {}
