@@ -6,6 +6,7 @@ import { screenStatus } from '../screens/screen';
 
 const alert = z.object({
   id,
+  org_id: id,
   screen_id: id,
   screen_name: z.string(),
   location_id: id,
@@ -34,7 +35,8 @@ const notificationSettings = z.object({ ...switches.shape, muted_location_ids: z
 export type NotificationSettings = z.infer<typeof notificationSettings>;
 
 const token = text(400).min(1, 'Send a token');
-const pushToken = z.object({ token, platform: text(40).min(1, 'Name the platform') });
+const pushTokenInput = z.strictObject({ token, platform: text(40).min(1, 'Name the platform') });
+const pushToken = z.object({ ...pushTokenInput.shape, user_id: id });
 
 export const webhookInput = z.strictObject({
   url: text(2000).pipe(
@@ -129,7 +131,7 @@ export const alertRoutes = defineRoutes({
     summary: 'Register a phone’s push token',
     access: 'user',
     status: 201,
-    body: pushToken.strict(),
+    body: pushTokenInput,
     response: pushToken,
   },
   removePushToken: {

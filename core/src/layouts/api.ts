@@ -23,7 +23,13 @@ export const layoutInput = z
   });
 export type LayoutInput = z.output<typeof layoutInput>;
 
-export const layout = z.object({ id, ...design, version: z.int(), updated_at: instant });
+export const layout = z.object({
+  id,
+  org_id: id,
+  ...design,
+  version: z.int(),
+  updated_at: instant,
+});
 export type Layout = z.infer<typeof layout>;
 
 /** With a card for each asset and app in its zones, to draw them by. */

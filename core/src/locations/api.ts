@@ -8,6 +8,7 @@ import { timeZone } from './timeZone';
 
 const location = z.object({
   id,
+  org_id: id,
   name: z.string(),
   time_zone: z.string(),
   address: z.string().nullable(),

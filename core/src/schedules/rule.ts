@@ -102,6 +102,7 @@ export type RuleState = z.infer<typeof ruleState>;
 
 export const scheduleRule = timing.extend({
   id,
+  org_id: id,
   target_type: targetType,
   target_id: id.nullable(),
   target_name: z.string().nullable(),

@@ -73,6 +73,9 @@ const recentError = z.object({
 export type RecentError = z.infer<typeof recentError>;
 
 export const screenDetail = screen.extend({
+  org_id: id,
+  /** A code is used up by pairing, so no screen has one. */
+  pair_code: z.null(),
   tag_ids: z.array(id),
   tags: z.array(z.object({ id, name: z.string() })),
   playing: playing.nullable(),

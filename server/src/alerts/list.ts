@@ -2,45 +2,44 @@
 import type { Alert } from '@signage/core/alerts/api';
 import type { Page } from '@signage/core/api/page';
 import type { SQL } from 'drizzle-orm';
-import { and, desc, eq, gt, max, not, sql } from 'drizzle-orm';
+import { and, eq, gt, max, not, sql } from 'drizzle-orm';
 import { locations } from '../locations/tables';
 import { among } from '../platform/database/among';
+import { total } from '../platform/database/counts';
 import type { Db } from '../platform/database/db';
 import { paginate } from '../platform/database/paginate';
+import { fixed, reader as readerFor } from '../platform/database/reader';
 import { notFound, only } from '../platform/errors';
 import { screens } from '../screens/tables';
 import { saveSettings, type Reader } from './settings';
-import { alertReads, alerts } from './tables';
+import { ALERTS_PER_BLOCK, alertCounts, alertReads, alerts } from './tables';
 
 type Filter = { screen_id?: string; location_id?: string; unread?: boolean; cursor?: string };
 
 function unreadBy({ member_id, read_through }: Reader): SQL {
-  return sql`(${gt(alerts.sequence, read_through)} and not exists (
+  return sql`(${gt(alerts.sequence, read_through)} and is_news and not exists (
     select from ${alertReads} r where r.alert_id = ${alerts.id} and r.member_id = ${member_id}))`;
 }
 
-function select(db: Db, orgId: string, isUnread: SQL, where: SQL | undefined) {
-  return db
-    .select({
-      id: alerts.id,
-      sequence: alerts.sequence,
-      screen_id: alerts.screen_id,
-      screen_name: screens.name,
-      location_id: locations.id,
-      location_name: locations.name,
-      time_zone: locations.time_zone,
-      from_status: alerts.from_status,
-      to_status: alerts.to_status,
-      reason: alerts.reason,
-      at: alerts.at,
-      read: sql<boolean>`not ${isUnread}`,
-    })
-    .from(alerts)
-    .innerJoin(screens, eq(screens.id, alerts.screen_id))
-    .innerJoin(locations, eq(locations.id, screens.location_id))
-    .where(and(eq(alerts.org_id, orgId), where))
-    .orderBy(desc(alerts.sequence));
-}
+const readAlerts = readerFor({
+  id: alerts.id,
+  org_id: alerts.org_id,
+  sequence: alerts.sequence,
+  screen_id: alerts.screen_id,
+  screen_name: screens.name,
+  location_id: locations.id,
+  location_name: locations.name,
+  time_zone: locations.time_zone,
+  from_status: alerts.from_status,
+  to_status: alerts.to_status,
+  reason: alerts.reason,
+  at: alerts.at,
+  read: sql<boolean>`not is_unread`,
+});
+
+const places = fixed(sql`
+  join lateral (select * from ${screens} where id = ${alerts.screen_id} limit 1) ${screens} on true
+  join ${locations} on ${locations.id} = ${screens.location_id}`);
 
 export function pageOfAlerts(
   db: Db,
@@ -50,23 +49,48 @@ export function pageOfAlerts(
 ): Promise<Page<Alert>> {
   const isUnread = unreadBy(reader);
   const where = and(
+    eq(alerts.org_id, orgId),
     screen_id ? eq(alerts.screen_id, screen_id) : undefined,
-    location_id ? eq(screens.location_id, location_id) : undefined,
     unread === undefined ? undefined : unread ? isUnread : not(isUnread),
   );
-  return paginate({ cursor, by: [alerts.sequence], descending: true }, ({ after, limit }) =>
-    select(db, orgId, isUnread, and(where, after)).limit(limit),
+  const there = sql`select id from ${screens} where location_id = ${location_id}`;
+  const sparse = location_id
+    ? {
+        test: sql`(${alerts.screen_id} in (${there})) is true`,
+        lookup: sql`${alerts.screen_id} = any(array(${there}))`,
+      }
+    : undefined;
+  return paginate({ cursor, by: [alerts.sequence], descending: true }, ({ rowsOf, orderBy }) =>
+    readAlerts(
+      db,
+      sql`${rowsOf(alerts, where, sparse)} ${places},
+        lateral (select ${isUnread} as is_unread) state ${orderBy}`,
+    ),
   );
 }
 
 /** Alerts that were written a moment ago, which nobody has read. */
 export async function newAlerts(db: Db, orgId: string, ids: string[]): Promise<Alert[]> {
-  const rows = await select(db, orgId, sql`true`, among(alerts.id, ids));
+  const rows = await readAlerts(
+    db,
+    sql`${alerts} ${places}, lateral (select is_news as is_unread) state
+      where ${alerts.org_id} = ${orgId} and ${among(alerts.id, ids)} order by sequence desc`,
+  );
   return rows.map(({ sequence, ...alert }) => alert);
 }
 
+/** The rest of the block that `read_through` is in and all later ones, less those read singly. */
 export async function countUnread(db: Db, orgId: string, reader: Reader): Promise<number> {
-  return db.$count(alerts, and(eq(alerts.org_id, orgId), unreadBy(reader)));
+  const { member_id, read_through } = reader;
+  const nextBlock = Math.floor(read_through / ALERTS_PER_BLOCK) + 1;
+  const { rows } = await db.execute<{ count: number }>(sql`select (
+    (select count(*) from ${alerts} where org_id = ${orgId} and is_news
+      and sequence > ${read_through} and sequence < ${nextBlock * ALERTS_PER_BLOCK})
+    + (select ${total(alertCounts)} from ${alertCounts} where org_id = ${orgId} and block >= ${nextBlock})
+    - (select count(*) from ${alertReads} where member_id = ${member_id}
+      and (select sequence from ${alerts} where id = alert_id and is_news) > ${read_through})
+  )::int as count`);
+  return only(rows).count;
 }
 
 export async function markRead(

@@ -34,7 +34,7 @@ export function registerPushTokens({ services: { db, clock }, mount }: Feature):
       .orderBy(desc(pushTokens.registered_at))
       .offset(TOKENS_PER_USER);
     await db.delete(pushTokens).where(and(ofUser(userId), inArray(pushTokens.token, oldest)));
-    return body;
+    return { ...body, user_id: userId };
   });
 
   mount(alertRoutes.removePushToken, async ({ caller, params }) => {

@@ -4,6 +4,7 @@ import { sql } from 'drizzle-orm';
 import { bigint, boolean, index, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 import { members, owned, users } from '../accounts/tables';
 import { instant } from '../platform/database/columns';
+import { countColumns } from '../platform/database/counts';
 import { ofScreen } from '../screens/tables';
 
 /** Every change of status. Uptime is worked out from these rows too. */
@@ -16,11 +17,23 @@ export const alerts = pgTable(
     from_status: text().$type<ScreenStatus>().notNull(),
     to_status: text().$type<ScreenStatus>().notNull(),
     reason: text(),
+    /** A good first contact follows from the user's own pairing, so it is never unread. */
+    is_news: boolean().notNull().default(true),
     at: instant().notNull(),
     /** Earlier than `at` for a screen that went offline: when it was last heard from. */
     since: instant().notNull(),
   },
   (t) => [index().on(t.org_id, t.sequence), index().on(t.screen_id, t.sequence)],
+);
+
+/** Fixed by the migration that keeps `alertCounts`. */
+export const ALERTS_PER_BLOCK = 256;
+
+/** Alerts that are news, by `sequence / ALERTS_PER_BLOCK`, to count those after any one. */
+export const alertCounts = pgTable(
+  'alert_counts',
+  { ...countColumns, block: bigint({ mode: 'number' }).notNull() },
+  (t) => [index().on(t.key_hash), index().on(t.org_id, t.block)],
 );
 
 const memberId = () =>
@@ -47,7 +60,7 @@ export const alertReads = pgTable(
       .notNull()
       .references(() => alerts.id, { onDelete: 'cascade' }),
   },
-  (t) => [primaryKey({ columns: [t.alert_id, t.member_id] })],
+  (t) => [primaryKey({ columns: [t.alert_id, t.member_id] }), index().on(t.member_id)],
 );
 
 /** What people are to be told about a screen. Written with the alert, so that none is lost. */

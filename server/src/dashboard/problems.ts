@@ -1,14 +1,17 @@
 // What is wrong, worst and newest first. A location that is wholly down is one row.
 import type { Page } from '@signage/core/api/page';
-import type { Problem } from '@signage/core/dashboard/api';
-import { and, eq, sql } from 'drizzle-orm';
+import type { LocationDown, Problem } from '@signage/core/dashboard/api';
+import { sql, type SQL } from 'drizzle-orm';
 import { integer, pgTable, uuid } from 'drizzle-orm/pg-core';
+import { locations } from '../locations/tables';
 import { instant } from '../platform/database/columns';
 import type { Db } from '../platform/database/db';
-import { paginate } from '../platform/database/paginate';
-import { screens } from '../screens/tables';
-import { matchingFilter } from '../screens/targets';
-import { screensById } from '../screens/view';
+import { paginate, type Window } from '../platform/database/paginate';
+import { fixed, reader } from '../platform/database/reader';
+import { ANY } from '../screens/counts';
+import { screenCounts, screens } from '../screens/tables';
+import { isFailing } from '../screens/targets';
+import { screenFields, screenJoins, withProblem } from '../screens/view';
 
 /** Describes the subquery below for paging. No such table is stored. */
 const problem = pgTable('problem', {
@@ -16,54 +19,75 @@ const problem = pgTable('problem', {
   status_since: instant().notNull(),
   id: uuid().notNull(),
 });
+const ORDER = [problem.rank, problem.status_since, problem.id];
 
-type Row = {
-  rank: number;
-  status_since: string;
-  id: string;
-  /** Set for a location. */
-  place: { name: string; time_zone: string; screen_count: number } | null;
-};
+/** Mildest first. Locations that are down come above them all. */
+const STATUSES = ['unpaired', 'attention', 'offline'] as const;
+const DOWN_RANK = STATUSES.length + 1;
+
+const read = reader({
+  ...screenFields,
+  rank: problem.rank,
+  status_since: problem.status_since,
+  id: problem.id,
+  place: sql<Pick<LocationDown, 'name' | 'time_zone' | 'screen_count'> | null>`(
+    select json_build_object('name', l.name, 'time_zone', l.time_zone, 'screen_count', screen_count)
+    from ${locations} l where l.id = ${problem.id} and screen_count is not null)`,
+});
+
+const withScreens = fixed(sql`left join lateral (
+  select * from ${screens} where id = ${problem.id} limit 1) ${screens} on true ${screenJoins}`);
+
+function locationsDown(orgId: string): SQL {
+  return sql`
+    select location_id, sum(count) as screen_count from ${screenCounts} offline
+    where org_id = ${orgId} and tag_id = ${ANY} and status = 'offline' and location_id <> ${ANY}
+    group by location_id
+    having sum(count) > 1 and not exists (
+      select from ${screens} up
+      where up.location_id = offline.location_id and up.status in ('online', 'attention') offset 0)`;
+}
+
+function problems(orgId: string, locationId: string | undefined, window: Window): SQL {
+  const { after = sql`true`, orderBy, first } = window;
+  const there = locationId ? sql`and location_id = ${locationId}` : undefined;
+  // A page from each status, so that each is read from its index and no further than needed.
+  const ofStatus = STATUSES.map((status, index) => {
+    const [rank, named] = [sql.raw(String(index + 1)), sql.raw(`'${status}'`)];
+    return sql`(
+      select * from (
+        select ${rank} as rank, status_since, id, null::bigint as screen_count from ${screens}
+        where org_id = ${orgId} and status = ${named} and ${isFailing} ${there}
+          ${status === 'offline' ? sql`and location_id not in (select location_id from down)` : undefined}
+      ) problem
+      where ${after} order by status_since desc, id desc ${first})`;
+  });
+  return sql`(
+    with down as (select * from (${locationsDown(orgId)}) all_down where ${sql.raw(String(!locationId))})
+    select * from (
+      select ${sql.raw(String(DOWN_RANK))} as rank, (
+        select max(status_since) from ${screens}
+        where location_id = down.location_id and status = 'offline') as status_since,
+        location_id as id, screen_count
+      from down
+      union all ${sql.join(ofStatus, sql` union all `)}
+    ) problem
+    where ${after} ${orderBy} ${first}
+  ) problem ${withScreens} ${orderBy}`;
+}
 
 export async function pageOfProblems(
   db: Db,
   orgId: string,
   { location_id, cursor }: { location_id?: string; cursor?: string },
 ): Promise<Page<Problem>> {
-  const by = [problem.rank, problem.status_since, problem.id];
-  const page = await paginate({ cursor, by, descending: true }, async ({ after, order, limit }) => {
-    const { rows } = await db.execute<Row>(sql`
-      with failing as (
-        select id, location_id, status, status_since from ${screens}
-        where ${and(eq(screens.org_id, orgId), matchingFilter({ location_id }))}
-          and status in ('offline', 'attention', 'unpaired')
-      ), down as (
-        select location_id, max(status_since) as status_since, count(*) as screen_count
-        from failing where status = 'offline' and ${!location_id}
-        group by location_id
-        having count(*) > 1 and not exists (
-          select from ${screens} up
-          where up.location_id = failing.location_id and up.status in ('online', 'attention'))
-      )
-      select * from (
-        select 4 as rank, status_since, location_id as id, (
-          select json_build_object('name', name, 'time_zone', time_zone, 'screen_count', screen_count)
-          from locations where id = location_id) as place
-        from down
-        union all
-        select array_position('{unpaired,attention,offline}', status), status_since, id, null
-        from failing where status <> 'offline' or location_id not in (select location_id from down)
-      ) problem
-      where ${after ?? sql`true`} order by ${sql.join(order, sql`, `)} limit ${limit}`);
-    return rows.map((row) => ({ ...row, status_since: new Date(row.status_since).toISOString() }));
-  });
-
-  const screenIds = page.items.filter((row) => !row.place).map((row) => row.id);
-  const byId = new Map((await screensById(db, orgId, screenIds)).map((row) => [row.id, row]));
-  const items = page.items.flatMap(({ id, status_since, place }): Problem | [] => {
+  const page = await paginate({ cursor, by: ORDER, descending: true }, (window) =>
+    read(db, problems(orgId, location_id, window)),
+  );
+  const items = page.items.map((row): Problem => {
+    const { id, status_since, place } = row;
     if (place) return { ...place, kind: 'location', id, status: 'offline', status_since };
-    const screen = byId.get(id);
-    return screen?.problem ? { ...screen, kind: 'screen' } : [];
+    return Object.assign(withProblem(row), { kind: 'screen' as const });
   });
   return { ...page, items };
 }

@@ -8,7 +8,6 @@ import { takeCommands } from '../screens/commands';
 import { announce, screensChanged } from '../screens/events';
 import { lockScreens } from '../screens/locks';
 import { screens } from '../screens/tables';
-import { withIds } from '../screens/targets';
 import { recordTransitions } from '../screens/transitions';
 import { assess, withErrors } from './assess';
 import { storeHeartbeats, type Beats } from './heartbeatStore';
@@ -37,7 +36,13 @@ const SAVE = `
     or n.recent_errors is not null)`;
 
 async function lockAndRead(tx: Db, batch: Beats[]) {
-  await lockScreens(tx, withIds(batch.map((beats) => beats.screenId)));
+  await lockScreens(
+    tx,
+    among(
+      screens.id,
+      batch.map((beats) => beats.screenId),
+    ),
+  );
   const rows = await tx
     .select({
       id: screens.id,

@@ -5,37 +5,37 @@ import { and, eq, getTableColumns, sql } from 'drizzle-orm';
 import { members } from '../accounts/tables';
 import { isCaller } from '../alerts/settings';
 import { paginate } from '../platform/database/paginate';
+import { reader } from '../platform/database/reader';
 import { matches } from '../platform/database/search';
 import { found, only } from '../platform/errors';
 import type { Feature } from '../platform/feature';
 import type { Member } from '../platform/http/access';
-import { screens } from '../screens/tables';
+import { screenCount } from '../screens/counts';
 import { deleteLocation, setMuted, updateLocation } from './changes';
 import { locations } from './tables';
+
+const readLocations = reader({
+  ...getTableColumns(locations),
+  screen_count: screenCount(locations.org_id, { location_id: locations.id }),
+  muted: sql<boolean>`${locations.id} = any(${members.muted_location_ids})`,
+});
 
 export function register({ services, mount }: Feature): void {
   const { db } = services;
 
-  const select = (caller: Member, where: SQL | undefined) =>
-    db
-      .select({
-        ...getTableColumns(locations),
-        screen_count: db.$count(screens, eq(screens.location_id, locations.id)),
-        muted: sql<boolean>`${locations.id} = any(${members.muted_location_ids})`,
-      })
-      .from(locations)
-      .innerJoin(members, isCaller(caller))
-      .where(and(eq(locations.org_id, caller.orgId), where));
+  const read = (caller: Member, source: SQL, tail: SQL) =>
+    readLocations(db, sql`${source} join ${members} on ${isCaller(caller)} ${tail}`);
 
-  const locationOf = async (caller: Member, id: string): Promise<Location> =>
-    found(await select(caller, eq(locations.id, id)), 'Location');
+  async function locationOf(caller: Member, id: string): Promise<Location> {
+    const isIt = and(eq(locations.org_id, caller.orgId), eq(locations.id, id));
+    return found(await read(caller, sql`${locations}`, sql`where ${isIt}`), 'Location');
+  }
 
   mount(locationRoutes.list, ({ caller, query: { q, cursor } }) =>
-    paginate({ cursor, by: [locations.folded_name, locations.id] }, ({ after, order, limit }) =>
-      select(caller, and(matches(locations.folded_name, q), after))
-        .orderBy(...order)
-        .limit(limit),
-    ),
+    paginate({ cursor, by: [locations.folded_name, locations.id] }, ({ rowsOf, orderBy }) => {
+      const where = and(eq(locations.org_id, caller.orgId), matches(locations.folded_name, q));
+      return read(caller, rowsOf(locations, where), orderBy);
+    }),
   );
 
   mount(locationRoutes.get, ({ caller, params }) => locationOf(caller, params.id));

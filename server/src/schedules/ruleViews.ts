@@ -2,43 +2,42 @@
 import type { Page } from '@signage/core/api/page';
 import type { RuleFilter } from '@signage/core/schedules/api';
 import type { RuleState, ScheduleRule } from '@signage/core/schedules/rule';
-import { and, count, eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
+import { and, eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
 import { locations } from '../locations/tables';
 import { among } from '../platform/database/among';
-import type { Db } from '../platform/database/db';
 import { paginate } from '../platform/database/paginate';
+import { fixed, reader } from '../platform/database/reader';
 import { found } from '../platform/errors';
 import type { Services } from '../platform/services';
 import { screens } from '../screens/tables';
 import { tags } from '../tags/tables';
 import { contentName } from './contentName';
-import { matchingRules } from './ruleFilter';
-import { stateOfRule } from './ruleState';
-import { scheduleRules as rules } from './tables';
+import { aimedAs, mentioning } from './ruleFilter';
+import { inState, isOnEdge, readClocks, stateByDates, stateOfRule } from './ruleState';
+import type { Clocks } from './ruleState';
+import { ruleCounts, scheduleRules as rules } from './tables';
 import { targetId, targetType } from './targets';
 
-export type Reader = Pick<Services, 'db' | 'clock'>;
+type Reader = Pick<Services, 'db' | 'clock'>;
 
-function selectRules(db: Db, orgId: string, state: SQL<RuleState>, where: SQL | undefined) {
-  return db
-    .select({
-      ...getTableColumns(rules),
-      target_type: targetType,
-      target_id: targetId,
-      target_name: sql<string | null>`coalesce(${screens.name}, ${locations.name}, ${tags.name})`,
-      time_zone: locations.time_zone,
-      content_name: contentName(rules.content_id),
-      state,
-    })
-    .from(rules)
-    .leftJoin(screens, eq(screens.id, rules.screen_id))
-    .leftJoin(
-      locations,
-      eq(locations.id, sql`coalesce(${rules.location_id}, ${screens.location_id})`),
-    )
-    .leftJoin(tags, eq(tags.id, rules.tag_id))
-    .where(and(eq(rules.org_id, orgId), where));
-}
+const { screen_id, location_id, tag_id, ...shown } = getTableColumns(rules);
+const readRules = reader({
+  ...shown,
+  target_type: targetType,
+  target_id: targetId,
+  target_name: sql<string | null>`coalesce(${screens.name}, ${locations.name}, ${tags.name})`,
+  time_zone: locations.time_zone,
+  content_name: contentName(rules.content_id),
+  state: sql<RuleState>`judged.state`,
+});
+
+const targets = fixed(sql`
+  left join lateral (select * from ${screens} where id = ${screen_id} limit 1) ${screens} on true
+  left join ${locations} on ${locations.id} = coalesce(${location_id}, ${screens.location_id})
+  left join ${tags} on ${tags.id} = ${tag_id}`);
+
+const joins = (clocks: Clocks): SQL =>
+  sql`${targets}, lateral (select ${stateOfRule(clocks)} as state) judged`;
 
 /** In the order of the ids, leaving out those that do not exist. */
 export async function rulesWithIds(
@@ -47,8 +46,9 @@ export async function rulesWithIds(
   ids: string[],
 ): Promise<ScheduleRule[]> {
   if (ids.length === 0) return [];
-  const state = await stateOfRule(db, orgId, clock.now());
-  const rows = await selectRules(db, orgId, state, among(rules.id, ids));
+  const clocks = await readClocks(db, orgId, clock.now());
+  const where = and(eq(rules.org_id, orgId), among(rules.id, ids));
+  const rows = await readRules(db, sql`${rules} ${joins(clocks)} where ${where}`);
   return rows.sort((a, b) => ids.indexOf(a.id) - ids.indexOf(b.id));
 }
 
@@ -61,12 +61,19 @@ export async function listRules(
   orgId: string,
   { cursor, ...filter }: RuleFilter & { cursor?: string },
 ): Promise<Page<ScheduleRule>> {
-  const state = await stateOfRule(db, orgId, clock.now());
-  const wanted = and(matchingRules(orgId, filter), filter.state && eq(state, filter.state));
-  return paginate({ cursor, by: [rules.sequence], descending: true }, ({ after, order, limit }) =>
-    selectRules(db, orgId, state, and(wanted, after))
-      .orderBy(...order)
-      .limit(limit),
+  const clocks = await readClocks(db, orgId, clock.now());
+  const where = and(eq(rules.org_id, orgId), aimedAs(orgId, filter));
+  const search = mentioning(orgId, filter.q);
+  const state = filter.state && inState(clocks, filter.state);
+  const sparse =
+    search && state
+      ? {
+          test: sql`${state.test} and ${search.test}`,
+          lookup: sql`${state.test} and ${search.lookup}`,
+        }
+      : (search ?? state);
+  return paginate({ cursor, by: [rules.sequence], descending: true }, ({ rowsOf, orderBy }) =>
+    readRules(db, sql`${rowsOf(rules, where, sparse)} ${joins(clocks)} ${orderBy}`),
   );
 }
 
@@ -75,12 +82,18 @@ export async function countRules(
   orgId: string,
   filter: RuleFilter,
 ): Promise<Record<RuleState, number>> {
-  const rows = await db
-    .select({ state: await stateOfRule(db, orgId, clock.now()), rules: count() })
-    .from(rules)
-    .where(and(eq(rules.org_id, orgId), matchingRules(orgId, filter)))
-    .groupBy(sql`1`);
+  const clocks = await readClocks(db, orgId, clock.now());
+  const narrowed = and(aimedAs(orgId, filter), mentioning(orgId, filter.q)?.lookup);
+  const onEdge = isOnEdge(clocks);
+  const settled = sql`union all
+    select ${stateByDates(clocks)}, count from ${ruleCounts}
+    where org_id = ${orgId} and ${onEdge} is not true`;
+  const { rows } = await db.execute<{ state: RuleState; count: number }>(sql`
+    select state, sum(count)::int as count from (
+      select ${stateOfRule(clocks)} as state, 1 as count from ${rules}
+      where org_id = ${orgId} and ${narrowed ?? sql`${onEdge} ${settled}`}
+    ) parts group by 1`);
   const counts = { running: 0, upcoming: 0, ended: 0 };
-  for (const row of rows) counts[row.state] = row.rules;
+  for (const { state, count } of rows) counts[state] = count;
   return counts;
 }

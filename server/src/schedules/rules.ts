@@ -9,6 +9,7 @@ import {
 import { and, eq, or, type SQL } from 'drizzle-orm';
 import { withContentLock } from '../content/lock';
 import { requireContent } from '../content/lookup';
+import { total } from '../platform/database/counts';
 import type { Db } from '../platform/database/db';
 import { conflict, found, only } from '../platform/errors';
 import { validate } from '../platform/http/validate';
@@ -16,7 +17,7 @@ import type { Services } from '../platform/services';
 import { reachedByRule } from '../screens/targets';
 import { touchScreens } from '../screens/touch';
 import { getRule } from './ruleViews';
-import { scheduleRules as rules } from './tables';
+import { ruleCounts, scheduleRules as rules } from './tables';
 import { requireTarget, type Target, type TargetColumns } from './targets';
 
 type Columns = Omit<RuleInput, keyof Target> & TargetColumns;
@@ -40,7 +41,11 @@ export async function createRule(
   const { db, clock } = services;
   return withContentLock(db, orgId, async (tx) => {
     const columns = await columnsOf(tx, orgId, input);
-    if ((await tx.$count(rules, eq(rules.org_id, orgId))) >= MAX_RULES) {
+    const held = await tx
+      .select({ count: total(ruleCounts) })
+      .from(ruleCounts)
+      .where(eq(ruleCounts.org_id, orgId));
+    if (only(held).count >= MAX_RULES) {
       const most = MAX_RULES.toLocaleString('en');
       throw conflict(
         'too_many_rules',

@@ -1,7 +1,9 @@
+import { sql } from 'drizzle-orm';
 import { bigint, boolean, date, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { owned } from '../accounts/tables';
 import { locations } from '../locations/tables';
 import { instant } from '../platform/database/columns';
+import { countColumns } from '../platform/database/counts';
 import { screens } from '../screens/tables';
 import { tags } from '../tags/tables';
 
@@ -36,7 +38,16 @@ export const scheduleRules = pgTable(
     index().on(t.location_id),
     index().on(t.tag_id),
     index().on(t.content_id),
+    index('schedule_rules_by_target').on(sql`coalesce(screen_id, location_id, tag_id, org_id)`),
+    index().on(t.org_id, t.start_date),
+    index().on(t.org_id, t.end_date),
   ],
+);
+
+export const ruleCounts = pgTable(
+  'rule_counts',
+  { ...countColumns, start_date: date().notNull(), end_date: date() },
+  (t) => [index().on(t.key_hash), index().on(t.org_id)],
 );
 
 export const takeovers = pgTable(

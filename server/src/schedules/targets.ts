@@ -27,6 +27,9 @@ export const targetId = sql<
   string | null
 >`coalesce(${rules.screen_id}, ${rules.location_id}, ${rules.tag_id})`;
 
+/** As `targetId`, with the organisation's id in place of null. It has an index. */
+export const targetKey = sql<string>`coalesce(${rules.screen_id}, ${rules.location_id}, ${rules.tag_id}, ${rules.org_id})`;
+
 /** Answers 404 unless the target is the organisation's. */
 export async function requireTarget(db: Db, orgId: string, target: Target): Promise<TargetColumns> {
   const { target_type: type, target_id: id } = target;

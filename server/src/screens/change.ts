@@ -12,7 +12,6 @@ import { invalid, notFound } from '../platform/errors';
 import type { Services } from '../platform/services';
 import { tags } from '../tags/tables';
 import { screens } from './tables';
-import { withIds } from './targets';
 import { touchScreens } from './touch';
 
 /** Returns the ids of the screens that were changed. */
@@ -36,7 +35,7 @@ export async function changeScreens(
     ...(location_id && (await requireLocation(tx, orgId, location_id))),
   });
   const hasTooMany = sql`cardinality(${screens.tag_ids}) > ${MAX_TAGS_PER_SCREEN}`;
-  if (changes.add_tag_ids && (await tx.$count(screens, and(withIds(ids), hasTooMany)))) {
+  if (changes.add_tag_ids && (await tx.$count(screens, and(among(screens.id, ids), hasTooMany)))) {
     throw invalid(`A screen can have up to ${MAX_TAGS_PER_SCREEN} tags`, 'add_tag_ids');
   }
   return ids;

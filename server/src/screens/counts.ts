@@ -1,41 +1,62 @@
-// The numbers on filter buttons and summary cards.
+// The numbers on filter buttons and summary cards. Only those of a search are counted afresh.
 import type { ScreenCounts, ScreenFilter } from '@signage/core/screens/api';
 import type { StatusCounts } from '@signage/core/screens/screen';
-import type { SQL } from 'drizzle-orm';
-import { and, count, eq, sql } from 'drizzle-orm';
+import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { total } from '../platform/database/counts';
 import type { Db } from '../platform/database/db';
-import { screens } from './tables';
-import { matchingFilter } from './targets';
+import { fixed } from '../platform/database/reader';
+import { only } from '../platform/errors';
+import { screenCounts as counts, screens } from './tables';
+import { sparsePart } from './targets';
 
-async function countBy(
-  db: Db,
+export const ANY = sql.raw(`'00000000-0000-0000-0000-000000000000'::uuid`);
+const NO_SCREENS: StatusCounts = { online: 0, offline: 0, attention: 0, unpaired: 0 };
+const sum = fixed(total(counts));
+
+type Id = string | SQLWrapper;
+
+/** A subquery for the number of screens at a location or with a tag. */
+export function screenCount(
+  orgId: Id,
+  { location_id = ANY, tag_id = ANY }: { location_id?: Id; tag_id?: Id },
+): SQL<number> {
+  return sql`(select ${sum} from ${counts} where ${counts.org_id} = ${orgId}
+    and ${counts.location_id} = ${location_id} and ${counts.tag_id} = ${tag_id})`;
+}
+
+/** A subquery for a JSON object of counts by `key`, which obey the rest of the filter. */
+function breakdown(
+  source: SQLWrapper,
   orgId: string,
-  key: SQL<string>,
+  key: 'status' | 'location_id' | 'tag_id',
   filter: ScreenFilter,
-): Promise<Record<string, number>> {
-  const rows = await db
-    .select({ key, count: count() })
-    .from(screens)
-    .where(and(eq(screens.org_id, orgId), matchingFilter(filter)))
-    .groupBy(sql`1`);
-  return Object.fromEntries(rows.map((row) => [row.key, row.count]));
+): SQL {
+  const chosen = (id: 'location_id' | 'tag_id'): SQL =>
+    id === key ? sql`<> ${ANY}` : sql`= ${filter[id] ?? ANY}`;
+  return sql`(select coalesce(json_object_agg(key, count), '{}') from (
+    select ${sql.raw(key)} as key, sum(count) as count from ${source}
+    where org_id = ${orgId} and location_id ${chosen('location_id')} and tag_id ${chosen('tag_id')}
+      ${key !== 'status' && filter.status ? sql`and status = ${filter.status}` : undefined}
+    group by 1 having sum(count) > 0) groups)`;
 }
 
 export async function countByStatus(
   db: Db,
   orgId: string,
-  filter: ScreenFilter,
+  filter: Omit<ScreenFilter, 'q'>,
 ): Promise<StatusCounts> {
-  const counts = await countBy(db, orgId, sql`${screens.status}`, filter);
-  return { online: 0, offline: 0, attention: 0, unpaired: 0, ...counts };
+  const { rows } = await db.execute<{ found: Partial<StatusCounts> }>(
+    sql`select ${breakdown(counts, orgId, 'status', filter)} as found`,
+  );
+  return { ...NO_SCREENS, ...only(rows).found };
 }
 
-export function countByTag(
-  db: Db,
-  orgId: string,
-  filter: ScreenFilter = {},
-): Promise<Record<string, number>> {
-  return countBy(db, orgId, sql`unnest(${screens.tag_ids})`, filter);
+/** What `screenCounts` would hold if there were only the screens that meet `where`. */
+function countsOf(orgId: string, where: SQL): SQL {
+  return sql`select ${orgId}::uuid as org_id, place as location_id, tag_id, status, count
+    from (
+      select location_id, tag_ids, status, count(*)::int from ${screens} where ${where} group by 1, 2, 3
+    ) groups, unnest(array[location_id, ${ANY}]) place, unnest(tag_ids || ${ANY}) tag_id`;
 }
 
 export async function countScreens(
@@ -43,14 +64,18 @@ export async function countScreens(
   orgId: string,
   filter: ScreenFilter,
 ): Promise<ScreenCounts> {
-  const [total, by_status, by_location, by_tag] = await Promise.all([
-    db.$count(screens, eq(screens.org_id, orgId)),
-    countByStatus(db, orgId, { ...filter, status: undefined }),
-    countBy(db, orgId, sql`${screens.location_id}`, { ...filter, location_id: undefined }),
-    countByTag(db, orgId, { ...filter, tag_id: undefined }),
-  ]);
+  const search = sparsePart(orgId, { q: filter.q });
+  const source = search ? sql`found` : counts;
+  const { rows } = await db.execute<Omit<ScreenCounts, 'matching'>>(sql`
+    ${search && sql`with found as (${countsOf(orgId, search.lookup)})`}
+    select ${screenCount(orgId, {})} as total,
+      ${breakdown(source, orgId, 'status', filter)} as by_status,
+      ${breakdown(source, orgId, 'location_id', filter)} as by_location,
+      ${breakdown(source, orgId, 'tag_id', filter)} as by_tag`);
+  const found = only(rows);
+  const by_status = { ...NO_SCREENS, ...found.by_status };
   const matching = filter.status
     ? by_status[filter.status]
-    : Object.values(by_status).reduce((sum, some) => sum + some);
-  return { total, matching, by_status, by_location, by_tag };
+    : Object.values(by_status).reduce((all, some) => all + some);
+  return { ...found, matching, by_status };
 }

@@ -1,7 +1,7 @@
 // Did a change arrive? It has where the player holds its screen's newest manifest.
 import type { Delivery, DeliveryRequest } from '@signage/core/screens/api';
 import type { SQL } from 'drizzle-orm';
-import { and, count, eq, not, sql } from 'drizzle-orm';
+import { and, count, eq, sql } from 'drizzle-orm';
 import { playsAnyOf } from '../content/audience';
 import { holdersOf, idsOf } from '../content/holders';
 import { requireContent } from '../content/lookup';
@@ -12,6 +12,9 @@ import { takeovers } from '../schedules/tables';
 import { screens } from './tables';
 import { inSelection, reachedByTakeover } from './targets';
 import { pageOfScreens, upToDate } from './view';
+
+const isBehind = sql`not exists (
+  select from ${devices} where ${devices.screen_id} = ${screens.id} and ${upToDate} offset 0)`;
 
 async function audience(
   { db, clock }: Services,
@@ -42,6 +45,10 @@ export async function deliveryOf(
     .from(screens)
     .leftJoin(devices, eq(devices.screen_id, screens.id))
     .where(and(eq(screens.org_id, orgId), where));
-  const pending = await pageOfScreens(db, orgId, and(where, not(upToDate)), request.cursor);
-  return { ...only(counts), pending };
+  const { total, delivered } = only(counts);
+  const pending =
+    delivered < total
+      ? await pageOfScreens(db, orgId, request.cursor, and(where, isBehind))
+      : { items: [], next_cursor: null };
+  return { total, delivered, pending };
 }

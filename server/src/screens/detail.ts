@@ -27,6 +27,8 @@ export async function screenDetail(
   ]);
   return {
     ...screen,
+    org_id: orgId,
+    pair_code: null,
     tag_ids: itsTags.map((tag) => tag.id),
     tags: itsTags,
     recent_errors: found(reports, 'Screen').recent_errors,

@@ -16,7 +16,7 @@ import { deleteScreen, pairNewScreen, replaceDevice, unpair } from './pairing';
 import { playingOn } from './playing';
 import { markSilentScreens } from './sweep';
 import { screens } from './tables';
-import { inSelection, matchingFilter, requireScreens } from './targets';
+import { inOrderedPart, inSelection, requireScreens, sparsePart } from './targets';
 import { pageOfScreens, screensById } from './view';
 
 const SWEEP_MS = 15_000;
@@ -24,8 +24,8 @@ const SWEEP_MS = 15_000;
 export function register({ services, mount }: Feature): void {
   const { db, timers, events, realtime } = services;
 
-  mount(screenRoutes.list, ({ caller, query }) =>
-    pageOfScreens(db, caller.orgId, matchingFilter(query), query.cursor),
+  mount(screenRoutes.list, ({ caller: { orgId }, query }) =>
+    pageOfScreens(db, orgId, query.cursor, inOrderedPart(query), sparsePart(orgId, query)),
   );
   mount(screenRoutes.counts, ({ caller, query }) => countScreens(db, caller.orgId, query));
   mount(screenRoutes.delivery, ({ caller, body }) => deliveryOf(services, caller.orgId, body));

@@ -7,7 +7,6 @@ import type { Db } from '../platform/database/db';
 import type { Services } from '../platform/services';
 import { lockDevices, lockScreens } from './locks';
 import { screens } from './tables';
-import { withIds } from './targets';
 import { recordTransitions } from './transitions';
 
 /** So that requests get a turn while a large fleet goes dark. */
@@ -22,14 +21,14 @@ export async function markSilentScreens(services: Services): Promise<void> {
   );
 
   async function mark(tx: Db, ids: string[]): Promise<void> {
-    await lockScreens(tx, withIds(ids));
+    await lockScreens(tx, among(screens.id, ids));
     await lockDevices(tx, among(devices.screen_id, ids));
     // Checked again under the locks, since a heartbeat may have just come.
     const silent = await tx
       .update(devices)
       .set({ routine: null, download: null })
       .from(screens)
-      .where(and(withIds(ids), isSilent))
+      .where(and(among(screens.id, ids), isSilent))
       .returning({
         id: screens.id,
         org_id: screens.org_id,

@@ -1,15 +1,14 @@
 // SQL conditions on `screens`. None names the organisation: the caller adds that.
-import { fold } from '@signage/core/api/search';
 import type { ScreenFilter, ScreenSelection } from '@signage/core/screens/api';
 import type { SQL } from 'drizzle-orm';
-import { and, eq, or, sql } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
+import { locations } from '../locations/tables';
 import { among } from '../platform/database/among';
 import type { Db } from '../platform/database/db';
+import type { Sparse } from '../platform/database/paginate';
 import { matches } from '../platform/database/search';
 import { notFound } from '../platform/errors';
-import { screens } from './tables';
-
-export const withIds = (ids: string[]): SQL => among(screens.id, ids);
+import { screenSearch, screens } from './tables';
 
 const withTag = (tagId: string): SQL => sql`${tagId}::uuid = any(${screens.tag_ids})`;
 
@@ -30,27 +29,52 @@ export function reachedByTakeover(takeover: {
   location_ids: string[];
 }): SQL {
   if (takeover.all_screens) return sql`true`;
-  return sql`(${withIds(takeover.screen_ids)} or ${among(screens.location_id, takeover.location_ids)})`;
+  return sql`(${among(screens.id, takeover.screen_ids)} or ${among(screens.location_id, takeover.location_ids)})`;
 }
 
-export function matchingFilter({ q, status, location_id, tag_id }: ScreenFilter): SQL | undefined {
-  const words = fold(q ?? '').split(/\s+/);
+/** Not a parameter, so that a prepared statement can use the partial indexes. */
+export const isFailing = sql`${screens.status} <> 'online'`;
+
+/** The part of a filter that has an index in the list's order. */
+export function inOrderedPart({ status, location_id }: ScreenFilter): SQL | undefined {
   return and(
     status && eq(screens.status, status),
-    location_id ? eq(screens.location_id, location_id) : undefined,
-    tag_id ? withTag(tag_id) : undefined,
-    ...words.map((word) =>
-      or(matches(screens.folded_name, word), matches(screens.folded_location, word)),
-    ),
+    status && status !== 'online' ? isFailing : undefined,
+    location_id
+      ? sql`${screens.location_id} = ${location_id} and ${screens.folded_location} =
+          (select folded_name from ${locations} where id = ${location_id})`
+      : undefined,
   );
 }
 
+/** The rest of it. */
+export function sparsePart(orgId: string, { q, tag_id }: ScreenFilter): Sparse | undefined {
+  const test = searchTest({ q, tag_id });
+  const found = and(
+    eq(screenSearch.org_id, orgId),
+    matches(screenSearch.words, q),
+    tag_id ? sql`${screenSearch.tag_ids} @> array[${tag_id}::uuid]` : undefined,
+  );
+  const ids = sql`array(select screen_id from ${screenSearch} where ${found})`;
+  return test && { test, lookup: sql`${screens.id} = any(${ids})` };
+}
+
+const words = sql`(${screens.folded_name} || ' ' || ${screens.folded_location})`;
+
+function searchTest({ q, tag_id }: ScreenFilter): SQL | undefined {
+  return and(tag_id ? withTag(tag_id) : undefined, matches(words, q));
+}
+
+export function matchingFilter(filter: ScreenFilter): SQL | undefined {
+  return and(inOrderedPart(filter), searchTest(filter));
+}
+
 export function inSelection({ screen_ids, filter }: ScreenSelection): SQL | undefined {
-  return screen_ids ? withIds(screen_ids) : matchingFilter(filter ?? {});
+  return screen_ids ? among(screens.id, screen_ids) : matchingFilter(filter ?? {});
 }
 
 /** 404 unless every one of these is the organisation's. */
 export async function requireScreens(db: Db, orgId: string, ids: string[]): Promise<void> {
-  const owned = await db.$count(screens, and(eq(screens.org_id, orgId), withIds(ids)));
+  const owned = await db.$count(screens, and(eq(screens.org_id, orgId), among(screens.id, ids)));
   if (owned < new Set(ids).size) throw notFound('Screen');
 }

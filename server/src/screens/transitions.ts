@@ -22,8 +22,10 @@ const RECORD = `
     update screens set status = to_status, attention_reason = reason, status_since = since
     from change where screens.id = change.id
   )
-  insert into alerts (org_id, screen_id, from_status, to_status, reason, since, at)
-  select org_id, id, from_status, to_status, reason, since, $2 from change
+  insert into alerts (org_id, screen_id, from_status, to_status, reason, since, at, is_news)
+  select org_id, id, from_status, to_status, reason, since, $2,
+    (from_status, to_status) <> ('unpaired', 'online')
+  from change
   returning id, org_id`;
 
 /** The caller holds each screen's lock, and read `from_status` under it. */

@@ -5,12 +5,12 @@ import { problemOf } from '@signage/core/screens/status';
 import type { SQL } from 'drizzle-orm';
 import { and, eq, sql } from 'drizzle-orm';
 import { devices } from '../devices/tables';
-import { layouts } from '../layouts/tables';
 import { locations } from '../locations/tables';
+import { among } from '../platform/database/among';
 import type { Db } from '../platform/database/db';
-import { paginate } from '../platform/database/paginate';
-import { playlists } from '../playlists/tables';
-import { withIds } from './targets';
+import { paginate, type Sparse } from '../platform/database/paginate';
+import { fixed, reader } from '../platform/database/reader';
+import { contentName } from '../schedules/contentName';
 import { screens } from './tables';
 
 const LIST_ORDER = [screens.folded_location, screens.location_id, screens.folded_name, screens.id];
@@ -18,12 +18,10 @@ const LIST_ORDER = [screens.folded_location, screens.location_id, screens.folded
 /** A condition on `screens`, joined with `devices`. */
 export const upToDate = sql<boolean>`coalesce(${devices.applied_version} = ${screens.manifest_version}, false)`;
 
-const columns = {
+export const screenFields = {
   id: screens.id,
   name: screens.name,
-  folded_name: screens.folded_name,
   location_id: screens.location_id,
-  folded_location: screens.folded_location,
   location_name: locations.name,
   time_zone: locations.time_zone,
   status: screens.status,
@@ -37,48 +35,49 @@ const columns = {
   storage_free_mb: devices.storage_free_mb,
   download: devices.download,
   up_to_date: upToDate,
-  resolution: devices.resolution,
+  resolution: sql<string | null>`${devices.resolution}`,
   orientation: screens.orientation,
-  player_version: devices.player_version,
+  player_version: sql<string | null>`${devices.player_version}`,
   rotation: screens.rotation,
   assigned_type: screens.assigned_type,
   assigned_id: screens.assigned_id,
-  assigned_name: sql<string | null>`case ${screens.assigned_type}
-    when 'playlist' then (select name from ${playlists} p where p.id = ${screens.assigned_id})
-    when 'layout' then (select name from ${layouts} l where l.id = ${screens.assigned_id}) end`,
+  assigned_name: sql<string | null>`${contentName(screens.assigned_id)}`,
 };
 
-function select(db: Db, orgId: string, where: SQL | undefined) {
-  return db
-    .select(columns)
-    .from(screens)
-    .innerJoin(locations, eq(locations.id, screens.location_id))
-    .leftJoin(devices, eq(devices.screen_id, screens.id))
-    .where(and(eq(screens.org_id, orgId), where));
+/** What `screenFields` needs beside `screens`. The limit keeps it from reading every device. */
+export const screenJoins = fixed(sql`
+  left join ${locations} on ${locations.id} = ${screens.location_id}
+  left join lateral (
+    select * from ${devices} where ${devices.screen_id} = ${screens.id} limit 1) ${devices} on true`);
+
+export function withProblem<Row extends Omit<Screen, 'problem'>>(row: Row): Row & Screen {
+  return Object.assign(row, { problem: problemOf(row) });
 }
 
-type Row = Awaited<ReturnType<typeof select>>[number];
-
-function toScreen({ folded_name, folded_location, ...row }: Row): Screen {
-  return { ...row, problem: problemOf(row) };
-}
+const readScreens = reader(screenFields);
+const readInOrder = reader({
+  ...screenFields,
+  folded_location: screens.folded_location,
+  folded_name: screens.folded_name,
+});
 
 /** Those that exist, in no order. */
 export async function screensById(db: Db, orgId: string, ids: string[]): Promise<Screen[]> {
-  return ids.length > 0 ? (await select(db, orgId, withIds(ids))).map(toScreen) : [];
+  if (ids.length === 0) return [];
+  const where = and(eq(screens.org_id, orgId), among(screens.id, ids));
+  return (await readScreens(db, sql`${screens} ${screenJoins} where ${where}`)).map(withProblem);
 }
 
 /** By location and name, which no change of status disturbs. */
-export async function pageOfScreens(
+export function pageOfScreens(
   db: Db,
   orgId: string,
-  where: SQL | undefined,
   cursor: string | undefined,
+  where: SQL | undefined,
+  sparse?: Sparse,
 ): Promise<Page<Screen>> {
-  const page = await paginate({ cursor, by: LIST_ORDER }, ({ after, order, limit }) =>
-    select(db, orgId, and(where, after))
-      .orderBy(...order)
-      .limit(limit),
-  );
-  return { ...page, items: page.items.map(toScreen) };
+  return paginate({ cursor, by: LIST_ORDER }, async ({ rowsOf, orderBy }) => {
+    const page = rowsOf(screens, and(eq(screens.org_id, orgId), where), sparse);
+    return (await readInOrder(db, sql`${page} ${screenJoins} ${orderBy}`)).map(withProblem);
+  });
 }

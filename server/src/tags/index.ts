@@ -1,26 +1,29 @@
 import { fold } from '@signage/core/api/search';
 import { tagRoutes, type Tag } from '@signage/core/tags/api';
-import { and, eq } from 'drizzle-orm';
+import { and, eq, getTableColumns, sql } from 'drizzle-orm';
 import { lockContent } from '../content/lock';
 import { paginate } from '../platform/database/paginate';
+import { reader } from '../platform/database/reader';
 import { matches } from '../platform/database/search';
 import { conflict, found, only } from '../platform/errors';
 import type { Feature } from '../platform/feature';
 import { changeScreens } from '../screens/change';
-import { countByTag } from '../screens/counts';
+import { screenCount } from '../screens/counts';
 import { releaseTarget } from '../screens/release';
-import { screens } from '../screens/tables';
 import { matchingFilter } from '../screens/targets';
 import { tags } from './tables';
+
+const readTags = reader({
+  ...getTableColumns(tags),
+  screen_count: screenCount(tags.org_id, { tag_id: tags.id }),
+});
 
 export function register({ services, mount }: Feature): void {
   const { db } = services;
   const isTag = (orgId: string, id: string) => and(eq(tags.org_id, orgId), eq(tags.id, id));
 
-  async function withCount(tag: typeof tags.$inferSelect): Promise<Tag> {
-    const tagged = and(eq(screens.org_id, tag.org_id), matchingFilter({ tag_id: tag.id }));
-    return { ...tag, screen_count: await db.$count(screens, tagged) };
-  }
+  const tagOf = async (orgId: string, id: string): Promise<Tag> =>
+    found(await readTags(db, sql`${tags} where ${isTag(orgId, id)}`), 'Tag');
 
   /** A tag may keep its own name, in another letter case. */
   async function freeName(orgId: string, name: string, ownId?: string) {
@@ -34,25 +37,14 @@ export function register({ services, mount }: Feature): void {
     throw conflict('name_taken', message, { fields: { name: message } });
   }
 
-  mount(tagRoutes.list, async ({ caller: { orgId }, query: { q, cursor } }) => {
-    const counts = await countByTag(db, orgId);
-    const page = await paginate({ cursor, by: [tags.folded_name] }, ({ after, order, limit }) =>
-      db
-        .select()
-        .from(tags)
-        .where(and(eq(tags.org_id, orgId), matches(tags.folded_name, q), after))
-        .orderBy(...order)
-        .limit(limit),
-    );
-    return {
-      ...page,
-      items: page.items.map((tag) => ({ ...tag, screen_count: counts[tag.id] ?? 0 })),
-    };
-  });
-
-  mount(tagRoutes.get, async ({ caller, params }) =>
-    withCount(found(await db.select().from(tags).where(isTag(caller.orgId, params.id)), 'Tag')),
+  mount(tagRoutes.list, ({ caller: { orgId }, query: { q, cursor } }) =>
+    paginate({ cursor, by: [tags.folded_name] }, ({ rowsOf, orderBy }) => {
+      const page = rowsOf(tags, and(eq(tags.org_id, orgId), matches(tags.folded_name, q)));
+      return readTags(db, sql`${page} ${orderBy}`);
+    }),
   );
+
+  mount(tagRoutes.get, ({ caller, params }) => tagOf(caller.orgId, params.id));
 
   mount(tagRoutes.create, async ({ caller: { orgId }, body }) => {
     const row = { ...(await freeName(orgId, body.name)), org_id: orgId };
@@ -61,9 +53,8 @@ export function register({ services, mount }: Feature): void {
 
   mount(tagRoutes.update, async ({ caller: { orgId }, params: { id }, body }) => {
     const names = await freeName(orgId, body.name, id);
-    return withCount(
-      found(await db.update(tags).set(names).where(isTag(orgId, id)).returning(), 'Tag'),
-    );
+    await db.update(tags).set(names).where(isTag(orgId, id));
+    return tagOf(orgId, id);
   });
 
   mount(tagRoutes.remove, ({ caller: { orgId }, params: { id }, query }) =>

@@ -122,7 +122,9 @@ it('follows each member’s mutes and switches, and lists alerts regardless', as
 
 it('keeps read marks for each member', async () => {
   const till = await fleet.online();
-  await till.beat(LOW);
+  expect(await fleet.owner.call(alertRoutes.unread), 'a first contact').toEqual({ count: 0 });
+  await till.beat({ cache_ok: false });
+  await till.beat();
   const viewer = await server.addMember(fleet.owner, 'viewer');
   const [newest] = (await viewer.call(alertRoutes.list)).items;
   expect(await viewer.call(alertRoutes.markRead, { body: { ids: [newest!.id] } })).toEqual({
@@ -131,13 +133,14 @@ it('keeps read marks for each member', async () => {
   expect((await viewer.call(alertRoutes.list)).items.map(({ read }) => read)).toEqual([
     true,
     false,
+    true,
   ]);
   expect(await fleet.owner.call(alertRoutes.unread)).toEqual({ count: 2 });
 
   expect(await viewer.call(alertRoutes.markRead, { body: { all: true } })).toEqual({ count: 0 });
-  await till.beat();
+  await till.beat(LOW);
   const unread = await viewer.call(alertRoutes.list, { query: { unread: 'true' } });
-  expect(unread.items).toMatchObject([{ from_status: 'attention', to_status: 'online' }]);
+  expect(unread.items).toMatchObject([{ from_status: 'online', to_status: 'attention' }]);
 });
 
 it('keeps push tokens for each user, though every phone’s local token is the same', async () => {
@@ -146,6 +149,8 @@ it('keeps push tokens for each user, though every phone’s local token is the s
   for (const user of [fleet.owner, fleet.owner, viewer])
     await user.call(alertRoutes.addPushToken, { body });
   await viewer.call(alertRoutes.removePushToken, { params: { token: body.token } });
-  expect((await fleet.owner.call(alertRoutes.pushTokens)).items).toEqual([body]);
+  expect((await fleet.owner.call(alertRoutes.pushTokens)).items).toEqual([
+    { ...body, user_id: fleet.owner.userId },
+  ]);
   expect((await viewer.call(alertRoutes.pushTokens)).items).toEqual([]);
 });

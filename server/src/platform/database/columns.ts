@@ -9,3 +9,6 @@ export const instant = customType<{ data: string; driverData: string }>({
 
 /** Holds `fold(name)`. Byte order sorts the same on every database, and fastest. */
 export const folded = customType<{ data: string }>({ dataType: () => 'text collate "C"' });
+
+/** For a GIN index. Every search reads its list of recent entries, which by default grows to 4 MB. */
+export const SHORT_PENDING_LIST = { gin_pending_list_limit: 64 };

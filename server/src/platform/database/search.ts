@@ -1,13 +1,32 @@
+// Searches names for words, anywhere in them and in any order.
 import { fold } from '@signage/core/api/search';
-import { and, like, type Column, type SQL } from 'drizzle-orm';
+import { and, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import type { Sparse } from './paginate';
 
 const MAX_WORDS = 8;
 
-/** Rows whose folded column holds every word of `q`, in any order. No words match every row. */
-export function matches(column: Column, q: string | undefined): SQL | undefined {
-  const words = fold(q ?? '')
+export function wordsOf(q: string | undefined): string[] {
+  return fold(q ?? '')
     .split(/\s+/)
     .filter(Boolean)
     .slice(0, MAX_WORDS);
-  return and(...words.map((word) => like(column, `%${word.replace(/[\\%_]/g, '\\$&')}%`)));
+}
+
+/** Asked for a word with no three letters or digits in a row, a trigram index reads all it holds. */
+export const hasTrigram = (word: string): boolean => /[\p{L}\p{N}]{3}/u.test(word);
+
+export function holds(text: SQLWrapper, word: string): SQL {
+  const subject = hasTrigram(word) ? text : sql`(${text} || '')`;
+  return sql`${subject} like ${`%${word.replace(/[\\%_]/g, '\\$&')}%`}`;
+}
+
+/** Rows whose folded text holds every word of `q`. No words match every row. */
+export function matches(text: SQLWrapper, q: string | undefined): SQL | undefined {
+  return and(...wordsOf(q).map((word) => holds(text, word)));
+}
+
+/** The same for `Window.rowsOf`, where the column has a trigram index. */
+export function searchOf(column: SQLWrapper, q: string | undefined): Sparse | undefined {
+  const test = matches(column, q);
+  return test && { test, lookup: test };
 }
