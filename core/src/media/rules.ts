@@ -37,6 +37,9 @@ export const ACCEPTED_TYPES: AcceptedType[] = [
   },
 ];
 
+/** MP4s in all but their label. Cameras and editors save them under the name `.mp4`. */
+export const MP4_FAMILY = /^video\/(quicktime|3gpp2?)$/;
+
 const ACCEPTED = 'Use a JPEG, PNG or WebP image, an MP4 video or a PDF.';
 
 /** What to do about the types that people most often bring by mistake, by type or extension. */

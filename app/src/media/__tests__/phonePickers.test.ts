@@ -8,7 +8,8 @@ import { createVideoPlayer } from 'expo-video';
 import { Linking } from 'react-native';
 import { dismissDialogs, useDialogs } from '../../services/feedback/dialogs';
 import { grabFrame } from '../posters/grabFrame';
-import { chooseFiles } from '../uploads/device/chooseFiles';
+import { chooseFiles, interruptedPick } from '../uploads/device/chooseFiles';
+import { usePicking } from '../uploads/store';
 
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('expo-video', () => ({ createVideoPlayer: jest.fn() }));
@@ -20,6 +21,7 @@ jest.mock('expo-image-picker', () => ({
   ...jest.requireActual('expo-image-picker'),
   requestMediaLibraryPermissionsAsync: jest.fn(),
   launchImageLibraryAsync: jest.fn(),
+  getPendingResultAsync: jest.fn(),
 }));
 
 const answer = (method: unknown, value: unknown) => (method as jest.Mock).mockResolvedValue(value);
@@ -58,18 +60,39 @@ test('photos come as JPEG and H.264, with the size of the copy that is sent', as
     assets: [
       { uri: cached('a.heic', 5), fileName: 'IMG_1.HEIC', mimeType: 'image/heic' },
       { uri: cached('b.mp4', 9), fileName: null, mimeType: 'video/mp4', fileSize: 99 },
+      { uri: cached('c.mp4', 4), fileName: 'Sent to me.MOV', mimeType: 'video/quicktime' },
     ],
   });
   expect(await choose('Photo library')).toMatchObject([
     { name: 'IMG_1.jpg', mime: 'image/jpeg', bytes: 7 },
     { name: 'b.mp4', mime: 'video/mp4', bytes: 9 },
+    { name: 'Sent to me.MOV', mime: 'video/mp4', bytes: 4 },
   ]);
+  expect(new File(Paths.cache, 'a.heic').exists).toBe(false);
   expect(ImagePicker.launchImageLibraryAsync).toHaveBeenCalledWith(
     expect.objectContaining({
       preferredAssetRepresentationMode: 'compatible',
       videoExportPreset: ImagePicker.VideoExportPreset.H264_3840x2160,
     }),
   );
+});
+
+test('the app says that it is preparing until the picker answers, even with a failure', async () => {
+  let fail = (_error: Error) => {};
+  answer(getDocumentAsync, new Promise((_resolve, reject) => (fail = reject)));
+  const picked = choose('Files');
+  expect(usePicking.getState()).toBe(1);
+  fail(new Error('Failed to read the document'));
+  await expect(picked).rejects.toThrow('Failed to read');
+  expect(usePicking.getState()).toBe(0);
+});
+
+test('photos picked while Android had closed the app are found at the next start', async () => {
+  const assets = [{ uri: cached('d.jpeg', 6), fileName: 'Window.jpg', mimeType: 'image/jpeg' }];
+  answer(ImagePicker.getPendingResultAsync, { canceled: false, assets });
+  expect(await interruptedPick()).toMatchObject([{ name: 'Window.jpg', bytes: 6 }]);
+  answer(ImagePicker.getPendingResultAsync, null);
+  expect(await interruptedPick()).toEqual([]);
 });
 
 test('denied photo access says how to allow it, and opens Settings', async () => {

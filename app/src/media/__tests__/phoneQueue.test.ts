@@ -2,6 +2,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { waitFor } from '@testing-library/react-native';
 import { Directory, File, Paths } from 'expo-file-system';
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { fakeServer, SESSION } from '../../../testing/fakeServer';
 import { setOnline, useConnection } from '../../services/connection';
 import { deliver } from '../../services/realtime/messages';
@@ -15,6 +16,10 @@ import { useUploads } from '../uploads/store';
 jest.mock('@signage/core/media/rules', () => ({
   ...jest.requireActual('@signage/core/media/rules'),
   UPLOAD_CHUNK_BYTES: 4,
+}));
+jest.mock('expo-keep-awake', () => ({
+  activateKeepAwakeAsync: jest.fn(async () => {}),
+  deactivateKeepAwake: jest.fn(async () => {}),
 }));
 jest.mock('../posters/grabFrame', () => ({}));
 
@@ -105,6 +110,26 @@ test('a wrong type is refused with no request', async () => {
     { state: 'refused', reason: expect.stringContaining('PDF') },
   ]);
   expect(requests).toEqual([]);
+  expect(new File(Paths.cache, 'slides.pptx').exists).toBe(false);
+});
+
+test('the phone is kept awake while it sends, and let go after a cut', async () => {
+  await halfSent();
+  const { id } = useUploads.getState().uploads[0]!;
+  expect(activateKeepAwakeAsync).toHaveBeenLastCalledWith(id);
+  expect(deactivateKeepAwake).toHaveBeenLastCalledWith(id);
+});
+
+test('an original that Android hands over is never moved or deleted', async () => {
+  const originals = ['poster.pdf', 'notes.txt'].map((name) => {
+    const original = new File(`content://media/${name}`);
+    original.create({ overwrite: true, intermediates: true });
+    original.write(new Uint8Array(CONTENT));
+    return { name, mime: '', bytes: 10, uri: original.uri };
+  });
+  await queueFiles(originals, { folder_id: null });
+  await reach('processing', 'refused');
+  expect(originals.map(({ uri }) => new File(uri).exists)).toEqual([true, true]);
 });
 
 test('after a restart only the rest is sent, to the same asset', async () => {

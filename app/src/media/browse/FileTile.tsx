@@ -55,7 +55,7 @@ function Tile({ asset, place, showFolder, onPress, onLongPress, ...props }: Prop
         onPress={() => asset && onPress(asset)}
         onLongPress={onLongPress && (() => asset && onLongPress(asset))}
         style={({ pressed }) => pressed && styles.pressed}>
-        <AssetThumbnail asset={file} localUri={localUri} style={styles.picture}>
+        <AssetThumbnail asset={file} localUri={localUri} fit="contain" style={styles.picture}>
           <View
             style={[
               styles.edge,
@@ -89,7 +89,8 @@ export const FileTile = memo(Tile);
 const styles = StyleSheet.create({
   cell: { padding: space.xs },
   pressed: { opacity: 0.6 },
-  picture: { aspectRatio: 4 / 3, borderRadius: radius.md },
+  // Square, so that a portrait poster and a landscape one both show whole, and as large.
+  picture: { aspectRatio: 1, borderRadius: radius.md },
   edge: { position: 'absolute', inset: 0, borderRadius: radius.md, borderWidth: 1 },
   facts: { position: 'absolute', left: 6, right: 6, bottom: 6, gap: space.xs },
   name: { paddingTop: space.xs, letterSpacing: 0 },

@@ -24,6 +24,8 @@ type Props = {
   onHold?: (asset: Asset) => void;
 };
 
+const AT_ONCE = { minimumViewTime: 0 };
+
 function emptyOf({ q, kind, folderId }: Library): EmptyStateProps {
   if (q) return noMatches();
   if (kind)
@@ -64,6 +66,10 @@ export function LibraryGrid(props: Props): ReactElement {
       key={JSON.stringify(query)}
       list={list}
       empty={emptyOf(library)}
+      viewabilityConfig={AT_ONCE}
+      onViewableItemsChanged={({ viewableItems }) =>
+        library.onView(viewableItems.map(({ item }) => item.id))
+      }
       numColumns={COLUMNS}
       getItemType={({ type }) => type}
       overrideItemLayout={(layout, cell) => (layout.span = spanOf(cell))}

@@ -13,6 +13,7 @@ import { useApiList, useApiQuery, type ApiList } from '../../services/api/hooks'
 import { useSearch } from '../../services/useSearch';
 import { useUploads } from '../uploads/store';
 import { cellsOf, type Cell } from './cells';
+import { useAssetPages, type AssetPages, type AssetQuery } from './useAssetPages';
 
 export type Library = ReturnType<typeof useSearch> & {
   folderId: string | null;
@@ -26,7 +27,8 @@ export type Library = ReturnType<typeof useSearch> & {
   sort: AssetSort;
   setSort: (sort: AssetSort) => void;
   /** The request for its assets. */
-  query: { folder_id?: string; q?: string; kind?: AssetKind; sort: AssetSort };
+  query: AssetQuery;
+  onView: AssetPages['onView'];
   counts: Record<AssetKind | 'total', number> | undefined;
   /** How many assets `query` finds. */
   matching: number;
@@ -53,7 +55,7 @@ export function useLibrary(
   const place = q || kind ? counted : (folderId ?? 'root');
   const hidesFolders = picked !== undefined && place === undefined;
   const query = { folder_id: place, q, kind, sort };
-  const assets = useApiList(assetRoutes.list, { query }, { alsoOn: ['folders'] });
+  const assets = useAssetPages(query);
   const folders = useApiList(folderRoutes.list, {
     query: { parent_id: q ? undefined : (folderId ?? 'root'), q },
   });
@@ -80,6 +82,7 @@ export function useLibrary(
   return {
     ...search,
     ...{ folderId, kinds, kind, setKind, sort, setSort, query },
+    onView: assets.onView,
     path: folder.data?.path ?? [],
     folder: folder.data,
     folderIsGone: isGone(folder),

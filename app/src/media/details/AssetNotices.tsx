@@ -17,6 +17,7 @@ import { DuplicateChoice } from '../organise/DuplicateChoice';
 import { cancelUpload, retryUpload } from '../uploads/chooseUploads';
 import { useUploadOf } from '../uploads/store';
 import { canRetry } from '../uploads/upload';
+import { PreparingNotice } from '../uploads/views/PreparingNotice';
 import { useStatus } from '../uploads/views/status';
 
 type Props = { asset: AssetDetail };
@@ -72,6 +73,7 @@ export function AssetNotices({ asset }: Props): ReactElement {
   const { warning, duplicate_of: twin } = asset;
   return (
     <>
+      <PreparingNotice />
       <IncomingFile asset={asset} />
       {warning && <Notice tone="warning" icon="alert-outline" text={warning} />}
       {twin && (

@@ -1,7 +1,7 @@
 // One frame of a video, as a JPEG in base64, from the phone's own decoder.
 import { File } from 'expo-file-system';
-import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import { createVideoPlayer, type VideoPlayer } from 'expo-video';
+import { saveJpeg } from '../saveJpeg';
 import { FRAME_PATIENCE_MS, FRAME_SIDE, frameTime } from './frame';
 
 /** iOS makes no thumbnail until the player holds the video, which is after `replaceAsync` ends. */
@@ -24,8 +24,7 @@ export async function grabFrame(uri: string): Promise<string> {
     const size = { maxWidth: FRAME_SIDE, maxHeight: FRAME_SIDE };
     const [frame] = await player.generateThumbnailsAsync([frameTime(player.duration)], size);
     if (!frame) throw new Error('The video gave no frame');
-    const image = await ImageManipulator.manipulate(frame).renderAsync();
-    const saved = await image.saveAsync({ format: SaveFormat.JPEG, compress: 0.8, base64: true });
+    const saved = await saveJpeg(frame, { compress: 0.8, base64: true });
     new File(saved.uri).delete();
     return saved.base64 as string;
   } finally {

@@ -3,6 +3,8 @@ import { useEffect } from 'react';
 import { rootNav } from '../../navigation/useNav';
 import { toast } from '../../services/feedback/toast';
 import { t } from '../../services/i18n';
+import { queueFiles } from './chooseUploads';
+import { interruptedPick } from './device/chooseFiles';
 import { runQueue } from './runQueue';
 import { NONE_DONE, useUploads } from './store';
 import { isUnderWay } from './upload';
@@ -23,5 +25,10 @@ function announceBatches(): () => void {
 export function UploadWorker(): null {
   useEffect(announceBatches, []);
   useEffect(runQueue, []);
+  useEffect(() => {
+    interruptedPick()
+      .then((files) => queueFiles(files, { folder_id: null }))
+      .catch(toast.error);
+  }, []);
   return null;
 }

@@ -5,7 +5,7 @@ import { ApiError, messageOf } from '../../services/api/ApiError';
 import { toast } from '../../services/feedback/toast';
 import { accountKey } from '../../services/session';
 import { chooseFiles } from './device/chooseFiles';
-import { keepFile } from './device/keptFiles';
+import { discardPicked, keepFile } from './device/keptFiles';
 import { drawPreview } from './previews';
 import { addUploads, changeUpload, dropUpload, uploadOf } from './store';
 import { storeUpload } from './storedUploads';
@@ -29,7 +29,10 @@ async function admit(file: PickedFile, to: Destination, account: string): Promis
   const place = { folder_id: null, replaces: 'asset_id' in to, ...to };
   const known = { ...place, id: newId(), account, name, mime, bytes };
   const verdict = checkFile(file);
-  if (!verdict.ok) return { ...known, state: 'refused', reason: verdict.message };
+  if (!verdict.ok) {
+    discardPicked(file);
+    return { ...known, state: 'refused', reason: verdict.message };
+  }
   const upload: Upload = { ...known, kind: verdict.kind, mime: verdict.mime, state: 'waiting' };
   return keepFile(upload, file).then(
     () => upload,

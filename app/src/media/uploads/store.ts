@@ -19,6 +19,9 @@ export const useProgress = create<Record<string, number>>(() => ({}));
 /** Addresses of local thumbnails, by upload. */
 export const usePreviews = create<Record<string, string>>(() => ({}));
 
+/** How many pickers have yet to hand over their files. */
+export const usePicking = create<number>(() => 0);
+
 export function findUpload(id: string): Upload | undefined {
   return useUploads.getState().uploads.find((upload) => upload.id === id);
 }

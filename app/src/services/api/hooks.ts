@@ -7,6 +7,8 @@ import {
   useInfiniteQuery,
   useMutation,
   useQuery,
+  type InfiniteData,
+  type Query,
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
@@ -69,7 +71,16 @@ export function useApiQuery<R extends Route>(
   });
 }
 
+/** The answers so far, each with the cursor that asked for it. */
+export type Pages<Answer> = InfiniteData<Answer, string | null>;
+
+type ListOptions<R extends Route> = ReadOptions & {
+  /** Takes the place of fetching every loaded page again. */
+  refetchPages?: (held: Pages<RouteResponse<R>>) => Promise<Pages<RouteResponse<R>>>;
+};
+
 type Paged<R extends Route, T> = ApiList<T> & {
+  pages: RouteResponse<R>[] | undefined;
   /** The first answer whole, for whatever comes beside the items. */
   firstPage: RouteResponse<R> | undefined;
 };
@@ -96,18 +107,27 @@ export function useApiPages<R extends Route, T>(
   route: R,
   input: RouteInput<R>,
   pageIn: (answer: RouteResponse<R>) => Page<T>,
-  options: ReadOptions = {},
+  { refetchPages, ...options }: ListOptions<R> = {},
 ): Paged<R, T> {
   const result = useInfiniteQuery({
     ...useReadOptions(options),
     ...pagesQuery(route, input, pageIn),
     placeholderData: options.keepPrevious === false ? undefined : keepPreviousData,
+    // TanStack's one way to wrap a whole fetch. Left alone, it would also change the network mode.
+    ...(refetchPages && {
+      networkMode: 'online',
+      persister: ((fetchAll: () => unknown, _context: unknown, { state }: Query) =>
+        state.data && !state.fetchMeta?.fetchMore
+          ? refetchPages(state.data as Pages<RouteResponse<R>>)
+          : fetchAll()) as never,
+    }),
   });
   const { isFetching, isPaused, error, dataUpdatedAt, refetch, hasNextPage } = result;
   // Offline, the rows of another filter would pass for this one's.
   const pages = result.isPlaceholderData && isPaused ? undefined : result.data?.pages;
   return {
     items: useMemo(() => pages?.flatMap((answer) => pageIn(answer).items), [pages, pageIn]),
+    pages,
     firstPage: pages?.[0],
     hasMore: hasNextPage,
     loadMore: () => {
@@ -127,7 +147,7 @@ const wholeAnswer = <T>(answer: unknown): Page<T> => answer as Page<T>;
 export function useApiList<R extends Route>(
   route: R,
   input: RouteInput<R>,
-  options?: ReadOptions,
+  options?: ListOptions<R>,
 ): Paged<R, ItemOf<R>> {
   return useApiPages(route, input, wholeAnswer<ItemOf<R>>, options);
 }

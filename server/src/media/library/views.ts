@@ -56,7 +56,8 @@ export async function readAssets(
       ...joined,
       storage_path: originalKey(upload_id ?? upload?.id ?? ''),
       failure_reason: row.state === 'failed' ? (upload?.failure_reason ?? null) : null,
-      colour: look?.colour ?? null,
+      // Drawn behind a logo, its own colour would hide it.
+      colour: look && !look.transparent ? look.colour : null,
       needs_poster: row.kind === 'video' && row.state === 'ready' && !look,
       thumbnail_url: thumbnailUrl(services, row),
       url: first_hash && fileUrl(services, orgId, first_hash),

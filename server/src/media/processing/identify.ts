@@ -2,12 +2,9 @@
 import { createReadStream } from 'node:fs';
 import { buffer } from 'node:stream/consumers';
 import type { AssetKind } from '@signage/core/media/rules';
-import { checkFile } from '@signage/core/media/rules';
+import { MP4_FAMILY, checkFile } from '@signage/core/media/rules';
 import { fileTypeFromFile } from 'file-type';
 import { Refusal, damaged } from './work';
-
-/** Cameras and editors save these, which are MP4s in all but their label, under the name `.mp4`. */
-const MP4_FAMILY = /^video\/(quicktime|3gpp2?)$/;
 
 async function sniff(path: string): Promise<string> {
   const found = await fileTypeFromFile(path);

@@ -2,15 +2,27 @@
 import { File } from 'expo-file-system';
 import { showActions } from '../../../services/feedback/dialogs';
 import { t } from '../../../services/i18n';
+import { usePicking } from '../store';
 import type { PickedFile } from '../upload';
 import { pickDocuments } from './pickDocuments';
-import { pickPhotos } from './pickPhotos';
+import { interruptedPhotos, pickPhotos } from './pickPhotos';
+
+// Android reports the size of the original, or none, and it is the copy that is sent.
+const measured = (files: Omit<PickedFile, 'bytes'>[]): PickedFile[] =>
+  files.map((file) => ({ ...file, bytes: new File(file.uri).size }));
+
+export async function interruptedPick(): Promise<PickedFile[]> {
+  return measured(await interruptedPhotos());
+}
 
 export function chooseFiles(multiple: boolean, onPicked: (files: PickedFile[]) => unknown): void {
   const from = (pick: typeof pickPhotos) => async () => {
-    const files = await pick(multiple);
-    // Android reports the size of the original, or none, and it is the copy that is sent.
-    await onPicked(files.map((file) => ({ ...file, bytes: new File(file.uri).size })));
+    usePicking.setState((open) => open + 1);
+    try {
+      await onPicked(measured(await pick(multiple)));
+    } finally {
+      usePicking.setState((open) => open - 1);
+    }
   };
   showActions(t('media.source.title'), [
     {

@@ -1,17 +1,13 @@
-// The files of a drop, with those inside any folders.
+// The files and folders of a drop.
 import type { PickedFile } from '../upload';
 
-/** What file managers leave in folders. */
-const CLUTTER = /^(\.|thumbs\.db$|desktop\.ini$)/i;
+export type Dropped = { files: PickedFile[]; folders: (Dropped & { name: string })[] };
 
-async function filesIn(entry: FileSystemEntry): Promise<File[]> {
-  if (CLUTTER.test(entry.name)) return [];
-  if (entry.isFile) {
-    return [
-      await new Promise<File>((give, fail) => (entry as FileSystemFileEntry).file(give, fail)),
-    ];
-  }
-  const reader = (entry as FileSystemDirectoryEntry).createReader();
+/** What file managers leave in folders. */
+const CLUTTER = /^(\.|__macosx$|thumbs\.db$|desktop\.ini$)/i;
+
+async function entriesIn(folder: FileSystemDirectoryEntry): Promise<FileSystemEntry[]> {
+  const reader = folder.createReader();
   const entries: FileSystemEntry[] = [];
   // A reader gives a hundred at a time.
   for (;;) {
@@ -21,21 +17,37 @@ async function filesIn(entry: FileSystemEntry): Promise<File[]> {
     if (more.length === 0) break;
     entries.push(...more);
   }
-  entries.sort((a, b) => a.name.localeCompare(b.name, undefined, { numeric: true }));
-  return (await Promise.all(entries.map(filesIn))).flat();
+  return entries
+    .filter(({ name }) => !CLUTTER.test(name))
+    .sort((a, b) => a.name.localeCompare(b.name, undefined, { numeric: true }));
 }
 
-export async function droppedFiles({ items }: DataTransfer): Promise<PickedFile[]> {
-  // Items can be read only during the event, so all are opened before anything is awaited.
-  const opened = Array.from(items, async (item) => {
-    const entry = item.webkitGetAsEntry();
-    return entry?.isDirectory ? filesIn(entry) : (item.getAsFile() ?? []);
-  });
-  return (await Promise.all(opened)).flat().map((blob) => ({
-    name: blob.name,
-    mime: blob.type,
-    bytes: blob.size,
-    uri: URL.createObjectURL(blob),
-    blob,
-  }));
+async function read(things: (File | FileSystemEntry)[]): Promise<Dropped> {
+  const dropped: Dropped = { files: [], folders: [] };
+  for (const thing of things) {
+    if (thing instanceof File || thing.isFile) {
+      const blob =
+        thing instanceof File
+          ? thing
+          : await new Promise<File>((give, fail) =>
+              (thing as FileSystemFileEntry).file(give, fail),
+            );
+      const { name, type: mime, size: bytes } = blob;
+      dropped.files.push({ name, mime, bytes, uri: URL.createObjectURL(blob), blob });
+    } else {
+      const inside = await read(await entriesIn(thing as FileSystemDirectoryEntry));
+      dropped.folders.push({ ...inside, name: thing.name });
+    }
+  }
+  return dropped;
+}
+
+/** Call it during the event, since items cannot be opened later. */
+export function droppedFiles({ items }: DataTransfer): Promise<Dropped> {
+  return read(
+    Array.from(items).flatMap((item): File | FileSystemEntry | [] => {
+      const entry = item.webkitGetAsEntry();
+      return entry?.isDirectory ? entry : (item.getAsFile() ?? []);
+    }),
+  );
 }

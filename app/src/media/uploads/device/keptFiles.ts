@@ -10,9 +10,19 @@ export function keptFile({ id, mime }: Upload): File {
   return new File(folder(), `${id}.${mime.split('/')[1]}`);
 }
 
-export async function keepFile(upload: Upload, picked: PickedFile): Promise<void> {
+/** Android's photo picker hands over the user's own file when it cannot tell its type. */
+const isCopy = (uri: string): boolean => uri.startsWith('file:');
+
+export async function keepFile(upload: Upload, { uri }: PickedFile): Promise<void> {
   folder().create({ idempotent: true, intermediates: true });
-  await new File(picked.uri).move(keptFile(upload));
+  const picked = new File(uri);
+  await (isCopy(uri) ? picked.move(keptFile(upload)) : picked.copy(keptFile(upload)));
+}
+
+/** Frees the picker's copy of a file that will not be sent. */
+export function discardPicked({ uri }: Pick<PickedFile, 'uri'>): void {
+  const picked = new File(uri);
+  if (isCopy(uri) && picked.exists) picked.delete();
 }
 
 /** An address to draw it from, or undefined if the file is gone. */

@@ -14,6 +14,10 @@ export async function keepFile({ id }: Upload, { blob, uri }: PickedFile): Promi
   set(id, blob, stored).catch(ignore);
 }
 
+export function discardPicked({ uri }: Pick<PickedFile, 'uri'>): void {
+  URL.revokeObjectURL(uri);
+}
+
 export async function keptFileUri({ id }: Upload): Promise<string | undefined> {
   const blob = open.has(id) ? undefined : await get<Blob>(id, stored).catch(ignore);
   if (blob && !open.has(id)) open.set(id, { blob, uri: URL.createObjectURL(blob) });

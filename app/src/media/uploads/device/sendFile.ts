@@ -1,6 +1,7 @@
 // tus on a phone. `File.slice()` and tus-js-client both read the whole file, so each chunk is
 // copied to a file of its own, which the system then streams.
 import { File, FileMode, Paths } from 'expo-file-system';
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { accessToken } from '../../../services/api/client';
 import { serverUrl } from '../../../services/server';
 import type { Sending, Upload } from '../upload';
@@ -24,6 +25,8 @@ function copyChunk(source: File, offset: number, length: number, target: File): 
 export async function sendFile(upload: Upload, sending: Sending): Promise<void> {
   const { url, chunkBytes, signal, onProgress } = sending;
   const chunk = new File(Paths.cache, `${upload.id}.chunk`);
+  // A phone that locks suspends the app, and the upload with it. Android refuses with no window.
+  activateKeepAwakeAsync(upload.id).catch(() => undefined);
   try {
     for (let offset = sending.offset; offset < upload.bytes;) {
       const start = offset;
@@ -48,6 +51,7 @@ export async function sendFile(upload: Upload, sending: Sending): Promise<void> 
       if (status !== 204 || Number(reached) !== offset) throw tusError(status, body);
     }
   } finally {
+    deactivateKeepAwake(upload.id).catch(() => undefined);
     if (chunk.exists) chunk.delete();
   }
 }

@@ -7,8 +7,8 @@ import { toast } from '../../../services/feedback/toast';
 import { t } from '../../../services/i18n';
 import { useEditGuard } from '../../../services/useEditGuard';
 import { radius, space, useTheme } from '../../../theme';
-import { queueFiles } from '../chooseUploads';
 import { droppedFiles } from '../device/droppedFiles.web';
+import { queueDropped } from '../queueDropped';
 import type { DropZoneProps } from './DropZone';
 
 const EVENTS = ['dragover', 'dragleave', 'drop'] as const;
@@ -28,7 +28,7 @@ export function DropZone({ folder_id, folderName }: DropZoneProps): ReactElement
     if (type !== 'drop') return;
     guard(() =>
       droppedFiles(dataTransfer)
-        .then((files) => queueFiles(files, { folder_id }))
+        .then((dropped) => queueDropped(dropped, folder_id))
         .catch(toast.error),
     )();
   };

@@ -10,6 +10,7 @@ import { t } from '../../../services/i18n';
 import { space, TOUCH } from '../../../theme';
 import { useProgress, useUploads } from '../store';
 import { isUnderWay, type Upload } from '../upload';
+import { PreparingNotice } from './PreparingNotice';
 import { UploadRow } from './UploadRow';
 import { UploadsSheet } from './UploadsSheet';
 
@@ -28,7 +29,8 @@ function BatchMeter({ batch, doneBytes }: { batch: Upload[]; doneBytes: number }
 
 type Props = {
   onOpenAsset: (id: string) => void;
-  /** Leaves the question of copies for the Media tab. */ quiet?: boolean;
+  /** Leaves the question of copies for the Media tab. */
+  quiet?: boolean;
 };
 
 export function UploadSummary({ onOpenAsset, quiet }: Props): ReactElement {
@@ -49,6 +51,7 @@ export function UploadSummary({ onOpenAsset, quiet }: Props): ReactElement {
 
   return (
     <>
+      <PreparingNotice style={styles.notice} />
       {batch.length + stopped.length > 0 && (
         <TintedCard style={styles.card}>
           {heading && (
@@ -73,6 +76,7 @@ export function UploadSummary({ onOpenAsset, quiet }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  notice: { margin: space.xs },
   card: { padding: 0, gap: 0, overflow: 'hidden', margin: space.xs },
   heading: {
     minHeight: TOUCH,
