@@ -1,8 +1,8 @@
 // Picking files in the app, and finding its tiles.
 import { createHash, randomBytes } from 'node:crypto';
-import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { mkdirSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
-import { join } from 'node:path';
+import { dirname, join } from 'node:path';
 import { assetRoutes } from '@signage/core/media/api';
 import type { Page } from 'playwright-core';
 import { afterAll } from 'vitest';
@@ -19,8 +19,10 @@ export const sample = (name: string) => join(FIXTURES, 'everyday', name);
 export const sha256 = (data: Buffer) => createHash('sha256').update(data).digest('hex');
 
 export function onDisk(name: string, data: Buffer) {
-  writeFileSync(join(folder, name), data);
-  return join(folder, name);
+  const path = join(folder, name);
+  mkdirSync(dirname(path), { recursive: true });
+  writeFileSync(path, data);
+  return path;
 }
 
 /** A real video, padded with noise so that any misplaced byte changes its checksum. */
@@ -33,6 +35,15 @@ export function videoOf(bytes: number) {
 export async function pick(page: Page, paths: string[], button = 'Upload') {
   const [chooser] = await Promise.all([page.waitForEvent('filechooser'), tap(page, button)]);
   await chooser.setFiles(paths);
+}
+
+/** Drops real files and folders, as a file manager does. */
+export async function drop(page: Page, files: string[]) {
+  const devtools = await page.context().newCDPSession(page);
+  const data = { items: [], files, dragOperationsMask: 1 };
+  for (const type of ['dragEnter', 'dragOver', 'drop'] as const) {
+    await devtools.send('Input.dispatchDragEvent', { type, x: 150, y: 400, data });
+  }
 }
 
 export async function assetsOf(owner: Account) {

@@ -175,7 +175,7 @@ test('a viewer filters, sorts and plays, sees changes live, and has no edit cont
   expect(await button(page, /Replace file|More actions/).count()).toBe(0);
 });
 
-test('a long library loads as it is scrolled, and draws only what is near', async () => {
+test('a long library loads as it is scrolled, and draws and refetches only what is near', async () => {
   const owner = await server.signUp();
   for (let count = 0; count < 240; count++) {
     await owner.call(assetRoutes.create, { body: { name: `${count}.png`, mime: '', bytes: 1 } });
@@ -190,4 +190,21 @@ test('a long library loads as it is scrolled, and draws only what is near', asyn
   };
   await expect.poll(reached).toBe(1);
   expect(await tiles.count()).toBeLessThan(100);
+
+  const cursors: (string | null)[] = [];
+  page.on('request', (request) => {
+    const { pathname, searchParams } = new URL(request.url());
+    if (pathname === '/assets') cursors.push(searchParams.get('cursor'));
+  });
+  const refetched = page.waitForResponse(/\/assets\?/);
+  await owner.call(assetRoutes.create, { body: { name: 'New.png', mime: '', bytes: 1 } });
+  await refetched;
+  await see(page, new RegExp(`^${last}$`));
+  expect(cursors).not.toContain(null);
+
+  const backAtTop = async () => {
+    await page.mouse.wheel(0, -1500);
+    return page.getByText('New.png').count();
+  };
+  await expect.poll(backAtTop).toBe(1);
 });

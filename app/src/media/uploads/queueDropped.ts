@@ -1,4 +1,5 @@
 // Queues what was dropped, making its folders in the library. One that is already there is added to.
+import { name as nameField } from '@signage/core/api/fields';
 import { fold } from '@signage/core/api/search';
 import { folderRoutes } from '@signage/core/media/api';
 import { messageOf } from '../../services/api/ApiError';
@@ -9,10 +10,11 @@ import { accountKey } from '../../services/session';
 import { queueFiles } from './chooseUploads';
 import type { Dropped } from './device/droppedFiles.web';
 
-async function folderNamed(name: string, parent_id: string | null): Promise<string> {
+async function folderNamed(full: string, parent_id: string | null): Promise<string> {
+  const name = full.slice(0, nameField.maxLength ?? undefined).trim();
   const query = { parent_id: parent_id ?? 'root', q: name };
   const { items } = await call(folderRoutes.list, { query });
-  const existing = items.find((folder) => fold(folder.name) === fold(name.trim()));
+  const existing = items.find((folder) => fold(folder.name) === fold(name));
   return (existing ?? (await call(folderRoutes.create, { body: { name, parent_id } }))).id;
 }
 
