@@ -13,13 +13,17 @@ const STALL_MS = 5 * 60_000;
 const TONE_MAP =
   'zscale=t=linear:npl=203,format=gbrpf32le,zscale=p=bt709,tonemap=mobius:desat=0,zscale=t=bt709:m=bt709:r=tv';
 
-export type Ffmpeg = { canToneMap: boolean };
+export type Ffmpeg = { canToneMap: boolean; timingOption: string };
 
 /** Asked for each video, so that installing it needs no restart. Null without an H.264 encoder. */
 export async function findFfmpeg(): Promise<Ffmpeg | null> {
   const answer = await promisify(execFile)('ffmpeg', ['-version']).catch(() => null);
   if (!answer?.stdout.includes('--enable-libx264')) return null;
-  return { canToneMap: answer.stdout.includes('--enable-libzimg') };
+  return {
+    canToneMap: answer.stdout.includes('--enable-libzimg'),
+    // ffmpeg 4 knows only the first name and 9 only the second. libavcodec 60 came with ffmpeg 6.
+    timingOption: /^libavcodec +5\d\./m.test(answer.stdout) ? '-vsync' : '-fps_mode',
+  };
 }
 
 async function run(
@@ -101,7 +105,7 @@ export function convert(
           ...['-maxrate', '25M', '-bufsize', '50M'],
           ...(video.frameRate > MAX_FRAME_RATE
             ? ['-r', String(MAX_FRAME_RATE)]
-            : ['-vsync', 'vfr']),
+            : [ffmpeg.timingOption, 'vfr']),
           ...(isHdr(video) && ffmpeg.canToneMap
             ? ['-color_trc', 'bt709', '-color_primaries', 'bt709', '-colorspace', 'bt709']
             : []),
