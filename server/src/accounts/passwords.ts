@@ -2,14 +2,18 @@
 import { randomBytes, scrypt, timingSafeEqual, type ScryptOptions } from 'node:crypto';
 import { promisify } from 'node:util';
 
-/** Of OWASP's equally strong scrypt settings, the one that takes 16 MB. */
-const COST = { N: 2 ** 14, r: 8, p: 5 };
+/**
+ * Of OWASP's equally strong scrypt settings, the one that takes 32 MB. glibc gives a block that
+ * large back to the system, and would keep a smaller one for each thread that has used it.
+ */
+const COST = { N: 2 ** 15, r: 8, p: 3 };
+const MAX_BYTES = 64 * 2 ** 20;
 
 const runScrypt = promisify<string, string, number, ScryptOptions, Buffer>(scrypt);
 
 // Keyboards encode an accented letter in different ways.
 const derive = (password: string, salt: string, cost: ScryptOptions) =>
-  runScrypt(password.normalize('NFKC'), salt, 32, cost);
+  runScrypt(password.normalize('NFKC'), salt, 32, { ...cost, maxmem: MAX_BYTES });
 
 export async function hashPassword(password: string): Promise<string> {
   const salt = randomBytes(16).toString('base64url');

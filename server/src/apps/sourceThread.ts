@@ -1,7 +1,5 @@
 // The thread that runs sources. It starts with the first job, and ends when it has been idle.
 import type { Worker } from 'node:worker_threads';
-// A thread may use sharp only while the main thread keeps its libraries loaded.
-import 'sharp';
 import { perServer } from '../platform/services';
 import { startWorker } from '../platform/startWorker';
 import type { SourceJob, SourceResult, SourceSettings } from './sources.worker';
@@ -49,9 +47,12 @@ export const sourceThreadOf = perServer(({ settings, onStop }) => {
     endIfIdle();
   });
 
-  return (job: SourceJob): Promise<SourceResult> =>
-    new Promise((resolve) => {
+  return async (job: SourceJob): Promise<SourceResult> => {
+    // A thread may use sharp only while the main thread keeps its libraries loaded.
+    await import('sharp');
+    return new Promise((resolve) => {
       waiting.set(++lastId, resolve);
       (worker ??= start()).postMessage({ id: lastId, job });
     });
+  };
 });

@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { mkdir, rename, writeFile } from 'node:fs/promises';
 import { isIP } from 'node:net';
 import { join } from 'node:path';
-import { createTransport, type SendMailOptions } from 'nodemailer';
+import type { SendMailOptions } from 'nodemailer';
 import type { Db } from '../database/db';
 import { defineJob, type Jobs } from '../jobs/jobs';
 import type { Settings } from '../settings';
@@ -40,8 +40,8 @@ export function createMail(settings: Settings, jobs: Jobs): Mail {
 type Deliver = (message: SendMailOptions) => Promise<unknown>;
 
 function bySmtp(url: string): Deliver {
-  const transport = createTransport(url);
-  return (message) => transport.sendMail(message);
+  // Loaded by the first letter, since it takes memory and most processes rarely send one.
+  return async (message) => (await import('nodemailer')).createTransport(url).sendMail(message);
 }
 
 /** Plain text and unencoded, so that a link can be copied from the file as it stands. */

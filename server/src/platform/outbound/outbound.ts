@@ -1,7 +1,7 @@
 // The only way to request an address that a user gave: feeds, pictures and webhooks.
 import { lookup } from 'node:dns/promises';
 import { unescape } from 'node:querystring';
-import { Agent, fetch, type Response } from 'undici';
+import type { Agent, Response } from 'undici';
 import { checkAddress, isAllowedHost, OutboundError } from './addresses';
 import { connectionError, statusError } from './failures';
 import { publicLookup, type Resolve } from './publicLookup';
@@ -41,8 +41,8 @@ export function createOutbound({
   contact,
   resolve = (hostname) => lookup(hostname, { all: true }),
 }: OutboundOptions): Outbound {
-  const trusted = new Agent();
-  const guarded = new Agent({ connect: { autoSelectFamily: true, lookup: publicLookup(resolve) } });
+  let trusted: Agent | undefined;
+  let guarded: Agent | undefined;
   const userAgent = contact ? `signage/1 (${contact})` : 'signage/1';
 
   async function request(
@@ -50,6 +50,10 @@ export function createOutbound({
     json: string | undefined,
     { headers, maxBytes = MAX_BYTES, timeoutMs = TIMEOUT_MS }: RequestOptions = {},
   ): Promise<OutboundReply> {
+    // It takes memory that a process with nothing to fetch has no use for.
+    const { Agent, fetch } = await import('undici');
+    trusted ??= new Agent();
+    guarded ??= new Agent({ connect: { autoSelectFamily: true, lookup: publicLookup(resolve) } });
     const signal = AbortSignal.timeout(timeoutMs);
     let url = checkAddress(address, allowHosts);
     try {
