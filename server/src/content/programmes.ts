@@ -7,8 +7,8 @@ import type { ManifestProgramme } from '@signage/core/device/manifest';
 import { and, eq, sql } from 'drizzle-orm';
 import { LRUCache } from 'lru-cache';
 import { layouts } from '../layouts/tables';
-import { among } from '../platform/database/among';
-import type { Db } from '../platform/database/db';
+import { amongFew } from '../platform/database/among';
+import { statement, type Db } from '../platform/database/db';
 import type { Services } from '../platform/services';
 import { perServer } from '../platform/services';
 import { playlists } from '../playlists/tables';
@@ -24,8 +24,6 @@ export type Compiled = {
   json: Buffer;
   gzipped: Buffer;
 };
-
-type Revision = ProgrammeRef & { revision: number };
 
 const CACHE_BYTES = 32 * 1024 * 1024;
 const bounds = { maxSize: CACHE_BYTES, sizeCalculation: ({ json }: Compiled) => json.length + 500 };
@@ -82,6 +80,17 @@ function playableDays({ slots }: Programme): DateRange[] {
   return always ? [always] : [...ranges.values()];
 }
 
+const selectRevisions = statement((db) => {
+  const of = (type: ProgrammeRef['type'], table: typeof playlists | typeof layouts) =>
+    db
+      .select({ type: sql<typeof type>`${type}::text`, id: table.id, revision: table.revision })
+      .from(table)
+      .where(
+        and(eq(table.org_id, sql.placeholder('orgId')), amongFew(table.id, sql.placeholder('ids'))),
+      );
+  return of('playlist', playlists).unionAll(of('layout', layouts));
+});
+
 /** By id, leaving out what no longer exists. Not for use inside a transaction. */
 export async function programmesOf(
   services: Services,
@@ -90,11 +99,7 @@ export async function programmesOf(
 ): Promise<Map<string, Compiled>> {
   const wanted = new Set(ids);
   if (wanted.size === 0) return new Map();
-  const selects = Object.entries({ playlist: playlists, layout: layouts }).map(
-    ([type, table]) =>
-      sql`select ${type}::text as type, id, revision from ${table} where ${and(eq(table.org_id, orgId), among(table.id, wanted))}`,
-  );
-  const { rows } = await services.db.execute<Revision>(sql.join(selects, sql` union all `));
+  const rows = await selectRevisions(services.db, { orgId, ids: [...wanted] });
   const { byRevision } = cachesOf(services);
   const compiled = await Promise.all(
     rows.map((ref) => byRevision.fetch(`${ref.id}:${ref.revision}`, { context: { orgId, ref } })),

@@ -11,11 +11,16 @@ type Known = Pick<
   'applied_version' | 'behind_since' | 'last_heartbeat_at'
 > & { manifest_version: number };
 
+const judge = ({ cache_ok, storage_free_mb, errors }: Heartbeat, behind_ms: number): Verdict =>
+  judgeHeartbeat({ cache_ok, storage_free_mb, errors, behind_ms });
+
+export const mayBeRoutine = (beat: Heartbeat): boolean =>
+  beat.errors.length === 0 && !beat.download;
+
 /** Equal for two heartbeats when the second brings no news. Null when one always does. */
 export function signatureOf(beat: Heartbeat): string | null {
-  if (beat.errors.length > 0 || beat.download) return null;
-  const { cache_ok, storage_free_mb, errors } = beat;
-  const { attention_reason } = judgeHeartbeat({ cache_ok, storage_free_mb, errors, behind_ms: 0 });
+  if (!mayBeRoutine(beat)) return null;
+  const { attention_reason } = judge(beat, 0);
   const { manifest_version, resolution, orientation, player_version } = beat;
   return [attention_reason, manifest_version, resolution, orientation, player_version].join('\n');
 }
@@ -34,7 +39,7 @@ export function assess(
     now - Date.parse(known.last_heartbeat_at ?? '') <= OFFLINE_AFTER_MS;
   const since = isBehind && wasStuck && known.behind_since ? Date.parse(known.behind_since) : now;
   return {
-    ...judgeHeartbeat({ ...beat, behind_ms: now - since }),
+    ...judge(beat, now - since),
     behind_since: isBehind ? new Date(since).toISOString() : null,
     routine: isBehind ? null : signatureOf(beat),
   };

@@ -4,7 +4,7 @@ import type { DeviceCommand, Heartbeat } from '@signage/core/device/api';
 import { batched } from '../platform/database/batched';
 import { ApiError } from '../platform/errors';
 import type { Services } from '../platform/services';
-import { signatureOf } from './assess';
+import { mayBeRoutine, signatureOf } from './assess';
 import { revoked, type Device } from './authenticate';
 import { storeHeartbeats, type Beats } from './heartbeatStore';
 import { reviewHeartbeats } from './review';
@@ -30,15 +30,20 @@ export function createHeartbeatTaker(
 
   const storeRoutine = batched(async (arrivals: Arrival[]) => {
     const stored = await storeHeartbeats(db, byDevice(arrivals), clock.iso(), signatureOf);
-    return arrivals.map(({ deviceId }) => stored.get(deviceId));
+    const server_time = clock.iso();
+    return arrivals.map(({ deviceId }): Reply | undefined => {
+      const manifest_version = stored.get(deviceId);
+      if (manifest_version !== undefined) return { server_time, manifest_version, commands: [] };
+    });
   });
 
   const review = batched(async (arrivals: Arrival[]) => {
     const outcomes = await reviewHeartbeats(services, byDevice(arrivals));
+    const server_time = clock.iso();
     return arrivals.map(({ deviceId }) => {
       const outcome = outcomes.get(deviceId);
       // Of several heartbeats from one device, only the first carries its commands.
-      return outcome && { ...outcome, commands: outcome.commands.splice(0) };
+      return outcome && { ...outcome, server_time, commands: outcome.commands.splice(0) };
     });
   });
 
@@ -48,10 +53,8 @@ export function createHeartbeatTaker(
       throw new ApiError(403, 'wrong_screen', 'This player belongs to another screen');
     }
     const arrival = { deviceId, screenId, beat };
-    const version = signatureOf(beat) === null ? undefined : await storeRoutine(arrival);
-    const outcome =
-      version === undefined ? await review(arrival) : { manifest_version: version, commands: [] };
-    if (!outcome) throw revoked();
-    return { server_time: clock.iso(), ...outcome };
+    const reply = (mayBeRoutine(beat) && (await storeRoutine(arrival))) || (await review(arrival));
+    if (!reply) throw revoked();
+    return reply;
   };
 }

@@ -107,8 +107,12 @@ export async function reviewHeartbeats(
       player_version: beat.player_version,
       recent_errors: errors.length > 0 ? withErrors(known.recent_errors, errors, at) : null,
     }));
-    await rawQuery(tx, SAVE, [JSON.stringify(news)]);
-    await storeHeartbeats(tx, batch, at);
+    const screenIds = reviews.map(({ known }) => known.id);
+    const [commands] = await Promise.all([
+      takeCommands(services, tx, screenIds),
+      rawQuery(tx, SAVE, [JSON.stringify(news)]),
+      storeHeartbeats(tx, batch, at),
+    ]);
 
     const transitions = reviews
       .filter(({ known, status }) => status !== known.status)
@@ -131,11 +135,6 @@ export async function reviewHeartbeats(
       visible.map(({ known }) => known),
     );
 
-    const commands = await takeCommands(
-      services,
-      tx,
-      reviews.map(({ known }) => known.id),
-    );
     return new Map(
       reviews.map(({ known: { id, device, manifest_version } }) => [
         device,

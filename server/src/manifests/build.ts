@@ -1,20 +1,16 @@
 import type { PairedManifest } from '@signage/core/device/manifest';
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import { locations } from '../locations/tables';
-import { among } from '../platform/database/among';
+import { amongFew } from '../platform/database/among';
+import { statement } from '../platform/database/db';
 import type { Services } from '../platform/services';
 import { screens } from '../screens/tables';
 import { plansFor } from './plans';
 
-/** One for each id, in order; undefined for a screen that is gone. */
-export async function buildManifests(
-  services: Services,
-  screenIds: string[],
-): Promise<(PairedManifest | undefined)[]> {
+const selectPlaces = statement((db) => {
   const { id, org_id, name, rotation, location_id, tag_ids, assigned_id, manifest_version } =
     screens;
-  // The version is read first, so a manifest is never older than the version it carries.
-  const rows = await services.db
+  return db
     .select({
       id,
       org_id,
@@ -28,7 +24,16 @@ export async function buildManifests(
     })
     .from(screens)
     .innerJoin(locations, eq(locations.id, location_id))
-    .where(among(id, screenIds));
+    .where(amongFew(id, sql.placeholder('screenIds')));
+});
+
+/** One for each id, in order; undefined for a screen that is gone. */
+export async function buildManifests(
+  services: Services,
+  screenIds: string[],
+): Promise<(PairedManifest | undefined)[]> {
+  // The version is read first, so a manifest is never older than the version it carries.
+  const rows = await selectPlaces(services.db, { screenIds });
 
   const manifests = new Map<string, PairedManifest>();
   for (const orgId of new Set(rows.map((row) => row.org_id))) {

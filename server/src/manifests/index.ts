@@ -1,5 +1,5 @@
 // Tells players what to play.
-import { createHash } from 'node:crypto';
+import { hash } from 'node:crypto';
 import { deviceRoutes as routes } from '@signage/core/device/api';
 import type { Manifest } from '@signage/core/device/manifest';
 import { eq } from 'drizzle-orm';
@@ -35,7 +35,7 @@ export function register({ services, mount }: Feature): void {
     if (!manifest) throw revoked();
     const json = JSON.stringify(manifest);
     // Not the version, which a restored backup can repeat with other content.
-    const etag = `"${createHash('sha1').update(json).digest('base64url')}"`;
+    const etag = `"${hash('sha1', json, 'base64url')}"`;
     const headers = { etag, 'cache-control': 'no-store' };
     // A proxy that compresses makes the tag weak.
     const unchanged = request.headers['if-none-match']?.includes(etag);

@@ -1,10 +1,10 @@
 // Gathers what decides what plays in some places. Players and previews get the same plan.
 import type { ManifestRule, Plan } from '@signage/core/device/manifest';
-import { and, eq, or, sql } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import { ruleIsLive, takeoverIsLive } from '../content/audience';
 import type { Compiled } from '../content/programmes';
 import { programmesOf } from '../content/programmes';
-import { among } from '../platform/database/among';
+import { statement } from '../platform/database/db';
 import type { Services } from '../platform/services';
 import { scheduleRules as rules, takeovers } from '../schedules/tables';
 
@@ -23,32 +23,37 @@ const EVERY_SCREEN = '';
 const targetsOf = (place: Place): string[] =>
   [place.id ?? [], place.location_id, place.tag_ids].flat();
 
-async function rulesByTarget({ db }: Services, orgId: string, places: Place[], now: number) {
-  const target = sql<
-    string | null
-  >`coalesce(${rules.screen_id}, ${rules.location_id}, ${rules.tag_id})`;
-  const {
-    id,
-    content_id,
-    start_date,
-    end_date,
-    start_time,
-    end_time,
-    weekdays,
-    priority,
-    sequence,
-  } = rules;
+const selectRules = statement((db) => {
+  const { screen_id, location_id, tag_id, sequence, id, content_id, weekdays, priority } = rules;
+  const { start_date, end_date, start_time, end_time } = rules;
+  const target = sql<string | null>`coalesce(${screen_id}, ${location_id}, ${tag_id})`;
   const rule = { id, content_id, start_date, end_date, start_time, end_time, weekdays, priority };
-  const rows = await db
+  const wanted = sql`select unnest((select ${sql.placeholder('targets')}::uuid[]))`;
+  return db
     .select({ target, sequence, rule })
     .from(rules)
     .where(
       and(
-        eq(rules.org_id, orgId),
-        ruleIsLive(now),
-        or(sql`${target} is null`, among(target, new Set(places.flatMap(targetsOf)))),
+        eq(rules.org_id, sql.placeholder('orgId')),
+        sql`(${target} is null or ${target} in (${wanted}))`,
+        ruleIsLive(sql.placeholder('now')),
       ),
     );
+});
+
+const selectTakeovers = statement((db) =>
+  db
+    .select()
+    .from(takeovers)
+    .where(
+      and(eq(takeovers.org_id, sql.placeholder('orgId')), takeoverIsLive(sql.placeholder('now'))),
+    )
+    .orderBy(takeovers.sequence),
+);
+
+async function rulesByTarget({ db }: Services, orgId: string, places: Place[], now: number) {
+  const targets = [...new Set(places.flatMap(targetsOf))];
+  const rows = await selectRules(db, { orgId, now, targets });
   const byTarget = new Map<string, { sequence: number; rule: ManifestRule }[]>();
   for (const row of rows) {
     const key = row.target ?? EVERY_SCREEN;
@@ -66,12 +71,10 @@ export async function plansFor(
   places: Place[],
   now: number,
 ): Promise<Plans> {
-  const byTarget = await rulesByTarget(services, orgId, places, now);
-  const running = await services.db
-    .select()
-    .from(takeovers)
-    .where(and(eq(takeovers.org_id, orgId), takeoverIsLive(now)))
-    .orderBy(takeovers.sequence);
+  const [byTarget, running] = await Promise.all([
+    rulesByTarget(services, orgId, places, now),
+    selectTakeovers(services.db, { orgId, now }),
+  ]);
   const reaches = running.map((row) => ({
     row,
     targets: new Set([...row.screen_ids, ...row.location_ids]),

@@ -53,3 +53,13 @@ function withResolver() {
   let resolve;
   return { promise: new Promise((done) => (resolve = done)), resolve };
 }
+
+test('of queries that share a round trip, one that fails harms no other', async () => {
+  const results = await Promise.allSettled([
+    add(server.db, { key: 'before' }),
+    rawQuery(server.db, 'select 1 / $1::int', [0]),
+    add(server.db, { key: 'after' }),
+  ]);
+  expect(results.map(({ status }) => status)).toEqual(['fulfilled', 'rejected', 'fulfilled']);
+  for (const key of ['before', 'after']) expect(await find(server.db, { key })).toEqual([{ key }]);
+});

@@ -1,6 +1,7 @@
 // The one handle that features query, over either kind of database.
 import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
-import type { Pool, PoolClient, QueryConfig, QueryResult } from 'pg';
+import type { Pool, PoolClient, QueryResult } from 'pg';
+import { connectionsOf, FIXED_TEXT, type Query } from './connections';
 
 export type Tx = Parameters<Parameters<NodePgDatabase['transaction']>[0]>[0];
 
@@ -12,8 +13,6 @@ export type Db = NodePgDatabase;
 
 /** What is to happen as a transaction ends. A rollback drops it. */
 export type Pending = { beforeCommit: (() => Promise<unknown>)[]; afterCommit: (() => void)[] };
-
-type Query = (config: QueryConfig, values?: unknown[]) => Promise<QueryResult>;
 
 type Handle = { query: Query; pending?: Pending };
 
@@ -37,9 +36,9 @@ export function afterCommit(db: Db, action: () => void): void {
   else action();
 }
 
-/** Runs SQL text with `$1` parameters, skipping the query builder. */
+/** Runs fixed SQL text with `$1` parameters, skipping the query builder. */
 export function rawQuery(db: Db, text: string, values?: unknown[]): Promise<QueryResult> {
-  return handleOf(db).query({ text }, values);
+  return handleOf(db).query({ text, name: FIXED_TEXT }, values);
 }
 
 const over = (query: Query): Db => drizzle({ client: { query } as unknown as PoolClient });
@@ -57,35 +56,21 @@ export function statement<R>(
   let target: Query;
   let prepared: ReturnType<Preparable<R>['prepare']> | undefined;
   return (db, values) => {
-    prepared ??= build(over((...query) => target(...query))).prepare('');
+    prepared ??= build(over((...query) => target(...query))).prepare(FIXED_TEXT);
     // Drizzle calls its client before `execute` first yields, so no other call can come between.
     target = handleOf(db).query;
     return prepared.execute(values);
   };
 }
 
-/** The pool's clients pipeline: queries begun together on a `Tx` cost one round trip. */
+/** Queries that are begun together, as by `Promise.all`, cost one round trip. */
 export function createDb(pool: Pool): Db {
-  const nameOf = statementNamer();
-
-  // `pool.query` would throw the connection away after any error, even a broken constraint.
-  async function withClient<T>(work: (query: Query) => Promise<T>): Promise<T> {
-    const client = await pool.connect();
-    try {
-      return await work((config, values) =>
-        client.query({ ...config, name: nameOf(config.text, values) }, values),
-      );
-    } finally {
-      client.release();
-    }
-  }
-
-  const query: Query = (config, values) => withClient((run) => run(config, values));
+  const { query, hold } = connectionsOf(pool);
   const db = over(query);
   handles.set(db, { query });
   db.transaction = async (work, config) => {
     const pending: Pending = { beforeCommit: [], afterCommit: [] };
-    const result = await withClient((run) => {
+    const result = await hold((run) => {
       const inside = sealedAtEnd(run);
       return over(inside).transaction(async (tx) => {
         const value = await work(track(tx, inside, pending));
@@ -129,18 +114,4 @@ function track(tx: Tx, query: Query, pending: Pending): Tx {
     return result;
   };
   return tx;
-}
-
-const MAX_PREPARED = 400;
-const MAX_PREPARED_PARAMETERS = 40;
-
-/** Names statements, so that each connection parses and plans them once. */
-function statementNamer(): (text: string, values?: unknown[]) => string | undefined {
-  const names = new Map<string, string>();
-  return (text, values) => {
-    // A long list of parameters is rarely the same length twice.
-    if (!values?.length || values.length > MAX_PREPARED_PARAMETERS) return undefined;
-    if (!names.has(text) && names.size < MAX_PREPARED) names.set(text, `s${names.size}`);
-    return names.get(text);
-  };
 }
