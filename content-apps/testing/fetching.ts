@@ -4,7 +4,7 @@ import { SourceError } from '../src/contract';
 import { textOf } from './draw';
 import { startFeedServer } from './feedServer';
 
-export const AT = '2027-01-06T10:00:00Z';
+const AT = '2027-01-06T10:00:00Z';
 export const NOW = Date.parse(AT);
 
 export async function fetching(app, source, View) {

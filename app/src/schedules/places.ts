@@ -18,10 +18,7 @@ export const PLACE_ICONS = {
 export const idsOf = ({ type, id }: Place): PlaceIds =>
   type === 'screen' ? { screen_id: id } : { location_id: id };
 
-export const placeOf = (
-  type: Place['type'],
-  { id, name, time_zone }: Omit<Place, 'type'>,
-): Place => ({
+const placeOf = (type: Place['type'], { id, name, time_zone }: Omit<Place, 'type'>): Place => ({
   type,
   id,
   name,

@@ -18,13 +18,13 @@ export type CalendarEvent = {
 export type CalendarData = { events: CalendarEvent[] };
 
 /** As `2027-07-01T09:00`, which compares as text. */
-export function onWall(moment: Moment, timeZone: string): string {
+function onWall(moment: Moment, timeZone: string): string {
   if (typeof moment === 'string') return moment;
   const { date, time } = wallClock(moment, timeZone);
   return `${date}T${time}`;
 }
 
-export function hasCome(moment: Moment, now: number, timeZone: string): boolean {
+function hasCome(moment: Moment, now: number, timeZone: string): boolean {
   return typeof moment === 'number' ? moment <= now : moment <= onWall(now, timeZone);
 }
 

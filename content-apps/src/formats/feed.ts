@@ -75,7 +75,7 @@ function itemOf(entry: XmlElement, base: string): FeedItem {
 }
 
 /** Items stay in the publisher's order. */
-export function readFeed(body: FetchedBody): Feed {
+function readFeed(body: FetchedBody): Feed {
   return withinTime(() => {
     const root = parseXml(bodyText(body), WHAT);
     const entries = entriesOf(root);

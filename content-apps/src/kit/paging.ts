@@ -3,7 +3,7 @@ import { useLayoutEffect, useMemo } from 'preact/hooks';
 
 export type Showing = { config: object; now: number; shownAt: number };
 
-export const PAGE_SECONDS = 8;
+const PAGE_SECONDS = 8;
 
 // A short slot in a playlist carries on where the last one stopped, so every page gets seen.
 const nextTurns = new WeakMap<object, number>();

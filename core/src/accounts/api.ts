@@ -5,7 +5,7 @@ import { defineRoutes } from '../api/route';
 import { PLAN_STATUSES, ROLES } from './roles';
 
 export const role = z.enum(ROLES, 'Choose owner, editor or viewer');
-export const planStatus = z.enum(PLAN_STATUSES);
+const planStatus = z.enum(PLAN_STATUSES);
 
 const EMAIL_HINT = 'Enter an email address such as name@example.com';
 export const email = z

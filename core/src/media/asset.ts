@@ -6,7 +6,6 @@ import { ASSET_KINDS } from './rules';
 
 export const assetKind = z.enum(ASSET_KINDS);
 export const assetState = z.enum(['uploading', 'processing', 'ready', 'failed']);
-export type AssetState = z.infer<typeof assetState>;
 
 const crumb = z.object({ id, name: z.string() });
 export type Crumb = z.infer<typeof crumb>;

@@ -5,7 +5,7 @@ export type AssetKind = (typeof ASSET_KINDS)[number];
 
 const MIB = 1024 * 1024;
 export const MAX_VIDEO_BYTES = 2048 * MIB;
-export const MAX_OTHER_BYTES = 50 * MIB;
+const MAX_OTHER_BYTES = 50 * MIB;
 /** Of one picture; for an animation, of all its frames together. */
 export const MAX_MEGAPIXELS = 200;
 export const MAX_PAGES = 200;

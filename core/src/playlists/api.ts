@@ -13,7 +13,7 @@ export const KEPT_VERSIONS = 50;
 const version = z.int32().min(1);
 const items = z.array(itemInput).max(MAX_ITEMS, TOO_MANY_ITEMS);
 
-export const playlistInput = z.strictObject({
+const playlistInput = z.strictObject({
   name,
   transition: transition.default('cut'),
   items: items.default([]),

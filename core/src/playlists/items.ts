@@ -5,7 +5,7 @@ import { fit, itemType } from '../content/refs';
 
 export const MAX_ITEMS = 200;
 export const TOO_MANY_ITEMS = `A playlist can hold up to ${MAX_ITEMS} items`;
-export const MIN_DURATION_S = 3;
+const MIN_DURATION_S = 3;
 export const MAX_DURATION_S = 3600;
 const STILL_DURATION_S = 10;
 

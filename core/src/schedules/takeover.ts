@@ -6,7 +6,7 @@ import { contentFields } from './rule';
 
 /** Running at once in one organisation. It is one page, so their list needs no cursor. */
 export const MAX_TAKEOVERS = 50;
-export const MAX_TAKEOVER_MINUTES = 7 * 24 * 60;
+const MAX_TAKEOVER_MINUTES = 7 * 24 * 60;
 
 const DURATION = 'Use a whole number of minutes, from 1 to 10,080 (a week)';
 const ids = z.array(id).max(MAX_SELECTED_SCREENS, 'Choose fewer, or choose all screens');

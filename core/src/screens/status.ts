@@ -6,8 +6,8 @@ export const OFFLINE_AFTER_MS = 5 * 60_000;
 /** After the whole service was down, players get this long to return. */
 export const OUTAGE_GRACE_MS = 2 * 60_000;
 /** How long a player may keep reporting replaced content while it downloads nothing. */
-export const OUTDATED_AFTER_MS = 10 * 60_000;
-export const MIN_FREE_MB = 500;
+const OUTDATED_AFTER_MS = 10 * 60_000;
+const MIN_FREE_MB = 500;
 
 export type Health = {
   cache_ok: boolean;

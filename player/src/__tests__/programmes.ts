@@ -1,5 +1,5 @@
 // Builders of programmes for the player's tests.
-export const file = (hash) => ({ hash, bytes: 1, mime: 'image/png' });
+const file = (hash) => ({ hash, bytes: 1, mime: 'image/png' });
 
 export const media = (id, kind = 'image', hashes = [id]) => ({
   kind,

@@ -4,7 +4,7 @@ import { type Client, NOT_OUR_SERVER } from '../sync/client';
 import type { Files } from './files';
 
 /** The most that a cut connection loses. */
-export const PIECE_BYTES = 2 ** 20;
+const PIECE_BYTES = 2 ** 20;
 
 export const isStorageFull = (error: unknown): boolean =>
   error instanceof DOMException && error.name === 'QuotaExceededError';

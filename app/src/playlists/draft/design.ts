@@ -42,7 +42,7 @@ export function cardsById(cards: ContentCard[]): Cards {
   return new Map(cards.map((card) => [card.id, card]));
 }
 
-export const usesDefault = (item: DraftItem): boolean => item.duration.trim() === '';
+const usesDefault = (item: DraftItem): boolean => item.duration.trim() === '';
 
 /** Undefined until the server has read a video that is on its way. */
 export function defaultFor(card: ContentCard | undefined): number | undefined {

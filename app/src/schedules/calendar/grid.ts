@@ -2,7 +2,7 @@
 import type { ViewStyle } from 'react-native';
 import type { Block, Minutes, Shadow } from './days';
 
-export const HOUR_HEIGHT = 44;
+const HOUR_HEIGHT = 44;
 export const RULER_WIDTH = 46;
 
 export const heightOf = (minutes: number): number => (minutes * HOUR_HEIGHT) / 60;

@@ -7,7 +7,7 @@ import { confirm, showActions } from '../../services/feedback/dialogs';
 import { toast } from '../../services/feedback/toast';
 import { t } from '../../services/i18n';
 
-export async function togglePause({ id, paused }: ScheduleRule): Promise<void> {
+async function togglePause({ id, paused }: ScheduleRule): Promise<void> {
   await save(ruleRoutes.update, { params: { id }, body: { paused: !paused } });
   toast.success(t(paused ? 'schedules.rule.didResume' : 'schedules.rule.didPause'));
 }

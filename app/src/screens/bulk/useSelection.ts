@@ -32,7 +32,7 @@ export async function idsMatching(filter: ScreenFilter): Promise<string[]> {
   return ids;
 }
 
-export function createSelection(): StoreApi<Selection> {
+function createSelection(): StoreApi<Selection> {
   let queue = Promise.resolve();
   return createStore<Selection>()((set, get) => {
     /** An exception to "all that match" needs their ids, which takes a moment; taps wait in turn. */

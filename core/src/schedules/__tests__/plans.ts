@@ -2,8 +2,8 @@
 import fc from 'fast-check';
 import { DateTime } from 'luxon';
 
-export const EVERY_DAY = [1, 2, 3, 4, 5, 6, 7];
-export const ALWAYS = [{ start_date: null, end_date: null }];
+const EVERY_DAY = [1, 2, 3, 4, 5, 6, 7];
+const ALWAYS = [{ start_date: null, end_date: null }];
 export const at = Date.parse;
 
 export const rule = (id, fields = {}) => ({

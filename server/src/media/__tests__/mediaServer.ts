@@ -6,7 +6,7 @@ import { useServer } from '../../../testing/useServer';
 
 const endpoint = process.env.TEST_S3_ENDPOINT;
 
-export const storeSettings = () =>
+const storeSettings = () =>
   endpoint ? { S3_ENDPOINT: endpoint, S3_BUCKET: `test-${randomUUID()}` } : {};
 
 export const useMediaServer = () => useServer({ env: storeSettings() });
