@@ -3,7 +3,7 @@ import { layoutRoutes } from '@signage/core/layouts/api';
 import { afterAll, expect, test } from 'vitest';
 import { card, fixture } from '../../server/testing/mediaSamples';
 import { startServer } from '../support/server';
-import { recordFrames, skippableClock, soak } from './soak';
+import { change, recordFrames, skippableClock, soak } from './soak';
 import { openSite } from './site';
 import { SHOWN, coloursAt, inTime, showing, shows, staysOn } from './watch';
 
@@ -17,7 +17,7 @@ test.each(['cut', 'fade'])(
   'P2: image, video, image, ten times round, has no black frame (%s)',
   async (transition) => {
     const site = await openSite(server);
-    const page = await site.player({ stoppedAt });
+    const page = await site.player({ before: (window) => window.addInitScript(skippableClock) });
     const items = [
       await site.picture('One'),
       await fiveSeconds(site),
@@ -25,7 +25,7 @@ test.each(['cut', 'fade'])(
     ];
     await site.assign(
       await site.playlist(
-        items.map((item) => [item, { duration_s: 10 }]),
+        items.map((item) => [item, { duration_s: 3 }]),
         { transition },
       ),
     );
@@ -33,8 +33,7 @@ test.each(['cut', 'fade'])(
     const frames = await recordFrames(page);
     for (let turn = 1; turn <= 30; turn++) {
       const before = frames.tally.count;
-      await page.clock.fastForward(10_000);
-      await shows(page, items[turn % 3].name);
+      expect(await change(page, 1)).toBe(0);
       await expect.poll(() => frames.tally.count).toBeGreaterThan(before);
     }
     expect((await frames.stop()).blank).toBe(0);
@@ -97,9 +96,10 @@ test('P5: elements, timers, object URLs and the heap stay flat over many changes
   ];
   await site.assign(await site.playlist(items.map((item) => [item, { duration_s: 3 }])));
   await shows(page, 'One');
-  // `npm run bench` goes on to 5,000, and counts blank frames, which at this pace depend on load.
-  const { early, late, undecoded } = await soak(page, 700);
-  expect(undecoded).toBe(0);
+  // `npm run bench` goes on to 5,000.
+  const { early, late, frames, blank, undecoded } = await soak(page, 700);
+  expect(frames).toBeGreaterThan(100);
+  expect({ blank, undecoded }).toEqual({ blank: 0, undecoded: 0 });
   // The margins allow for a video, with its own elements, being on show at one count only.
   expect(late.elements).toBeLessThan(early.elements + 400);
   expect(late.timers).toBeLessThan(early.timers + 5);

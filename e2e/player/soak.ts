@@ -9,7 +9,6 @@ type Probed = Window & typeof globalThis & { probe: Probe };
 /**
  * An init script: a clock that the page itself can skip forward, with a count of timers and object
  * URLs. Playwright's fake clock would cost a round trip, and some of the heap, for each skip.
- * Timers of up to half a second wait for the screen to be drawn, so they are not hurried.
  */
 export const skippableClock = `{
   const timers = new Map();
@@ -29,7 +28,7 @@ export const skippableClock = `{
   window.setTimeout = (callback, ms = 0) => {
     const run = () => (clearTimeout(id), callback());
     const id = realTimeout(run, ms);
-    timers.set(id, { run, due: ms > 500 ? performance.now() + ms : Infinity });
+    timers.set(id, { run, due: performance.now() + ms });
     return id;
   };
   const skip = (ms) => {
@@ -58,8 +57,10 @@ async function dataBytes(devtools: CDPSession): Promise<number> {
 }
 
 async function heldBy(page: Page): Promise<Held> {
-  // This timer ends after all the short ones, which let videos go.
-  await page.evaluate(() => new Promise((resolve) => setTimeout(resolve, 501)));
+  // A video is let go a few frames after it has left.
+  await page.evaluate(async () => {
+    for (let frame = 0; frame < 10; frame += 1) await new Promise(requestAnimationFrame);
+  });
   const devtools = await page.context().newCDPSession(page);
   await devtools.send('HeapProfiler.collectGarbage');
   const { usedSize } = await devtools.send('Runtime.getHeapUsage');
@@ -109,16 +110,20 @@ export async function recordFrames(page: Page) {
   };
 }
 
-/** Skips to the end of each 3 s item. Counts the changes that showed something not yet decoded. */
-function change(page: Page, times: number): Promise<number> {
+/**
+ * Skips to the end of each 3 s item, and waits until the next is uncovered. Counts the changes that
+ * showed something not yet decoded.
+ */
+export function change(page: Page, times: number): Promise<number> {
   return page.evaluate(async (count) => {
     const shown = '[data-role=shown] > *';
+    const leaving = '[data-role=leaving]';
     let undecoded = 0;
     for (let turn = 0; turn < count; turn += 1) {
       const before = document.querySelector(shown);
       (window as Probed).probe.skip(3000);
       do await new Promise(requestAnimationFrame);
-      while (document.querySelector(shown) === before);
+      while (document.querySelector(shown) === before || document.querySelector(leaving));
       const media = document.querySelector(shown);
       const isImage = media instanceof HTMLImageElement && media.naturalWidth > 0;
       if (!isImage && !(media instanceof HTMLVideoElement && media.videoWidth > 0)) undecoded += 1;

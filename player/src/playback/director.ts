@@ -1,5 +1,5 @@
-// Decides which step is on show and which is being made ready out of sight. A layer is replaced
-// only by one that has reported that it can be drawn, which is why the screen never goes black.
+// Decides which step is on show and which is being made ready out of sight. A layer is replaced only
+// by one that is ready, and stays on top until that one has been painted. So the screen is never black.
 import type { Programme } from '@signage/core/content/programme';
 import { type Step, placeAfterEdit, stepsOf } from './steps';
 
@@ -17,10 +17,16 @@ export type Layer = {
   state: 'loading' | 'ready' | 'failed';
 };
 
-export type Scene = { shown: Layer | null; next: Layer | null; leaving: Layer | null };
+export type Scene = {
+  shown: Layer | null;
+  next: Layer | null;
+  /** Covers `shown` until that has been painted, then goes at once or fades. */
+  leaving: Layer | null;
+  fading: boolean;
+};
 
 export class Director {
-  scene: Scene = { shown: null, next: null, leaving: null };
+  scene: Scene = { shown: null, next: null, leaving: null, fading: false };
   private programme: Programme | null = null;
   private date = '';
   private steps: Step[] = [];
@@ -28,6 +34,9 @@ export class Director {
   private place = 0;
   /** On the monotonic clock, so that a correction of the time cuts no item short. */
   private shownAt = 0;
+  /** Null while the layer on show is still covered. */
+  private paintedAt: number | null = null;
+  private fadeMs = 0;
   private keys = 0;
   /** By look: steps that failed, which are passed over for a while. */
   private rests = new Map<string, { until: number; length: number }>();
@@ -52,6 +61,12 @@ export class Director {
   ready(layer: Layer): void {
     if (layer.state !== 'loading') return;
     layer.state = 'ready';
+    this.update();
+  }
+
+  painted(layer: Layer): void {
+    if (layer !== this.scene.shown || layer.state === 'failed') return;
+    this.paintedAt ??= performance.now();
     this.update();
   }
 
@@ -106,14 +121,18 @@ export class Director {
       if (current) this.rests.delete(current.look);
       if (wanted) this.place = this.steps.indexOf(wanted);
       this.shownAt = now;
-      const fades = current && this.programme?.transition === 'fade';
-      this.publish({ shown: next, next: null, leaving: fades ? shown : null });
+      this.fadeMs = current && this.programme?.transition === 'fade' ? FADE_MS : 0;
+      // A layer that was never painted can cover nothing.
+      const leaving = this.paintedAt === null ? this.scene.leaving : shown;
+      this.paintedAt = null;
+      this.publish({ shown: next, next: null, leaving, fading: false });
       this.update();
       return;
     }
 
-    const fadeEnd = this.scene.leaving ? this.shownAt + FADE_MS : now;
-    this.publish({ shown, next, leaving: now < fadeEnd ? this.scene.leaving : null });
+    const fadeEnd = (this.paintedAt ?? Infinity) + this.fadeMs;
+    const leaving = now < fadeEnd ? this.scene.leaving : null;
+    this.publish({ shown, next, leaving, fading: leaving !== null && this.paintedAt !== null });
     const restEnds = [...this.rests.values()].map((rest) => rest.until);
     const wake = Math.min(
       ...[fadeEnd, due - PREPARE_MS, due, ...restEnds].filter((instant) => instant > now),
@@ -123,8 +142,8 @@ export class Director {
   }
 
   private publish(scene: Scene): void {
-    const { shown, next, leaving } = this.scene;
-    if (scene.shown === shown && scene.next === next && scene.leaving === leaving) return;
+    const parts = ['shown', 'next', 'leaving', 'fading'] as const;
+    if (parts.every((part) => scene[part] === this.scene[part])) return;
     this.scene = scene;
     this.onScene(scene);
   }

@@ -28,10 +28,6 @@
   object-fit: cover;
 }
 
-.first-frame {
-  z-index: -1;
-}
-
 .layer {
   z-index: 1;
   background: #000;
@@ -47,9 +43,13 @@
   animation-play-state: paused !important;
 }
 
-/* The old layer fades out over the new one, which is already whole beneath it. */
+/* Not quite opaque, because a browser does not paint a video that is wholly covered. */
 .layer[data-role='leaving'] {
   z-index: 2;
+  opacity: 0.999;
+}
+
+.fading > .layer[data-role='leaving'] {
   animation: layer-leave linear forwards;
 }
 

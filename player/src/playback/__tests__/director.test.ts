@@ -11,7 +11,7 @@ afterEach(() => void vi.useRealTimers());
 const nameOf = (layer) => layer.step?.content.files[0].hash ?? 'idle';
 
 /** A director whose layers load in `loadMs`, except those named as broken. */
-function stage({ broken = [], loadMs = 0 } = {}) {
+function stage({ broken = [], loadMs = 0, paintMs = 0 } = {}) {
   const start = performance.now();
   const shown = [];
   const seen = new Set();
@@ -22,6 +22,7 @@ function stage({ broken = [], loadMs = 0 } = {}) {
       expect(scene.shown.state).toBe('ready');
       shown.push(`${nameOf(scene.shown)}@${Math.round((performance.now() - start) / 1000)}`);
       last = scene.shown;
+      setTimeout(() => director.painted(scene.shown), paintMs);
     }
     if (!next || seen.has(next)) return;
     seen.add(next);
@@ -44,6 +45,28 @@ test('an item stays on show for as long as the next is not ready', () => {
   const { shown, play } = stage({ loadMs: 9000 });
   play(playlist('AB'), 25);
   expect(shown).toEqual(['A@9', 'B@24']);
+});
+
+test.each([
+  ['cut', 0],
+  ['fade', 600],
+])('the old item covers the new one until that has been painted (%s)', (transition, fadeMs) => {
+  const { director, play } = stage({ paintMs: 4000 });
+  play(playlist('AB', { transition }), 13.9);
+  const { shown, leaving, fading } = director.scene;
+  expect([nameOf(shown), nameOf(leaving), fading]).toEqual(['B', 'A', false]);
+  vi.advanceTimersByTime(200);
+  expect(director.scene.fading).toBe(fadeMs > 0);
+  vi.advanceTimersByTime(fadeMs);
+  expect(director.scene.leaving).toBeNull();
+});
+
+test('an item that fails before it has been painted is never uncovered', () => {
+  const { director, play } = stage({ paintMs: 4000, loadMs: 3000 });
+  play(playlist('ABC'), 15);
+  director.fail(director.scene.shown);
+  vi.advanceTimersByTime(5000);
+  expect([nameOf(director.scene.shown), nameOf(director.scene.leaving)]).toEqual(['C', 'A']);
 });
 
 test('P3: one image alone is drawn once, with no timer left running', () => {
