@@ -6,6 +6,8 @@ const ALIASES = {
   // react-native-paper-tabs asks for the icon set by its former name.
   'react-native-vector-icons/MaterialCommunityIcons':
     '@react-native-vector-icons/material-design-icons',
+  // The web runs the source that phones run, which is what patches/ changes.
+  'react-native-draggable-flatlist': 'react-native-draggable-flatlist/src/index.tsx',
 };
 config.resolver.resolveRequest = (context, name, platform) =>
   context.resolveRequest(context, ALIASES[name] ?? name, platform);

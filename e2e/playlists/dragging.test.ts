@@ -3,19 +3,8 @@ import { openApp, see, tap } from '../support/app';
 import { audit } from '../support/audit';
 import { screenshot } from '../support/browser';
 import { startServer } from '../support/server';
-import {
-  addImages,
-  addPlaylist,
-  drag,
-  fetchPlaylist,
-  finger,
-  frame,
-  gripAt,
-  lettersOn,
-  lift,
-  mouse,
-  rowsOf,
-} from './editor';
+import { addImages, addPlaylist, fetchPlaylist, lettersOn, rowsOf } from './editor';
+import { drag, finger, frame, gripAt, lift, listOf, mouse, untilHeld } from './pointer';
 
 const server = await startServer();
 afterAll(() => server.close());
@@ -47,22 +36,8 @@ async function savedOrder(app, playlist) {
 
 const POSITIONS = Array.from({ length: 200 }, (_, index) => index + 1);
 
-const scroller = (app) =>
-  rowsOf(app)
-    .first()
-    .evaluateHandle((node) => {
-      while (node.scrollHeight < node.clientHeight + 1000) node = node.parentElement;
-      return getComputedStyle(node).overflowY === 'visible' ? node.parentElement : node;
-    });
-
-/** A person's pause: a swipe glides to a stop, and the list ends the last drag once it is idle. */
-async function settle(app) {
-  await app.waitForTimeout(700);
-  await app.evaluate(() => new Promise((resolve) => requestIdleCallback(resolve)));
-}
-
 async function scrollTo(app, position) {
-  const list = await scroller(app);
+  const list = listOf(app);
   await expect
     .poll(async () => {
       await list.evaluate((node, top) => (node.scrollTop = top), (position - 1) * 60);
@@ -106,7 +81,7 @@ test('Acceptance 6: in 200 rows, after scrolling, and with a duration half typed
   await audit(app, 'playlist-long');
 
   // A swipe beside the grips scrolls.
-  const list = await scroller(app);
+  const list = listOf(app);
   await touch.down(150, 600);
   for (const y of [560, 500, 440, 400, 400]) await touch.move(150, y).then(() => frame(app));
   await expect.poll(() => list.evaluate((node) => node.scrollTop)).toBeGreaterThan(100);
@@ -124,7 +99,6 @@ test('Acceptance 6: in 200 rows, after scrolling, and with a duration half typed
     [126, 123],
   ]) {
     const duration = await fieldAt(from).inputValue();
-    await settle(app);
     await drag(app, touch, from, to);
     await expect.poll(() => fieldAt(to).inputValue()).toBe(duration);
   }
@@ -134,7 +108,6 @@ test('Acceptance 6: in 200 rows, after scrolling, and with a duration half typed
   const field = fieldAt(125);
   await field.tap();
   await field.fill('10:00');
-  await settle(app);
   await drag(app, touch, 125, 123);
   await expect.poll(() => fieldAt(123).inputValue()).toBe('10:00');
 
@@ -146,7 +119,7 @@ test('Acceptance 6: a row held at the edge scrolls the list, and lands where it 
   const playlist = await addLong();
   const app = await open(playlist);
   await gripAt(app, 9).waitFor();
-  const list = await scroller(app);
+  const list = listOf(app);
   const top = () => list.evaluate((node) => node.scrollTop);
   const { y: listTop, height } = await list.boundingBox();
   const touch = await finger(app);
@@ -164,7 +137,6 @@ test('Acceptance 6: a row held at the edge scrolls the list, and lands where it 
   await row.drop();
 
   // Let go while the list is still moving, it stays among the rows that are in view.
-  await settle(app);
   const second = await lift(app, touch, shown + 1);
   await second.moveTo(listTop + 5);
   await expect.poll(top, { interval: 20 }).toBeLessThan((shown - 15) * 60);
@@ -183,7 +155,6 @@ test('Acceptance 6: by mouse, after scrolling', async () => {
   await gripAt(app, 9).waitFor();
   await scrollTo(app, 180);
   await drag(app, mouse(app), 186, 183);
-  await settle(app);
   await drag(app, mouse(app), 182, 185);
   await app.getByRole('button', { name: 'Save' }).click();
   await see(app, 'Saved as version 2');
@@ -191,4 +162,44 @@ test('Acceptance 6: by mouse, after scrolling', async () => {
   expect(items.map((item) => item.duration_s - 2)).toEqual(
     moved(moved(POSITIONS, 186, 183), 182, 185),
   );
+});
+
+test('a row is lifted again the moment that it has been dropped, tapped or interrupted', async () => {
+  const playlist = await addLong();
+  const app = await open(playlist);
+  await gripAt(app, 9).waitFor();
+  const touch = await finger(app);
+  let order = POSITIONS;
+  for (const [from, to] of [
+    [3, 6],
+    [6, 4],
+    [4, 4],
+    [4, 7],
+    [5, 3],
+    [3, 6],
+  ]) {
+    await drag(app, touch, from, to);
+    order = moved(order, from, to);
+  }
+  for (const end of [touch.up, touch.cancel]) {
+    await lift(app, touch, 5);
+    await end();
+    await untilHeld(app, false);
+  }
+  await drag(app, touch, 5, 4);
+  expect(await savedOrder(app, playlist)).toEqual(moved(order, 5, 4));
+});
+
+test('the first of 200 rows is dragged to the end, with few of them mounted', async () => {
+  const playlist = await addLong();
+  const app = await open(playlist);
+  await gripAt(app, 9).waitFor();
+  const row = await lift(app, await finger(app), 1);
+  await row.moveTo(840);
+  const left = (node) => node.scrollHeight - node.clientHeight - node.scrollTop;
+  await expect.poll(() => listOf(app).evaluate(left), { timeout: 120_000 }).toBeLessThan(1);
+  await gripAt(app, 200).waitFor();
+  expect(await rowsOf(app).count()).toBeLessThan(70);
+  await row.drop();
+  expect(await savedOrder(app, playlist)).toEqual(moved(POSITIONS, 1, 200));
 });

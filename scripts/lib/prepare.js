@@ -1,6 +1,14 @@
 // Installs and builds only what is missing or out of date.
 import { createHash } from 'node:crypto';
-import { existsSync, mkdirSync, readFileSync, readdirSync, statSync, writeFileSync } from 'node:fs';
+import {
+  existsSync,
+  mkdirSync,
+  readFileSync,
+  readdirSync,
+  rmSync,
+  statSync,
+  writeFileSync,
+} from 'node:fs';
 import { dirname, join } from 'node:path';
 import { EXPO_ENV, ROOT, run } from './run.js';
 
@@ -51,6 +59,11 @@ async function whenChanged(stamp, inputs, step) {
 export function install() {
   return whenChanged('node_modules/.installed', ['package-lock.json', 'patches'], async () => {
     console.error('Installing dependencies…');
+    // A patch applies only to a fresh copy, so one that has changed needs its package again.
+    for (const patch of readdirSync(join(ROOT, 'patches'))) {
+      const name = patch.split('+').slice(0, -1).join('/');
+      if (name) rmSync(join(ROOT, 'node_modules', name), { recursive: true, force: true });
+    }
     const verb = existsSync(join(ROOT, 'node_modules')) ? 'install' : 'ci';
     // No dependency needs an install script, and our own `prepare` would come back here.
     await run(`npm ${verb} --include=dev --ignore-scripts --no-audit --no-fund`, { quiet: true });

@@ -3,6 +3,7 @@ import { MAX_ITEMS } from '@signage/core/playlists/items';
 import type { ReactElement } from 'react';
 import { Platform, StyleSheet, View, type ViewStyle } from 'react-native';
 import { Icon } from '../../components/Icon';
+import { useTheme } from '../../theme';
 
 // Without these a browser scrolls the list, or selects text, instead of dragging.
 const IN_BROWSER = {
@@ -10,18 +11,22 @@ const IN_BROWSER = {
   userSelect: 'none',
   cursor: 'grab',
 } as object as ViewStyle;
+export const GRIP_WIDTH = 48;
 const STEPS = [{ name: 'increment' }, { name: 'decrement' }];
 
 type Props = {
   label: string;
   position: number;
+  held: boolean;
   onDrag: () => void;
   onStep: (step: number) => void;
 };
 
-export function Grip({ label, position, onDrag, onStep }: Props): ReactElement {
+export function Grip({ label, position, held, onDrag, onStep }: Props): ReactElement {
+  const { colors } = useTheme();
   return (
     <View
+      testID={held ? 'held-grip' : undefined}
       accessible
       role="slider"
       aria-label={label}
@@ -36,11 +41,11 @@ export function Grip({ label, position, onDrag, onStep }: Props): ReactElement {
       onStartShouldSetResponder={() => true}
       onResponderGrant={() => onDrag()}
       style={[styles.grip, Platform.OS === 'web' && IN_BROWSER]}>
-      <Icon name="drag-horizontal-variant" />
+      <Icon name="drag-horizontal-variant" color={held ? colors.primary : undefined} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  grip: { width: 48, alignSelf: 'stretch', alignItems: 'center', justifyContent: 'center' },
+  grip: { width: GRIP_WIDTH, alignSelf: 'stretch', alignItems: 'center', justifyContent: 'center' },
 });

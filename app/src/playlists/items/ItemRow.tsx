@@ -114,6 +114,7 @@ export const ItemRow = memo(function ItemRow(props: Props): ReactElement {
           <Grip
             label={t('playlists.item.drag', { name })}
             position={index + 1}
+            held={lifted}
             onDrag={props.onDrag}
             onStep={(step) => handlers.onMove(item.id, index + step)}
           />

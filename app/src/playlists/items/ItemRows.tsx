@@ -11,22 +11,25 @@ import {
   type Ref,
   type SetStateAction,
 } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { Platform, StyleSheet, useWindowDimensions } from 'react-native';
 import DraggableFlatList, { type RenderItem } from 'react-native-draggable-flatlist';
 import type { FlatList } from 'react-native-gesture-handler';
 import type { DraftItem } from '../draft/design';
 import { moveItems, setItems } from '../draft/edits';
 import { clashes, shapesIn } from '../draft/orientation';
 import type { Editor } from '../editor/useEditor';
+import { DragGuide, type DragValues } from './DragGuide';
+import { GRIP_WIDTH } from './Grip';
 import { ItemRow, MAX_FONT_SCALE, type RowHandlers } from './ItemRow';
 
 const ROW_HEIGHT = 60;
-// Only the grips' column listens for a drag, so the rest of a row scrolls and takes taps.
-const GRIP_COLUMN = { right: 0, width: 64 };
+// Only the grips' column listens for a drag, so the rest of a row scrolls and takes taps. In a
+// browser, a scroll bar may lie beside it.
+const GRIP_COLUMN = { right: 0, width: GRIP_WIDTH + (Platform.OS === 'web' ? 24 : 0) };
+// How far a finger moves before the row follows: at once, ahead of the list's own scrolling.
+const ACTIVATION = { withGrips: 1, without: 1e6 };
 // The order changes when the row has settled, so it must settle at once.
 const SETTLE = { mass: 0.4, stiffness: 900, damping: 38, energyThreshold: 1e-3 };
-// In screenfuls. Every row is mounted, a few at a time, so that a long drag never meets a gap.
-const WHOLE_LIST = 101;
 
 export type RowsHandle = { reveal: (index: number) => void };
 
@@ -49,19 +52,23 @@ export function ItemRows(props: Props): ReactElement {
   const { fontScale } = useWindowDimensions();
   const height = Math.round(ROW_HEIGHT * Math.min(Math.max(fontScale, 1), MAX_FONT_SCALE));
 
-  // Through state, so that the list has its new rows by the time it scrolls.
   const list = useRef<FlatList<DraftItem>>(null);
+  const scrollTo = useCallback(
+    (offset: number) => list.current?.scrollToOffset({ offset, animated: false }),
+    [],
+  );
+  // Through state, so that the list has its new rows by the time it scrolls.
   const [wanted, setWanted] = useState<{ index: number }>();
   useImperativeHandle(ref, () => ({ reveal: (index) => setWanted({ index }) }), []);
   useEffect(() => {
     if (!wanted) return;
     const offset = Math.max(0, Math.min(wanted.index, items.length) - 3) * height;
     const frame = requestAnimationFrame(() => {
-      list.current?.scrollToOffset({ offset, animated: false });
+      scrollTo(offset);
       setWanted(undefined);
     });
     return () => cancelAnimationFrame(frame);
-  }, [wanted, items.length, height]);
+  }, [wanted, items.length, height, scrollTo]);
 
   const handlers = useMemo(
     (): RowHandlers => ({
@@ -98,29 +105,36 @@ export function ItemRows(props: Props): ReactElement {
     [cards, settled, screens, height, editable, selected, handlers],
   );
 
+  const [dragValues, setDragValues] = useState<DragValues>();
   return (
-    <DraggableFlatList
-      ref={list}
-      data={items}
-      extraData={items}
-      keyExtractor={keyOfItem}
-      renderItem={renderItem}
-      getItemLayout={(_, index) => ({ index, length: height, offset: index * height })}
-      onDragEnd={({ from, to }) => {
-        const item = items[from];
-        if (item && from !== to) handlers.onMove(item.id, to);
-      }}
-      dragHitSlop={GRIP_COLUMN}
-      animationConfig={SETTLE}
-      autoscrollSpeed={500}
-      autoscrollThreshold={80}
-      initialNumToRender={12}
-      maxToRenderPerBatch={4}
-      windowSize={WHOLE_LIST}
-      keyboardShouldPersistTaps="handled"
-      containerStyle={styles.fill}
-      style={styles.fill}
-    />
+    <>
+      <DraggableFlatList
+        testID="playlist-items"
+        ref={list}
+        data={items}
+        extraData={items}
+        keyExtractor={keyOfItem}
+        renderItem={renderItem}
+        getItemLayout={(_, index) => ({ index, length: height, offset: index * height })}
+        onDragEnd={({ from, to }) => {
+          const item = items[from];
+          if (item && from !== to) handlers.onMove(item.id, to);
+        }}
+        dragHitSlop={GRIP_COLUMN}
+        animationConfig={SETTLE}
+        activationDistance={editable && !selected ? ACTIVATION.withGrips : ACTIVATION.without}
+        // DragGuide scrolls instead.
+        autoscrollThreshold={-1}
+        onAnimValInit={setDragValues}
+        initialNumToRender={12}
+        maxToRenderPerBatch={2}
+        windowSize={3}
+        keyboardShouldPersistTaps="handled"
+        containerStyle={styles.fill}
+        style={styles.fill}
+      />
+      {dragValues && <DragGuide values={dragValues} rowHeight={height} onScroll={scrollTo} />}
+    </>
   );
 }
 
