@@ -48,6 +48,11 @@ export function changesBetween(before: Design, after: Design): Change[] {
   return changes;
 }
 
+export function differ(before: Design, after: Design): boolean {
+  const displaced = after.items.some(({ id }, index) => id !== before.items[index]?.id);
+  return displaced || changesBetween(before, after).length > 0;
+}
+
 /** Both sets of edits. Where both changed one thing, mine wins; what either removed is gone. */
 export function combine(base: Design, mine: Design, theirs: Design): Design {
   const [old, own, other] = [byId(base.items), byId(mine.items), byId(theirs.items)];

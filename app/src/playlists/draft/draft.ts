@@ -1,5 +1,5 @@
 // A draft is a design with the version that it started from. It exists only while they differ.
-import { changesBetween } from './changes';
+import { differ } from './changes';
 import type { Design } from './design';
 
 /** A playlist that has never been saved is at version 0. */
@@ -21,11 +21,11 @@ export function startDraft(base: Base): Draft {
 }
 
 function unlessClean(draft: Draft): Draft | undefined {
-  return changesBetween(draft.base.design, draft.design).length > 0 ? draft : undefined;
+  return differ(draft.base.design, draft.design) ? draft : undefined;
 }
 
 export function advance(draft: Draft, design: Design, tag?: string): Draft | undefined {
-  if (changesBetween(draft.design, design).length === 0) return unlessClean({ ...draft, design });
+  if (!differ(draft.design, design)) return unlessClean({ ...draft, design });
   const past = tag && tag === draft.tag ? draft.past : [...draft.past, draft.design];
   return unlessClean({ ...draft, design, past: past.slice(-UNDO_STEPS), tag });
 }

@@ -1,6 +1,7 @@
 // The account's drafts. Each is stored as it changes, under a key of its own, so that it survives
 // the app being killed and two windows do not overwrite each other's.
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { useEffect, useState } from 'react';
 import { create } from 'zustand';
 import { toast } from '../../services/feedback/toast';
 import { t } from '../../services/i18n';
@@ -17,6 +18,16 @@ type State = {
 };
 
 export const useDrafts = create<State>(() => ({ account: null, drafts: {} }));
+
+/** Like `useDrafts`, which always renders in one piece. This lets a dropped row render in slices. */
+export function useDraftsInSlices(): State {
+  const [state, setState] = useState(useDrafts.getState);
+  useEffect(() => {
+    setState(useDrafts.getState());
+    return useDrafts.subscribe(setState);
+  }, []);
+  return state;
+}
 
 const prefixOf = (account: string | null): string => `playlist-draft:${account}:`;
 

@@ -11,7 +11,7 @@ import { useEditGuard } from '../../services/useEditGuard';
 import { BLANK, designOf, type Cards, type Design } from '../draft/design';
 import { advance, startDraft, type Base, type Draft } from '../draft/draft';
 import type { Edit } from '../draft/edits';
-import { draftOf, NEW_PLAYLIST, setDraft, useDrafts } from '../draft/store';
+import { draftOf, NEW_PLAYLIST, setDraft, useDraftsInSlices } from '../draft/store';
 import { CARD_INPUTS, useCards } from '../useCards';
 
 /** Besides playlists, what decides which screens play one. */
@@ -51,9 +51,8 @@ export function useEditor(id: string | undefined): Editor {
     () => ({ version: saved?.version ?? 0, design: saved ? designOf(saved) : BLANK }),
     [saved],
   );
-  const account = useDrafts((state) => state.account);
-  const stored = useDrafts(({ drafts }) => drafts[key]);
-  const draft = useEditGuard().visible ? stored : undefined;
+  const { account, drafts } = useDraftsInSlices();
+  const draft = useEditGuard().visible ? drafts[key] : undefined;
   const design = draft?.design ?? latest.design;
 
   // An upload may report back long after the render that started it.
