@@ -103,16 +103,18 @@ test('Acceptance 6: in 200 rows, after scrolling, and with a duration half typed
     await expect.poll(() => fieldAt(to).inputValue()).toBe(duration);
   }
 
-  // A keyboard leaves about this much of the view.
-  await app.setViewportSize({ width: 390, height: 640 });
-  const field = fieldAt(125);
+  // A keyboard leaves about this much of the view, and the row that it is for stays in sight.
+  const field = fieldAt(127);
   await field.tap();
+  await app.setViewportSize({ width: 390, height: 640 });
+  const bottomOf = (part) => part.boundingBox().then(({ y, height }) => y + height);
+  await expect.poll(async () => (await bottomOf(field)) - (await bottomOf(list))).toBeLessThan(0);
   await field.fill('10:00');
-  await drag(app, touch, 125, 123);
-  await expect.poll(() => fieldAt(123).inputValue()).toBe('10:00');
+  await drag(app, touch, 127, 124);
+  await expect.poll(() => fieldAt(124).inputValue()).toBe('10:00');
 
-  const dragged = moved(moved(moved(POSITIONS, 124, 127), 126, 123), 125, 123);
-  expect(await savedOrder(app, playlist)).toEqual(dragged.with(122, 598));
+  const dragged = moved(moved(moved(POSITIONS, 124, 127), 126, 123), 127, 124);
+  expect(await savedOrder(app, playlist)).toEqual(dragged.with(123, 598));
 });
 
 test('Acceptance 6: a row held at the edge scrolls the list, and lands where it is shown', async () => {
@@ -202,4 +204,13 @@ test('the first of 200 rows is dragged to the end, with few of them mounted', as
   expect(await rowsOf(app).count()).toBeLessThan(70);
   await row.drop();
   expect(await savedOrder(app, playlist)).toEqual(moved(POSITIONS, 1, 200));
+});
+
+test('arrow keys move the row whose grip has the focus', async () => {
+  const app = await open(await addPlaylist(owner, 'Window', images));
+  await gripAt(app, 1).focus();
+  for (const [key, letters] of [['ArrowDown', 'BAC'], ['ArrowDown', 'BCA'], ['ArrowUp', 'BAC']]) {
+    await app.keyboard.press(key);
+    await expect.poll(() => lettersOn(app)).toBe(letters);
+  }
 });

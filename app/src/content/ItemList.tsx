@@ -14,6 +14,7 @@ import { t } from '../services/i18n';
 import { useSearch } from '../services/useSearch';
 import { space } from '../theme';
 import { CardThumbnail } from './CardThumbnail';
+import { summariseLayout } from './words';
 
 type Entry = AppInstance | LayoutDetail;
 
@@ -21,9 +22,8 @@ function describe(entry: Entry): Pick<RowProps, 'description' | 'left'> {
   if ('app_key' in entry)
     return { description: findApp(entry.app_key)?.name, left: <AppIcon appKey={entry.app_key} /> };
   const thumbnail_url = entry.cards.find((card) => card.thumbnail_url)?.thumbnail_url ?? null;
-  const shape = entry.width > entry.height ? 'landscape' : 'portrait';
   return {
-    description: t(`common.programme.${shape}`, { count: entry.zones.length }),
+    description: summariseLayout(entry),
     left: <CardThumbnail card={{ kind: 'layout', thumbnail_url, app_key: null }} />,
   };
 }

@@ -6,9 +6,9 @@ import { useState, type ReactElement } from 'react';
 import { FilterBar, FilterButton } from '../components/lists/FilterButton';
 import { PickerSheet } from '../components/overlays/PickerSheet';
 import { useApiList, type ApiList } from '../services/api/hooks';
-import { formatDuration } from '../services/format';
 import { t } from '../services/i18n';
 import { useSearch } from '../services/useSearch';
+import { summariseLayout, summarisePlaylist } from './words';
 
 export type PickedProgramme = ProgrammeRef & { name: string };
 
@@ -44,19 +44,6 @@ export function ProgrammePicker({
   type Entry = NonNullable<typeof playlists.items | typeof layouts.items>[number];
   const list: ApiList<Entry> = type === 'playlist' ? playlists : layouts;
 
-  const summaryOf = (entry: Entry): string => {
-    if ('zones' in entry)
-      return t(
-        entry.width > entry.height ? 'common.programme.landscape' : 'common.programme.portrait',
-        { count: entry.zones.length },
-      );
-    if (entry.item_count === 0) return t('common.programme.noItems');
-    return t('common.programme.items', {
-      count: entry.item_count,
-      length: formatDuration(entry.loop_s),
-    });
-  };
-
   return (
     <PickerSheet
       {...sheet}
@@ -66,7 +53,7 @@ export function ProgrammePicker({
       selectedIds={selectedId === undefined ? undefined : [selectedId ?? '']}
       describe={(entry) => ({
         title: entry.name,
-        description: summaryOf(entry),
+        description: 'zones' in entry ? summariseLayout(entry) : summarisePlaylist(entry.item_count, entry.loop_s),
         icon: ICONS[type],
       })}
       onPick={({ id, name }) => onPick({ type, id, name })}

@@ -7,12 +7,6 @@ import { t } from '../services/i18n';
 import type { Change } from './draft/changes';
 import { secondsOf, type Cards, type Design, type DraftItem } from './draft/design';
 
-export function summarise(count: number, loopSeconds: number): string {
-  return count === 0
-    ? t('common.programme.noItems')
-    : t('common.programme.items', { count, length: formatDuration(loopSeconds) });
-}
-
 function datesOf({ start_date, end_date }: DraftItem): string | undefined {
   const [from, until] = [start_date, end_date].map((date) => date && writeDate(date, 'd MMM'));
   if (end_date && end_date < DateTime.now().toISODate())

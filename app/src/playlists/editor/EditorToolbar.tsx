@@ -3,7 +3,9 @@ import { transition } from '@signage/core/content/refs';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { PlanNotice } from '../../accounts/PlanNotice';
+import { useKeyboardShown } from '../../apps/useKeyboardShown';
 import { Notice } from '../../components/Notice';
+import { Tool } from '../../components/Tool';
 import { useNav } from '../../navigation/useNav';
 import { useAccount } from '../../services/account';
 import { showActions } from '../../services/feedback/dialogs';
@@ -11,18 +13,19 @@ import { t } from '../../services/i18n';
 import { useEditGuard } from '../../services/useEditGuard';
 import { space } from '../../theme';
 import { OrientationNotice } from './OrientationNotice';
-import { Tool } from '../../components/Tool';
 import type { Editor } from './useEditor';
 
 const TRANSITION_ICONS = { cut: 'content-cut', fade: 'transition' };
 
 type Props = { editor: Editor; onPreview: () => void; onReview: () => void };
 
-export function EditorToolbar({ editor, onPreview, onReview }: Props): ReactElement {
+export function EditorToolbar({ editor, onPreview, onReview }: Props): ReactElement | null {
   const { saved, design, stale } = editor;
   const nav = useNav();
   const edit = useEditGuard();
   const expired = useAccount().organization.plan_status === 'expired';
+  // With a keyboard up, a small phone needs this room for rows.
+  if (useKeyboardShown()) return null;
   const chooseTransition = (): void =>
     showActions(
       t('playlists.transition.title'),

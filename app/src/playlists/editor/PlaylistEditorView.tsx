@@ -5,6 +5,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { NotLoaded, Spinner } from '../../components/Loaded';
 import { Page } from '../../components/Page';
 import { ItemPicker } from '../../content/ItemPicker';
+import { summarisePlaylist } from '../../content/words';
 import type { ViewProps } from '../../navigation/views';
 import { t } from '../../services/i18n';
 import { useEditGuard } from '../../services/useEditGuard';
@@ -14,7 +15,6 @@ import { ItemRows, type RowsHandle } from '../items/ItemRows';
 import { ItemSelectionBar } from '../items/ItemSelectionBar';
 import { ItemSheet } from '../items/ItemSheet';
 import { PLAYLIST_ICON } from '../playlistActions';
-import { summarise } from '../words';
 import { EditorActions } from './EditorActions';
 import { EditorFooter } from './EditorFooter';
 import { EditorToolbar } from './EditorToolbar';
@@ -54,7 +54,7 @@ export function PlaylistEditorView({ route }: ViewProps<'PlaylistEditor'>): Reac
   const state = draft
     ? t('playlists.draft.unsaved')
     : saved && t('playlists.versions.number', { version: saved.version });
-  const summary = summarise(count, loopSeconds(design.items, editor.cards));
+  const summary = summarisePlaylist(count, loopSeconds(design.items, editor.cards));
   const footer = selected ? (
     <ItemSelectionBar editor={editor} selected={selected} onSelect={setSelected} onMoved={reveal} />
   ) : (

@@ -14,6 +14,7 @@ type Props = {
   /** What an empty field stands for. */
   fallback: number | undefined;
   invalid: boolean;
+  onFocused: (focused: boolean) => void;
   onChange: (typed: string) => void;
 };
 
@@ -38,9 +39,13 @@ export function DurationField(props: Props): ReactElement {
         setEntry({ text });
         props.onChange(text);
       }}
-      onFocus={() => setFocused(true)}
+      onFocus={() => {
+ setFocused(true);
+ props.onFocused(true);
+}}
       onBlur={() => {
         setFocused(false);
+        props.onFocused(false);
         setEntry(undefined);
       }}
       selectTextOnFocus

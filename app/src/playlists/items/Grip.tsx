@@ -1,4 +1,4 @@
-// The handle that a row is dragged by. A screen reader adjusts it to move the row by one.
+// The handle that a row is dragged by. A screen reader or an arrow key moves the row by one.
 import { MAX_ITEMS } from '@signage/core/playlists/items';
 import type { ReactElement } from 'react';
 import { Platform, StyleSheet, View, type ViewStyle } from 'react-native';
@@ -13,6 +13,7 @@ const IN_BROWSER = {
 } as object as ViewStyle;
 export const GRIP_WIDTH = 48;
 const STEPS = [{ name: 'increment' }, { name: 'decrement' }];
+const KEY_STEPS: Record<string, number | undefined> = { ArrowUp: -1, ArrowDown: 1 };
 
 type Props = {
   label: string;
@@ -24,8 +25,18 @@ type Props = {
 
 export function Grip({ label, position, held, onDrag, onStep }: Props): ReactElement {
   const { colors } = useTheme();
+  const keys = {
+    tabIndex: 0 as const,
+    onKeyDown(event: { key: string; preventDefault: () => void }) {
+      const step = KEY_STEPS[event.key];
+      if (!step) return;
+      event.preventDefault();
+      onStep(step);
+    },
+  };
   return (
     <View
+      {...(Platform.OS === 'web' && keys)}
       testID={held ? 'held-grip' : undefined}
       accessible
       role="slider"

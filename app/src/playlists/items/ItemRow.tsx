@@ -20,6 +20,8 @@ export type RowHandlers = {
   onOpen: (id: string) => void;
   onToggle: (id: string) => void;
   onDuration: (id: string, text: string) => void;
+  /** With the row whose duration has the focus, if any. */
+  onTyping: (id: string | undefined) => void;
   onMove: (id: string, index: number) => void;
 };
 
@@ -109,6 +111,7 @@ export const ItemRow = memo(function ItemRow(props: Props): ReactElement {
             seconds={seconds}
             fallback={defaultFor(card)}
             invalid={fault === 'duration'}
+            onFocused={(focused) => handlers.onTyping(focused ? item.id : undefined)}
             onChange={(typed) => handlers.onDuration(item.id, typed)}
           />
           <Grip

@@ -70,6 +70,14 @@ export function ItemRows(props: Props): ReactElement {
     return () => cancelAnimationFrame(frame);
   }, [wanted, items.length, height, scrollTo]);
 
+  // A keyboard shortens the list, which could leave the row that it is for out of sight.
+  const [dragValues, setDragValues] = useState<DragValues>();
+  const typingIn = useRef<string>(undefined);
+  function keepTypingInView(room: number): void {
+    const bottom = (items.findIndex(({ id }) => id === typingIn.current) + 1) * height;
+    if (bottom - room > (dragValues?.scrollOffset.get() ?? 0)) scrollTo(bottom - room);
+  }
+
   const handlers = useMemo(
     (): RowHandlers => ({
       onOpen,
@@ -78,6 +86,7 @@ export function ItemRows(props: Props): ReactElement {
           ids.includes(id) ? ids.filter((other) => other !== id) : [...ids, id],
         ),
       onDuration: (id, duration) => edit(setItems([id], { duration }), `duration:${id}`),
+      onTyping: (id) => (typingIn.current = id),
       onMove: (id, index) => edit(moveItems([id], Math.max(0, index))),
     }),
     [edit, onOpen, onSelect],
@@ -105,7 +114,6 @@ export function ItemRows(props: Props): ReactElement {
     [cards, settled, screens, height, editable, selected, handlers],
   );
 
-  const [dragValues, setDragValues] = useState<DragValues>();
   return (
     <>
       <DraggableFlatList
@@ -120,6 +128,7 @@ export function ItemRows(props: Props): ReactElement {
           const item = items[from];
           if (item && from !== to) handlers.onMove(item.id, to);
         }}
+        onContainerLayout={({ layout }) => keepTypingInView(layout.height)}
         dragHitSlop={GRIP_COLUMN}
         animationConfig={SETTLE}
         activationDistance={editable && !selected ? ACTIVATION.withGrips : ACTIVATION.without}

@@ -7,13 +7,13 @@ import { EditIconAction } from '../../components/EditControls';
 import { Hint } from '../../components/Hint';
 import { Pill } from '../../components/Pill';
 import { TintedCard } from '../../components/TintedCard';
+import { summarisePlaylist } from '../../content/words';
 import { useNav } from '../../navigation/useNav';
 import { showActions } from '../../services/feedback/dialogs';
 import { t } from '../../services/i18n';
 import { space, TOUCH } from '../../theme';
 import { useDrafts } from '../draft/store';
 import { playlistActions } from '../playlistActions';
-import { summarise } from '../words';
 import { Cover } from './Cover';
 
 type Props = { playlist: PlaylistSummary };
@@ -30,7 +30,7 @@ export function PlaylistCard({ playlist }: Props): ReactElement {
           <Text variant="titleMedium" numberOfLines={2}>
             {name}
           </Text>
-          <Hint>{summarise(playlist.item_count, playlist.loop_s)}</Hint>
+          <Hint>{summarisePlaylist(playlist.item_count, playlist.loop_s)}</Hint>
           <View style={styles.pills}>
             <Pill
               tone={count ? 'info' : 'neutral'}
