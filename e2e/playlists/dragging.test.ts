@@ -209,7 +209,11 @@ test('the first of 200 rows is dragged to the end, with few of them mounted', as
 test('arrow keys move the row whose grip has the focus', async () => {
   const app = await open(await addPlaylist(owner, 'Window', images));
   await gripAt(app, 1).focus();
-  for (const [key, letters] of [['ArrowDown', 'BAC'], ['ArrowDown', 'BCA'], ['ArrowUp', 'BAC']]) {
+  for (const [key, letters] of [
+    ['ArrowDown', 'BAC'],
+    ['ArrowDown', 'BCA'],
+    ['ArrowUp', 'BAC'],
+  ]) {
     await app.keyboard.press(key);
     await expect.poll(() => lettersOn(app)).toBe(letters);
   }

@@ -53,7 +53,10 @@ export function ProgrammePicker({
       selectedIds={selectedId === undefined ? undefined : [selectedId ?? '']}
       describe={(entry) => ({
         title: entry.name,
-        description: 'zones' in entry ? summariseLayout(entry) : summarisePlaylist(entry.item_count, entry.loop_s),
+        description:
+          'zones' in entry
+            ? summariseLayout(entry)
+            : summarisePlaylist(entry.item_count, entry.loop_s),
         icon: ICONS[type],
       })}
       onPick={({ id, name }) => onPick({ type, id, name })}

@@ -2,7 +2,6 @@
 import { accounts } from '../accounts/routes';
 import { alerts } from '../alerts/routes';
 import { apps } from '../apps/routes';
-import { content } from '../content/routes';
 import { dashboard } from '../dashboard/routes';
 import { layouts } from '../layouts/routes';
 import { locations } from '../locations/routes';
@@ -22,7 +21,6 @@ const FEATURES = [
   accounts,
   alerts,
   apps,
-  content,
   dashboard,
   layouts,
   locations,

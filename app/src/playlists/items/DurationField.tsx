@@ -40,9 +40,9 @@ export function DurationField(props: Props): ReactElement {
         props.onChange(text);
       }}
       onFocus={() => {
- setFocused(true);
- props.onFocused(true);
-}}
+        setFocused(true);
+        props.onFocused(true);
+      }}
       onBlur={() => {
         setFocused(false);
         props.onFocused(false);

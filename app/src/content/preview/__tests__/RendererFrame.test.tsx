@@ -32,15 +32,23 @@ test('a site inside the preview cannot open another app', () => {
   render(<RendererFrame request="" onEvent={jest.fn()} />);
   const { originWhitelist, onShouldStartLoadWithRequest } = mockPage.props;
   const load = jest.fn();
-  const ask = createOnShouldStartLoadWithRequest(load, originWhitelist, onShouldStartLoadWithRequest);
-  for (const url of ['https://example.com/', 'about:srcdoc', 'tel:1']) ask({ nativeEvent: { url } });
+  const ask = createOnShouldStartLoadWithRequest(
+    load,
+    originWhitelist,
+    onShouldStartLoadWithRequest,
+  );
+  for (const url of ['https://example.com/', 'about:srcdoc', 'tel:1'])
+    ask({ nativeEvent: { url } });
   expect(load.mock.calls.map(([allowed]) => allowed)).toEqual([true, true, false]);
   expect(Linking.canOpenURL).not.toHaveBeenCalled();
 });
 
-test.each(['onContentProcessDidTerminate', 'onRenderProcessGone'])('%s starts a new page', (event) => {
-  render(<RendererFrame request="" onEvent={jest.fn()} />);
-  mockPage.mounted.mockClear();
-  act(() => mockPage.props[event]());
-  expect(mockPage.mounted).toHaveBeenCalledTimes(1);
-});
+test.each(['onContentProcessDidTerminate', 'onRenderProcessGone'])(
+  '%s starts a new page',
+  (event) => {
+    render(<RendererFrame request="" onEvent={jest.fn()} />);
+    mockPage.mounted.mockClear();
+    act(() => mockPage.props[event]());
+    expect(mockPage.mounted).toHaveBeenCalledTimes(1);
+  },
+);

@@ -16,14 +16,22 @@ const PLAYLIST = {
 };
 
 const grips = () => screen.getAllByRole('slider');
-const order = () => screen.getAllByText(/^[A-E]$/).map(({ props }) => props.children).join('');
+const order = () =>
+  screen
+    .getAllByText(/^[A-E]$/)
+    .map(({ props }) => props.children)
+    .join('');
 const pass = (ms) => act(async () => void jest.advanceTimersByTime(ms));
 
 async function openEditor() {
   await startApp('signage://playlists/edit/p', { 'GET /playlists/p': () => [200, PLAYLIST] });
   const list = await screen.findByTestId('playlist-items', {}, SLOW);
   const layout = { x: 0, y: 0, width: 390, height: 600 };
-  fireEvent(screen.UNSAFE_getAllByType(GestureDetector).at(-1).findByProps({ collapsable: false }), 'layout', { nativeEvent: { layout } });
+  fireEvent(
+    screen.UNSAFE_getAllByType(GestureDetector).at(-1).findByProps({ collapsable: false }),
+    'layout',
+    { nativeEvent: { layout } },
+  );
   fireEvent(list, 'contentSizeChange', 390, 300);
 }
 
