@@ -8,6 +8,7 @@ const project = (platform) => {
     // As in metro.config.js.
     moduleNameMapper: {
       '^react-native-vector-icons/.*': '@react-native-vector-icons/material-design-icons',
+      '^react-native-draggable-flatlist$': 'react-native-draggable-flatlist/src/index.tsx',
       ...preset.moduleNameMapper,
     },
     testMatch: ['<rootDir>/src/**/__tests__/**/*.test.ts?(x)'],

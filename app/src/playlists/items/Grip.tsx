@@ -2,6 +2,7 @@
 import { MAX_ITEMS } from '@signage/core/playlists/items';
 import type { ReactElement } from 'react';
 import { Platform, StyleSheet, View, type ViewStyle } from 'react-native';
+import { claimTouches } from '../../components/claimTouches';
 import { Icon } from '../../components/Icon';
 import { useTheme } from '../../theme';
 
@@ -37,6 +38,7 @@ export function Grip({ label, position, held, onDrag, onStep }: Props): ReactEle
   return (
     <View
       {...(Platform.OS === 'web' && keys)}
+      ref={claimTouches}
       testID={held ? 'held-grip' : undefined}
       accessible
       role="slider"
