@@ -4,7 +4,7 @@ import { locationRoutes } from '@signage/core/locations/api';
 import { playlistRoutes } from '@signage/core/playlists/api';
 import { screenRoutes } from '@signage/core/screens/api';
 import { afterAll, expect, test } from 'vitest';
-import { fill, openApp, see, tap } from './support/app';
+import { button, fill, openApp, see, tap } from './support/app';
 import { screenshot } from './support/browser';
 import { openPlayer, pairCodeOn } from './support/player';
 import { startSampleFeeds } from './support/sampleFeeds';
@@ -153,6 +153,33 @@ test('a date, a time and a zone are picked by touch, and the app is added to a p
     time: '09:30',
     time_zone: 'Asia/Tokyo',
   });
+});
+
+test('an order board stays open between saves, and keeps a change made during one', async () => {
+  const owner = await server.signUp();
+  const { id } = await owner.call(appRoutes.create, {
+    body: { app_key: 'orders_ready', name: 'Counter', config: { orders: [{ label: '41' }] } },
+  });
+  const phone = await openApp(server.url, owner.session, `apps/${id}`);
+  let release;
+  const released = new Promise((resolve) => (release = resolve));
+  await phone.route(`**/app-instances/${id}`, async (route) => {
+    if (route.request().method() === 'PATCH') await released;
+    await route.continue();
+  });
+  await phone.getByRole('switch', { name: 'Ready' }).tap();
+  await Promise.all([
+    phone.waitForRequest((sent) => sent.method() === 'PATCH'),
+    tap(phone, 'Save'),
+  ]);
+  await fill(phone, 'Number or name', ' 42 ');
+  release();
+  await see(phone, /^Saved/);
+  expect((await savedBy(owner)).config.orders).toEqual([{ label: '41', ready: true }]);
+
+  await tap(phone, 'Save');
+  await button(phone, 'Add to playlist').waitFor();
+  expect((await savedBy(owner)).config.orders).toEqual([{ label: '42', ready: true }]);
 });
 
 test('a viewer sees the preview and no controls', async () => {

@@ -14,6 +14,7 @@ import { ScrollBody } from '../components/ScrollBody';
 import { ContentPreview } from '../content/ContentPreview';
 import { AddToPlaylistSheet } from '../media/organise/AddToPlaylistSheet';
 import { useNav } from '../navigation/useNav';
+import { keyOf, queryClient } from '../services/api/cache';
 import { save, type Loadable } from '../services/api/hooks';
 import { confirmDelete } from '../services/feedback/confirmDelete';
 import { toast } from '../services/feedback/toast';
@@ -39,10 +40,20 @@ export function AppEditor({ app, instance, query }: Props): ReactElement {
   // Emptying the form also drops the example's preview, and which entries were unfolded.
   const [emptied, setEmptied] = useState(0);
 
+  // A saved app stays open, since a queue or a sold-out dish is changed many times a day.
+  const update = async (id: string, body: Pick<AppInstance, 'name' | 'config'>): Promise<void> => {
+    const sent = JSON.stringify(form.getValues());
+    const saved = await save(appRoutes.update, { params: { id }, body });
+    queryClient.setQueryData(keyOf(appRoutes.get, { params: { id } }), saved);
+    const keepValues = JSON.stringify(form.getValues()) !== sent;
+    form.reset({ name: saved.name, config: saved.config }, { keepValues });
+    toast.success(t('apps.saved'));
+  };
+
   const submit = form.submit(async (body) => {
-    if (instance) await save(appRoutes.update, { params: { id: instance.id }, body });
-    else await save(appRoutes.create, { body: { ...body, app_key: app.key } });
-    toast.success(t(instance ? 'apps.saved' : 'apps.added'));
+    if (instance) return update(instance.id, body);
+    await save(appRoutes.create, { body: { ...body, app_key: app.key } });
+    toast.success(t('apps.added'));
     // A new app leaves the catalogue too, for the view that opened it.
     const fromCatalogue = nav.getState().routes.at(-2)?.name === 'AppCatalogue';
     leave(() => nav.pop(fromCatalogue ? 2 : 1));

@@ -1,4 +1,6 @@
+import { appRoutes } from '@signage/core/apps/api';
 import type { Feature } from '../navigation/views';
+import { prefetchList } from '../services/api/hooks';
 import { AppInstanceView } from './AppInstanceView';
 import { AppsView } from './list/AppsView';
 import { CatalogueView } from './list/CatalogueView';
@@ -15,6 +17,7 @@ declare module '../navigation/views' {
 
 export const apps: Feature = {
   tab: 'More',
+  prefetch: () => prefetchList(appRoutes.list, { query: { q: undefined } }),
   views: {
     Apps: { path: 'apps', component: () => AppsView },
     AppCatalogue: { path: 'apps/new', component: () => CatalogueView },

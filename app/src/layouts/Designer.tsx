@@ -44,8 +44,8 @@ export function Designer({ layout, query, deleted = false }: Props): ReactElemen
   const shape = orientationOf(design);
   const zone = selected === null ? undefined : design.zones[selected];
 
-  // On a short phone the canvas gives way, so that the panel still shows a whole field.
-  const canvasHeight = height * (height < 640 ? 0.21 : 0.33);
+  // On a short phone a landscape canvas gives way, so that the panel still shows a whole field.
+  const canvasHeight = height * (height < 640 && shape === 'landscape' ? 0.21 : 0.33);
 
   const openSuggestions = (): void => {
     draft.select(null);

@@ -5,7 +5,8 @@ import { headingField, list, requiredText, themeField } from '../kit/fields';
 
 const schema = z.strictObject({
   url: addressField('GBFS address', 'The operator’s gbfs.json.'),
-  stations: list('Stations', requiredText('Name or part of it', 80), 1, 12, {
+  stations: list('Stations', requiredText('Station', 80), 1, 12, {
+    description: 'Part of a name is enough.',
     add: 'Add a station',
   }),
   heading: headingField,

@@ -13,7 +13,10 @@ const code = z
 
 const schema = z.strictObject({
   url: addressField('JSON address', 'It must give a base, a date and rates by currency code.'),
-  currencies: list('Currencies', field(code, 'Code'), 1, 30, { add: 'Add a currency' }),
+  currencies: list('Currencies', field(code, 'Currency'), 1, 30, {
+    description: 'Codes such as USD.',
+    add: 'Add a currency',
+  }),
   base: field(code.optional(), 'Base currency', {
     description: 'Leave it empty to use the address’s own.',
   }),

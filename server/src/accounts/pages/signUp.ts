@@ -5,7 +5,7 @@ import { page } from './page';
 
 export const SIGN_UP_PAGE = page(
   'Create your account',
-  `Every feature, free for ${TRIAL_DAYS} days. No card, no contract.`,
+  `Every feature, free for ${TRIAL_DAYS}\u00a0days. No card, no contract.`,
   html`<form method="post" novalidate>
       <label for="organization_name">Organisation name</label>
       <input
