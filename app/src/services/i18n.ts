@@ -1,6 +1,5 @@
 // Every string is a typed key, such as t('screens.title'). English ships.
 import i18next from 'i18next';
-import { initReactI18next } from 'react-i18next';
 import en from '../../i18n/en.json';
 
 declare module 'i18next' {
@@ -9,7 +8,7 @@ declare module 'i18next' {
   }
 }
 
-void i18next.use(initReactI18next).init({
+void i18next.init({
   lng: 'en',
   resources: { en: { translation: en } },
   initAsync: false,

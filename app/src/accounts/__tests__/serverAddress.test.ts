@@ -6,6 +6,7 @@ test.each([
   ['Signage.Example.com', 'https://signage.example.com'],
   ['http://signage.example.com/player?x=1', 'http://signage.example.com'],
   ['office-pc.local:8080', 'http://office-pc.local:8080'],
+  ['office-pc.lan', 'http://office-pc.lan'],
   ['office-pc', 'http://office-pc'],
   ['[fd00::1]:8080', 'http://[fd00::1]:8080'],
 ])('%j means %s', (typed, address) => expect(serverAddress.parse(typed)).toBe(address));
