@@ -6,9 +6,10 @@ import { OFFLINE_AFTER_MS } from '@signage/core/screens/status';
 import { expect } from 'vitest';
 import { eachOf } from '../../../bench/src/measure';
 import { RefusedError } from '../../../server/src/demo/client';
+import { everyPage } from '../../../server/testing/tallies';
 import { isOutage, type Crew } from './crew';
 import { SIZE, diceFor } from './plan';
-import { everyPage, type Paired, type Shop } from './shop';
+import type { Paired, Shop } from './shop';
 import { advanceClock } from './site';
 
 const FLAPPING = 4;

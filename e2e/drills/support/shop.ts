@@ -2,7 +2,6 @@
 import { randomUUID } from 'node:crypto';
 import { accountRoutes } from '@signage/core/accounts/api';
 import { alertRoutes, type Alert } from '@signage/core/alerts/api';
-import type { Page } from '@signage/core/api/page';
 import { locationRoutes } from '@signage/core/locations/api';
 import { screenRoutes } from '@signage/core/screens/api';
 import sharp from 'sharp';
@@ -10,17 +9,11 @@ import { Client as PlayerClient } from '../../../server/src/demo/client';
 import { SimulatedPlayer } from '../../../server/src/demo/simulatedPlayer';
 import { PASSWORD } from '../../../server/testing/accounts';
 import { createClient } from '../../../server/testing/client';
+import { everyPage } from '../../../server/testing/tallies';
 import { atEnd, startWebhook } from './site';
 
 export type Shop = Awaited<ReturnType<typeof openShop>>;
 export type Paired = { id: string; player: SimulatedPlayer };
-
-export async function everyPage<T>(get: (query: { cursor?: string }) => Promise<Page<T>>) {
-  let page = await get({});
-  const { items } = page;
-  while (page.next_cursor) items.push(...(page = await get({ cursor: page.next_cursor })).items);
-  return items;
-}
 
 export async function openShop(origin: string) {
   const login = { email: `${randomUUID()}@example.com`, password: PASSWORD };

@@ -1,6 +1,7 @@
 // A fleet, three editors and an uploader at work on one organisation, and the checks at the end.
 import { setTimeout as sleep } from 'node:timers/promises';
 import { beforeEach, test } from 'vitest';
+import { expectCountsToMatchLists } from '../../../server/testing/tallies';
 import { createCrew, type Moment } from './crew';
 import { hireEditor, type Editor } from './editor';
 import { pairFleet } from './fleet';
@@ -62,6 +63,8 @@ export function checkOutcome(workday: () => Workday): void {
   test('no alert was doubled or missed', async () => {
     console.log(`${await workday().fleet.expectExactAlerts()} alerts were due and written`);
   });
+
+  test('every count matches its list', () => expectCountsToMatchLists(workday().shop.api));
 
   test('every player ends connected, and on the right content', async () => {
     const { editors, fleet, crew } = workday();

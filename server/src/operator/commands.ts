@@ -3,7 +3,7 @@ import { changePlan } from '../accounts/plan';
 import type { Services } from '../platform/services';
 import { answerTicket, closeTicket, listTickets } from '../support/desk';
 
-export const COMMANDS = { changePlan, listTickets, answerTicket, closeTicket };
+const COMMANDS = { changePlan, listTickets, answerTicket, closeTicket };
 
 export type CommandName = keyof typeof COMMANDS;
 

@@ -12,6 +12,7 @@ import { sendHeartbeat } from '../players';
 import { ruleOf } from '../schedules';
 import { startTestServer, type TestServer } from '../server';
 import type { Storage } from '../storage';
+import { expectCountsToMatchLists } from '../tallies';
 import { SAME_ADDRESS, type Evidence } from './populate';
 
 async function checkPlayer(server: TestServer, { player: known }: Evidence): Promise<void> {
@@ -56,6 +57,8 @@ async function check(server: TestServer, evidence: Evidence): Promise<void> {
   expect((await settled(owner, halfSent.id)).state).toBe('ready');
   await server.runTimer('sweep-uploads');
   expect((await settled(owner, unprocessed.id)).state).toBe('ready');
+  // Last, so that it covers both the restored rows and those added since.
+  await expectCountsToMatchLists(owner);
 }
 
 export async function expectCarriesOn(

@@ -1,12 +1,13 @@
 // Several servers on one PostgreSQL.
 import { randomUUID } from 'node:crypto';
 import { accountRoutes } from '@signage/core/accounts/api';
-import { afterAll, beforeAll, describe, expect, test } from 'vitest';
+import { afterAll, beforeAll, describe, expect, test, vi } from 'vitest';
 import { startTestServer } from '../../../testing/server';
 import { createStorage, ON_POSTGRES } from '../../../testing/storage';
 import { FEATURES } from '../../features';
 import { rawQuery } from '../database/db';
 import { defineEvent } from '../events/events';
+import { connectPeers } from '../events/peers';
 
 describe.runIf(ON_POSTGRES)('three servers started at once', () => {
   const listed = defineEvent<string[]>('listed');
@@ -73,6 +74,14 @@ describe.runIf(ON_POSTGRES)('three servers started at once', () => {
     await socket.next('resync');
     servers[0].services.realtime.toUser(servers[0].db, owner.userId, { type: 'hello' });
     await socket.next('hello');
+  });
+
+  test('timers that fall due together take turns on the connection', async () => {
+    const warned = vi.spyOn(process, 'emitWarning');
+    const peers = await connectPeers(storage.env.DATABASE_URL, servers[0].services.log);
+    const led = await Promise.all(['a', 'b', 'c'].map(peers.leads)).finally(peers.close);
+    expect(led).toEqual([true, true, true]);
+    expect(warned).not.toHaveBeenCalled();
   });
 
   test('a timer runs on one server, and moves when that one stops', async () => {
