@@ -37,6 +37,8 @@ export async function startWorkday(origin: string) {
     editors,
     /** Lets some work through, then stops in the middle of an upload, a job and a save in turn. */
     async worstMoment() {
+      // On a slow machine, a series of kills outlasts an access token.
+      await crew.persist(shop.signIn);
       await crew.after(dice.between(2, 6), 'saved');
       await crew.after(1, WORST_MOMENTS[turn++ % WORST_MOMENTS.length]!);
       await sleep(dice.between(0, 30));
