@@ -1,3 +1,4 @@
+// Stands in for an app that the server has and this build lacks.
 import type { ReactElement } from 'react';
 import { EmptyState } from '../components/EmptyState';
 import { Page } from '../components/Page';

@@ -1,3 +1,4 @@
+// Reading members, changing their roles, and removing or leaving.
 import { accountRoutes } from '@signage/core/accounts/api';
 import { teamRoutes } from '@signage/core/team/api';
 import { and, eq, getTableColumns } from 'drizzle-orm';

@@ -1,3 +1,4 @@
+// A setting that holds a city, picked from the bundled list.
 import type { City } from '@signage/content-apps/kit/fields';
 import { useState, type ReactElement } from 'react';
 import { ChoiceField } from '../../components/forms/ChoiceField';

@@ -1,3 +1,4 @@
+// A setting that holds a typed number.
 import { useState, type ReactElement } from 'react';
 import { TextBox } from '../../components/forms/TextBox';
 import { wordsOf, type SettingProps } from './schema';

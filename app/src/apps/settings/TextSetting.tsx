@@ -1,3 +1,4 @@
+// A setting that holds typed text or an address.
 import type { ReactElement } from 'react';
 import { TextBox } from '../../components/forms/TextBox';
 import { wordsOf, type SettingProps } from './schema';

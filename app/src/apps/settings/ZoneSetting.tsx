@@ -1,3 +1,4 @@
+// A setting that holds a time zone.
 import { useState, type ReactElement } from 'react';
 import { ChoiceField } from '../../components/forms/ChoiceField';
 import { TimeZonePicker } from '../../locations/TimeZonePicker';
