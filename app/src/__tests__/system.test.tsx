@@ -122,6 +122,13 @@ test('views and sheets keep clear of the notch and the home bar', async () => {
   expect(styleAround(panel, 'paddingTop')).toBeGreaterThanOrEqual(59);
 });
 
+test('VoiceOver reads a question, and nothing beneath it', async () => {
+  await typeInSheet();
+  await press('Close');
+  expect(screen.getByText(QUESTION)).toBeTruthy();
+  expect(screen.queryByLabelText('Email')).toBeNull();
+});
+
 test('a link puts an open sheet aside, with what was typed, until its view is back', async () => {
   await typeInSheet();
   await followLink('signage://screens');

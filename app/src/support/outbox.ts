@@ -10,8 +10,8 @@ import { call } from '../services/api/client';
 import { useConnection } from '../services/connection';
 import { toast } from '../services/feedback/toast';
 import { t } from '../services/i18n';
+import { newId } from '../services/newId';
 import { accountKey } from '../services/session';
-import { newId } from './newId';
 
 export type Draft = { message: string; screen_id: string | null; screen_name: string | null };
 export type Waiting = Draft & { id: string; account: string; created_at: string };

@@ -1,5 +1,6 @@
 // Settings that many apps share, each with its limits, its messages and its place in the form.
 import { date, text } from '@signage/core/api/fields';
+import { isTimeZone } from '@signage/core/locations/timeZone';
 import { z } from 'zod';
 import type { FieldMeta } from '../contract';
 import type { ThemeName } from './themes';
@@ -70,15 +71,6 @@ export function timeField(title: string, more?: More): z.ZodString {
     .max(5, message)
     .regex(/^([01]\d|2[0-3]):[0-5]\d$/, message);
   return field(time, title, { ...more, input: 'time' });
-}
-
-function isTimeZone(timeZone: string): boolean {
-  try {
-    // Newer engines also take an offset such as +01:00, which older TVs refuse.
-    return /^[a-z]/i.test(timeZone) && Boolean(new Intl.DateTimeFormat('en', { timeZone }));
-  } catch {
-    return false;
-  }
 }
 
 export const timeZoneField = field(text(64).refine(isTimeZone, 'Choose a time zone'), 'Time zone', {

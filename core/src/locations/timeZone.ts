@@ -12,6 +12,8 @@ function resolve(zone: string): string | null {
   }
 }
 
+export const isTimeZone = (zone: string): boolean => resolve(zone) !== null;
+
 /** Mends the letter case, but keeps a name that the engine would swap for an alias. */
 function mendCase(zone: string): string {
   const resolved = resolve(zone);
@@ -24,4 +26,4 @@ export const timeZone = z
   .trim()
   .max(64, MESSAGE)
   .overwrite(mendCase)
-  .refine((zone) => resolve(zone) !== null, MESSAGE);
+  .refine(isTimeZone, MESSAGE);

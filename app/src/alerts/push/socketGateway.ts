@@ -1,6 +1,6 @@
 // Pushes with no vendor: they come over the app's socket and show as local notifications.
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { getRandomBytes } from 'expo-crypto';
+import { newId } from '../../services/newId';
 import { onMessage } from '../../services/realtime/messages';
 import { createLocalGateway } from './localGateway';
 import { notifier } from './notifier';
@@ -9,9 +9,7 @@ import type { PushGateway } from './PushGateway';
 const TOKEN_KEY = 'push-token';
 
 async function installationToken(): Promise<string> {
-  const token =
-    (await AsyncStorage.getItem(TOKEN_KEY)) ??
-    Array.from(getRandomBytes(16), (byte) => byte.toString(16).padStart(2, '0')).join('');
+  const token = (await AsyncStorage.getItem(TOKEN_KEY)) ?? newId();
   await AsyncStorage.setItem(TOKEN_KEY, token);
   return token;
 }

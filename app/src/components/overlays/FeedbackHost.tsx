@@ -1,5 +1,6 @@
 // Shows toasts and questions. The app has one and so has each sheet; the topmost does the showing.
 import { useEffect, useId, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 import { create } from 'zustand';
@@ -32,7 +33,12 @@ export function FeedbackHost(): ReactElement | null {
   if (!isTop) return null;
   return (
     <>
-      {dialog && <OpenQuestion key={dialog.id} dialog={dialog} />}
+      {dialog && (
+        // It has no window of its own on a phone, so VoiceOver would read on beneath it.
+        <View accessibilityViewIsModal style={StyleSheet.absoluteFill}>
+          <OpenQuestion key={dialog.id} dialog={dialog} />
+        </View>
+      )}
       <Toast
         config={TOASTS}
         topOffset={insets.top + space.sm}

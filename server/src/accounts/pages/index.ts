@@ -3,7 +3,7 @@ import { PHONE_SCHEME } from '@signage/core/accounts/api';
 import type { FastifyInstance } from 'fastify';
 import { html } from '../../platform/html';
 import { openToAll } from '../../platform/http/openToAll';
-import { protect } from '../../platform/pages/pages';
+import { protect } from '../../platform/pages/protect';
 import { page } from './page';
 import { SIGN_UP_PAGE, SIGN_UP_SCRIPT } from './signUp';
 

@@ -1,11 +1,11 @@
 // The app's web build and the player, from `dist/`.
 import { existsSync } from 'node:fs';
 import { extname, join } from 'node:path';
-import helmet from '@fastify/helmet';
 import files from '@fastify/static';
 import type { FastifyInstance, FastifyReply } from 'fastify';
 import { ApiError, notFound } from '../errors';
 import { openToAll } from '../http/openToAll';
+import { allowFraming, OWN, protect } from './protect';
 
 /** Decades, because a TV may have cached a file while its clock was years behind. */
 const FOR_EVER = 'public, max-age=1000000000, immutable';
@@ -13,37 +13,7 @@ const FOR_EVER = 'public, max-age=1000000000, immutable';
 const PLAYER_PAGE = 'public, max-age=1000000000';
 const HASHED = /^(assets|_expo\/static)\//;
 
-const OWN = ["'self'", 'blob:', 'data:'];
 const ANY_SITE = ['http:', 'https:'];
-
-/** Helmet's defaults would force HTTPS, which a LAN does not have. */
-export async function protect(
-  scope: FastifyInstance,
-  directives: Record<string, string[]> = {},
-): Promise<void> {
-  await scope.register(helmet, {
-    contentSecurityPolicy: {
-      useDefaults: false,
-      directives: {
-        defaultSrc: OWN,
-        scriptSrc: ["'self'"],
-        styleSrc: ["'self'", "'unsafe-inline'"],
-        connectSrc: [...OWN, 'ws:', 'wss:'],
-        objectSrc: ["'none'"],
-        baseUri: ["'self'"],
-        frameAncestors: ["'self'"],
-        ...directives,
-      },
-    },
-    strictTransportSecurity: false,
-    crossOriginOpenerPolicy: false,
-    crossOriginResourcePolicy: false,
-    originAgentCluster: false,
-    xFrameOptions: false,
-    // The origin only: addresses hold tokens, and video sites refuse a frame with no referrer.
-    referrerPolicy: { policy: 'strict-origin' },
-  });
-}
 
 export async function servePages(http: FastifyInstance, distDir: string): Promise<void> {
   await openToAll(http, async (scope) => {
@@ -70,11 +40,6 @@ export async function servePages(http: FastifyInstance, distDir: string): Promis
       return send(reply, file, file === 'index.html' ? PLAYER_PAGE : 'no-cache');
     });
   });
-}
-
-function allowFraming(reply: FastifyReply): void {
-  const policy = String(reply.getHeader('content-security-policy'));
-  reply.header('content-security-policy', policy.replace(/frame-ancestors [^;]*;?/, ''));
 }
 
 type Send = (reply: FastifyReply, file: string, caching: string) => FastifyReply;
