@@ -42,12 +42,15 @@ export const itemInput = z
   });
 export type ItemInput = z.output<typeof itemInput>;
 
+// Matching 600 stored ids against the pattern would take a tenth of a save's time.
+const storedId = z.string().meta({ format: 'uuid' });
+
 export const playlistItem = z.object({
-  id,
-  playlist_id: id,
+  id: storedId,
+  playlist_id: storedId,
   position: z.int(),
   item_type: itemType,
-  item_id: id,
+  item_id: storedId,
   duration_s: z.int(),
   fit,
   sound: z.boolean(),

@@ -60,6 +60,7 @@ async function createChain() {
     move: (tx, n, every) => update(tx, every, place(n % 3)),
     tag: (tx, n, every) => update(tx, every, { tag_ids: tagIds(n) }),
     rename: (tx, n, every) => update(tx, every, { folded_name: n % 2 ? 'board' : 'window' }),
+    assign: (tx, n, every) => update(tx, every, { assigned_id: tags[n] ?? null }),
     touch: (tx, n, every) => update(tx, every, { manifest_version: n }),
     remove: (tx, n, every) => tx.delete(screens).where(some(screens, every + 1)),
     alert: (tx, n, every) =>
@@ -119,6 +120,7 @@ const RECOUNTS = [
     `select org_id, sequence / ${ALERTS_PER_BLOCK} as block from alerts where is_news`,
   ],
   ['rule_counts', 'org_id, start_date, end_date', 'table schedule_rules'],
+  ['assignment_counts', 'org_id, assigned_id', 'table screens'],
   ['zone_counts', 'org_id, time_zone', 'table locations'],
   [
     `(select *, 1 as count from screen_search) s`,

@@ -1,10 +1,12 @@
 // Which screens have a playlist or layout in their manifest.
 import type { Placeholder, SQL } from 'drizzle-orm';
-import { and, count, eq, or, sql } from 'drizzle-orm';
+import { and, eq, or, sql } from 'drizzle-orm';
 import { among, amongFew } from '../platform/database/among';
+import { total } from '../platform/database/counts';
 import { statement, type Db } from '../platform/database/db';
 import { scheduleRules as rules, takeovers } from '../schedules/tables';
 import { screens } from '../screens/tables';
+import { assignmentCounts } from './tables';
 
 const instantOf = (now: number | Placeholder): SQL => sql`to_timestamp(${now}::float8 / 1000)`;
 
@@ -18,8 +20,12 @@ export function takeoverIsLive(now: number | Placeholder): SQL {
   return sql`(${takeovers.ends_at} is null or ${takeovers.ends_at} > ${instantOf(now)})`;
 }
 
-/** A programme is scheduled on the screen, location or tag with this id, or on every screen. */
-type Booking = { content_id: string; kind: 'screen' | 'location' | 'tag' | 'all'; target: string };
+/** A programme is assigned somewhere, or scheduled on all screens or on the target with this id. */
+type Booking = {
+  content_id: string;
+  kind: 'assigned' | 'all' | 'screen' | 'location' | 'tag';
+  target: string;
+};
 
 // Read apart from the screens, since one query for both takes longer to plan than to run.
 const bookingsOf = statement((db) => {
@@ -39,8 +45,14 @@ const bookingsOf = statement((db) => {
         when target = any(location_ids) then 'location' else 'screen' end
       from ${takeovers} left join unnest(screen_ids || location_ids) target on true
       where ${wanted} and ${takeoverIsLive(now)}
+      union
+      select content_id, null, 'assigned'
+      from (select org_id, assigned_id as content_id, count from ${assignmentCounts}) assigned
+      where ${wanted} group by content_id having sum(count) > 0
     ) bookings`);
 });
+
+export const NO_SCREEN = sql`false`;
 
 /** A condition on `screens`. The caller adds the organisation. */
 export async function playsAnyOf(
@@ -50,6 +62,7 @@ export async function playsAnyOf(
   now: number,
 ): Promise<SQL | undefined> {
   const bookings = await bookingsOf(db, { orgId, ids, now });
+  if (bookings.length === 0) return NO_SCREEN;
   if (bookings.some(({ kind }) => kind === 'all')) return undefined;
   const meets = (kind: Booking['kind'], condition: (targets: string[]) => SQL): SQL | undefined => {
     const targets = bookings.flatMap((booking) => (booking.kind === kind ? booking.target : []));
@@ -65,10 +78,10 @@ export async function playsAnyOf(
 
 const countAssigned = statement((db) =>
   db
-    .select({ id: screens.assigned_id, screens: count() })
-    .from(screens)
-    .where(eq(screens.org_id, sql.placeholder('orgId')))
-    .groupBy(screens.assigned_id),
+    .select({ id: assignmentCounts.assigned_id, screens: total(assignmentCounts) })
+    .from(assignmentCounts)
+    .where(eq(assignmentCounts.org_id, sql.placeholder('orgId')))
+    .groupBy(assignmentCounts.assigned_id),
 );
 
 /** Screens that a booking reaches, and that do not also have its programme assigned. */
@@ -101,12 +114,12 @@ export async function audienceSizes(
     bookingsOf(db, { orgId, ids, now }),
   ]);
   const everywhere = new Set(bookings.flatMap((b) => (b.kind === 'all' ? b.content_id : [])));
-  const partial = bookings.filter(({ content_id }) => !everywhere.has(content_id));
+  const partial = bookings.filter((b) => b.kind !== 'assigned' && !everywhere.has(b.content_id));
   const sizes = new Map(ids.map((id) => [id, 0]));
   for (const { id, screens: size } of [...assigned, ...(await countBooked(db, orgId, partial))]) {
     if (id && sizes.has(id)) sizes.set(id, (sizes.get(id) ?? 0) + size);
   }
-  const total = assigned.reduce((sum, group) => sum + group.screens, 0);
-  for (const id of everywhere) sizes.set(id, total);
+  const fleet = assigned.reduce((sum, group) => sum + group.screens, 0);
+  for (const id of everywhere) sizes.set(id, fleet);
   return sizes;
 }

@@ -7,7 +7,7 @@ import type { Tx } from '../platform/database/db';
 import type { Services } from '../platform/services';
 import { playlists } from '../playlists/tables';
 import { touchScreens } from '../screens/touch';
-import { playsAnyOf } from './audience';
+import { NO_SCREEN, playsAnyOf } from './audience';
 import { holdersOf, idsOf } from './holders';
 import { lockContent } from './lock';
 
@@ -42,5 +42,5 @@ export async function tellAudience(
   programmeIds: string[],
 ): Promise<void> {
   const audience = await playsAnyOf(tx, orgId, programmeIds, services.clock.now());
-  await touchScreens(services, tx, orgId, audience);
+  if (audience !== NO_SCREEN) await touchScreens(services, tx, orgId, audience);
 }

@@ -101,30 +101,45 @@ const ADD_VERSION = `
   select *, $8, $9 from saved
   returning version, transition`;
 
+type Revised = Draft & { id: string; version: number };
+
+async function addVersion(
+  tx: Tx,
+  { orgId, userId }: Author,
+  { id, name, version, transition }: Revised,
+  items: StoredItem[],
+  updated_at: string,
+): Promise<Playlist> {
+  const heading = [orgId, id, version, name, fold(name), transition, updated_at, userId];
+  const [saved] = (await rawQuery(tx, ADD_VERSION, [...heading, JSON.stringify(items)])).rows;
+  if (saved) return whole({ ...saved, id, org_id: orgId, name, items, updated_at });
+  const current = found(await currentVersions(tx, orgId, [id]), 'Playlist');
+  throw conflict(
+    'stale_version',
+    `Someone saved version ${current.version} of this playlist first`,
+  );
+}
+
 /** Saves the version after `draft.version`, which must be current. The caller holds `lockContent`. */
 export async function saveVersion(
   services: Services,
   tx: Tx,
-  { orgId, userId }: Author,
-  draft: Draft & { id: string; version: number },
+  author: Author,
+  draft: Revised,
 ): Promise<Playlist> {
-  const { id, name, version, transition } = draft;
-  const updated_at = services.clock.iso();
+  const { orgId } = author;
+  const { id } = draft;
   const items = await toStored(tx, orgId, draft.items);
-  const heading = [orgId, id, version, name, fold(name), transition, updated_at, userId];
-  const [saved] = (await rawQuery(tx, ADD_VERSION, [...heading, JSON.stringify(items)])).rows;
-  if (!saved) {
-    const current = found(await currentVersions(tx, orgId, [id]), 'Playlist');
-    throw conflict(
-      'stale_version',
-      `Someone saved version ${current.version} of this playlist first`,
-    );
-  }
-
   const refs = items.map((item) => ({ type: item.item_type, id: item.item_id }));
-  await Promise.all([
+  // Begun together, to share a round trip. A stale version rolls the others back.
+  const saved = addVersion(tx, author, draft, items, services.clock.iso());
+  const consequences = Promise.all([
     recordUses(tx, orgId, { type: 'playlist', id }, refs),
     tellAudience(services, tx, orgId, [id]),
   ]);
-  return whole({ ...saved, id, org_id: orgId, name, items, updated_at });
+  // A stale draft may also hold a deleted item. That it is stale is what its author must hear.
+  await Promise.allSettled([saved, consequences]);
+  const playlist = await saved;
+  await consequences;
+  return playlist;
 }

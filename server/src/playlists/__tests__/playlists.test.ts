@@ -158,3 +158,12 @@ test('earlier versions can be read and restored, and only the newest are kept', 
     404,
   );
 });
+
+test('a draft that a deletion made stale is told so, and changes nothing', async () => {
+  const doomed = await image('orange');
+  const playlist = await addPlaylist(owner, [doomed, b]);
+  await owner.call(assetRoutes.remove, { params: { id: doomed.id }, query: { force: 'true' } });
+  const refused = await save(playlist, [assetItem(c), assetItem(doomed)]);
+  expect([refused.status, refused.body.code]).toEqual([409, 'stale_version']);
+  expect(order(await reopen(playlist))).toEqual([[1, b.id]]);
+});
