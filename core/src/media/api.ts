@@ -27,6 +27,15 @@ const assetFilter = z.strictObject({
 });
 export type AssetFilter = z.infer<typeof assetFilter>;
 
+const countsQuery = assetFilter.extend({
+  /** Stops counting a search's matches at this many, which is quick for a word that most names hold. */
+  search_limit: z.coerce.number<number>().int().min(1).max(100_000).optional(),
+});
+export type AssetCountsQuery = z.infer<typeof countsQuery>;
+
+const counts = z.object({ image: z.int(), video: z.int(), document: z.int(), total: z.int() });
+export type AssetCounts = z.infer<typeof counts>;
+
 const newFile = z.strictObject({
   name: assetName,
   mime: text(255),
@@ -57,8 +66,8 @@ export const assetRoutes = defineRoutes({
     path: '/assets/counts',
     summary: 'How many assets of each type match',
     access: 'member',
-    query: assetFilter,
-    response: z.object({ image: z.int(), video: z.int(), document: z.int(), total: z.int() }),
+    query: countsQuery,
+    response: counts,
   },
   create: {
     method: 'POST',

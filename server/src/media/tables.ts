@@ -16,7 +16,8 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 import { owned } from '../accounts/tables';
-import { folded, instant } from '../platform/database/columns';
+import { SHORT_PENDING_LIST, folded, instant } from '../platform/database/columns';
+import { countColumns } from '../platform/database/counts';
 
 const STATES = ['uploading', 'processing', 'ready', 'failed'] as const;
 
@@ -33,6 +34,12 @@ export const folders = pgTable(
   },
   (t) => [index().on(t.org_id, t.folded_name, t.id), index().on(t.parent_id)],
 );
+
+/** Its folder or, at the top, its organisation. An index cannot be read in order under a null. */
+export const placeOfAsset = sql`coalesce(folder_id, org_id)`;
+
+/** Every run of one or two characters in its name, which are too short for trigrams. */
+export const shortWordsOfAsset = sql`short_words(folded_name)`;
 
 export const assets = pgTable(
   'assets',
@@ -62,17 +69,60 @@ export const assets = pgTable(
     created_at: instant().notNull(),
   },
   (t) => [
-    index().on(t.org_id, t.created_at, t.id),
-    index().on(t.org_id, t.folded_name, t.id),
-    index().on(t.org_id, t.bytes, t.id),
-    index().on(t.folder_id, t.org_id, t.created_at, t.id),
-    index().on(t.org_id, t.kind, t.created_at, t.id),
+    // One for each order of each view of the grid, so that a page reads only its own rows.
+    ...[t.created_at, t.folded_name, t.bytes].flatMap((order) => [
+      index().on(t.org_id, order, t.id),
+      index().on(t.org_id, t.kind, order, t.id),
+      index(`assets_in_place_by_${order.name}`).on(t.org_id, placeOfAsset, order, t.id),
+      index(`assets_of_kind_in_place_by_${order.name}`).on(
+        t.org_id,
+        placeOfAsset,
+        t.kind,
+        order,
+        t.id,
+      ),
+    ]),
+    index().on(t.folder_id),
+    index('assets_not_ready')
+      .on(t.org_id, t.state)
+      .where(sql`state <> 'ready'`),
     index().on(t.org_id, t.original_hash),
     index()
       .on(t.duplicate_of_id)
       .where(sql`duplicate_of_id is not null`),
-    index().using('gin', t.folded_name.op('gin_trgm_ops')),
   ],
+);
+
+/** A copy that a trigger keeps. A search may read thousands of rows, and these are a sixth the size. */
+export const assetSearch = pgTable(
+  'asset_search',
+  {
+    id: uuid().primaryKey().references(() => assets.id, { onDelete: 'cascade' }),
+    org_id: uuid().notNull(),
+    folder_id: uuid(),
+    created_at: instant().notNull(),
+    bytes: bigint({ mode: 'number' }).notNull(),
+    kind: text().notNull(),
+    state: text().notNull(),
+    folded_name: folded().notNull(),
+  },
+  (t) => [
+    index().on(t.org_id),
+    index().using('gin', t.folded_name.op('gin_trgm_ops')).with(SHORT_PENDING_LIST),
+    index('asset_search_short_words').using('gin', shortWordsOfAsset).with(SHORT_PENDING_LIST),
+  ],
+);
+
+/** An asset is counted under its own place, and under the nil id, which is "anywhere". */
+export const assetCounts = pgTable(
+  'asset_counts',
+  {
+    ...countColumns,
+    place: uuid().notNull(),
+    kind: text({ enum: ASSET_KINDS }).notNull(),
+    state: text({ enum: STATES }).notNull(),
+  },
+  (t) => [index().on(t.key_hash), index().on(t.org_id, t.place)],
 );
 
 /**

@@ -2,14 +2,13 @@
 import type { ScreenCounts, ScreenFilter } from '@signage/core/screens/api';
 import type { StatusCounts } from '@signage/core/screens/screen';
 import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
-import { total } from '../platform/database/counts';
+import { ANY, total } from '../platform/database/counts';
 import type { Db } from '../platform/database/db';
 import { fixed } from '../platform/database/reader';
 import { only } from '../platform/errors';
 import { screenCounts as counts, screens } from './tables';
 import { sparsePart } from './targets';
 
-export const ANY = sql.raw(`'00000000-0000-0000-0000-000000000000'::uuid`);
 const NO_SCREENS: StatusCounts = { online: 0, offline: 0, attention: 0, unpaired: 0 };
 const sum = fixed(total(counts));
 

@@ -1,14 +1,15 @@
 // Lists, counts and shows assets.
-import { assetRoutes, type AssetFilter, type AssetSort } from '@signage/core/media/api';
-import { and, count, eq, type Column, type SQL } from 'drizzle-orm';
+import { assetRoutes, type AssetSort } from '@signage/core/media/api';
+import { and, eq, sql, type Column } from 'drizzle-orm';
 import { usesOf } from '../../content/uses';
 import { paginate } from '../../platform/database/paginate';
-import { matches } from '../../platform/database/search';
 import type { Feature } from '../../platform/feature';
 import { assets } from '../tables';
 import { fileUrl } from '../urls';
-import { inFolder, pathTo } from './tree';
-import { readAsset, readAssets } from './views';
+import { countAssets } from './counts';
+import { filterOf, searchFor } from './filters';
+import { pathTo } from './tree';
+import { readAsset, viewsOf } from './views';
 
 const ORDERS: Record<AssetSort, { by: Column[]; descending?: boolean }> = {
   newest: { by: [assets.created_at, assets.id], descending: true },
@@ -17,34 +18,22 @@ const ORDERS: Record<AssetSort, { by: Column[]; descending?: boolean }> = {
   largest: { by: [assets.bytes, assets.id], descending: true },
 };
 
-function matching({ folder_id, q, state }: AssetFilter): SQL | undefined {
-  return and(
-    inFolder(assets.folder_id, folder_id),
-    matches(assets.folded_name, q),
-    state && eq(assets.state, state),
-  );
-}
-
 export function mountBrowsing({ services, mount }: Feature): void {
   const { db } = services;
 
-  mount(assetRoutes.list, ({ query, caller }) =>
-    paginate({ cursor: query.cursor, ...ORDERS[query.sort] }, (window) => {
-      const where = and(matching(query), query.kind && eq(assets.kind, query.kind), window.after);
-      return readAssets(services, caller.orgId, where, window);
+  mount(assetRoutes.list, ({ query, caller: { orgId } }) =>
+    paginate({ cursor: query.cursor, ...ORDERS[query.sort] }, ({ rowsOf, after, orderBy, first }) => {
+      const where = and(filterOf(orgId, query), query.kind && eq(assets.kind, query.kind));
+      const search = searchFor(query.q);
+      const sparse = search && {
+        test: search.test,
+        lookup: sql`id = any(array(select id from ${search.among(and(where, after))} ${orderBy} ${first}))`,
+      };
+      return viewsOf(services, rowsOf(assets, where, sparse), orderBy);
     }),
   );
 
-  mount(assetRoutes.counts, async ({ query, caller }) => {
-    const rows = await db
-      .select({ kind: assets.kind, assets: count() })
-      .from(assets)
-      .where(and(eq(assets.org_id, caller.orgId), matching(query)))
-      .groupBy(assets.kind);
-    const counts = { image: 0, video: 0, document: 0, total: 0 };
-    for (const row of rows) counts.total += counts[row.kind] = row.assets;
-    return counts;
-  });
+  mount(assetRoutes.counts, ({ query, caller }) => countAssets(db, caller.orgId, query));
 
   mount(assetRoutes.get, async ({ params, caller: { orgId } }) => {
     const asset = await readAsset(services, orgId, params.id);

@@ -16,7 +16,9 @@ import { folderIs, inFolder, levelsIn, pathTo } from './tree';
 
 const withCounts = {
   ...getTableColumns(folders),
-  asset_count: sql<number>`(select count(*)::int from assets where folder_id = folders.id)`,
+  asset_count: sql<number>`(
+    select coalesce(sum(count), 0)::int from asset_counts c
+    where c.org_id = folders.org_id and c.place = folders.id)`,
   folder_count: sql<number>`(select count(*)::int from folders f where f.parent_id = folders.id)`,
 };
 

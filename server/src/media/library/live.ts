@@ -1,10 +1,8 @@
 // Tells open apps about assets as they change.
 import type { MediaMessage } from '@signage/core/media/api';
-import { among } from '../../platform/database/among';
 import type { Db } from '../../platform/database/db';
 import { defineEvent } from '../../platform/events/events';
 import type { Services } from '../../platform/services';
-import { assets } from '../tables';
 import { readAssets } from './views';
 
 const assetsChanged = defineEvent<{ orgId: string; ids: string[] }>('assets-changed');
@@ -21,7 +19,7 @@ export function relayAssetChanges(services: Services): void {
 
   async function send(orgId: string, ids: Set<string>): Promise<void> {
     waiting.delete(orgId);
-    const views = await readAssets(services, orgId, among(assets.id, [...ids]));
+    const views = await readAssets(services, orgId, [...ids]);
     for (const { id } of views) ids.delete(id);
     realtime.toOrgHere<MediaMessage>(orgId, {
       type: 'assets',

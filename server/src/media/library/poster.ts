@@ -1,26 +1,15 @@
 // Takes a video's thumbnail from the app, which can decode a frame where the server has no ffmpeg.
 import { assetRoutes } from '@signage/core/media/api';
 import { and, eq } from 'drizzle-orm';
-import { fileTypeFromBuffer } from 'file-type';
-import sharp from 'sharp';
 import { lockContent } from '../../content/lock';
 import { conflict, found, invalid } from '../../platform/errors';
 import type { Feature } from '../../platform/feature';
-import { lookOf, thumbnailOf } from '../processing/pictures';
-import type { Picture } from '../processing/work';
+import { loadDecoders } from '../processing/load';
 import { storeDerived } from '../storedFiles';
 import { assets, mediaFiles } from '../tables';
 import { removeIfDiscarded } from '../uploads/cleanUp';
 import { announceAssets } from './live';
 import { readAsset } from './views';
-
-async function thumbnailFrom(frame: Buffer): Promise<Picture> {
-  const known = /^image\/(jpeg|png|webp)$/.test((await fileTypeFromBuffer(frame))?.mime ?? '');
-  const picture =
-    known && (await thumbnailOf(sharp(frame, { limitInputPixels: 4e7 })).catch(() => null));
-  if (!picture) throw invalid('Send one frame as a JPEG, PNG or WebP image', 'image');
-  return picture;
-}
 
 export function mountPoster({ services, mount }: Feature): void {
   const { db, files } = services;
@@ -32,7 +21,10 @@ export function mountPoster({ services, mount }: Feature): void {
       throw conflict('not_a_ready_video', 'Only a video that is ready can be given a poster');
     }
 
-    const { data, mime } = await thumbnailFrom(Buffer.from(body.image, 'base64'));
+    const { thumbnailOfFrame, lookOf } = await loadDecoders();
+    const picture = await thumbnailOfFrame(Buffer.from(body.image, 'base64'));
+    if (!picture) throw invalid('Send one frame as a JPEG, PNG or WebP image', 'image');
+    const { data, mime } = picture;
     const look = await lookOf(data);
     const file = await storeDerived(files, { upload_id, role: 'thumbnail', mime }, data);
     await db.transaction(async (tx) => {

@@ -72,6 +72,13 @@ export async function thumbnailOfPhoto(file: Buffer): Promise<Picture | undefine
   return source.isProgressive ? undefined : decodeThumbnail(file, source);
 }
 
+/** Of a video's frame that the app sent. Undefined if it is no such picture. */
+export async function thumbnailOfFrame(frame: Buffer): Promise<Picture | undefined> {
+  if (!/^image\/(jpeg|png|webp)$/.test((await fileTypeFromBuffer(frame))?.mime ?? ''))
+    return undefined;
+  return thumbnailOf(sharp(frame, { limitInputPixels: 4e7 })).catch(() => undefined);
+}
+
 export async function processImage(work: Work): Promise<Processed> {
   const source = await inspect(work.path);
   const size = source.autoOrient;

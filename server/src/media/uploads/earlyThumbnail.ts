@@ -1,6 +1,6 @@
 // Decodes a photo's thumbnail while its bytes are being synced and its job queued. It stores nothing:
 // the job takes the result, or makes its own after a crash or on another process.
-import { thumbnailOfPhoto } from '../processing/image';
+import { loadDecoders } from '../processing/load';
 import type { Work } from '../processing/work';
 
 /** One at a time, so that any number of uploads adds one decoder at most. */
@@ -12,7 +12,8 @@ export function beginThumbnail(uploadId: string, file: Buffer): void {
   if (latest?.uploadId === uploadId) latest = undefined;
   if (decoding) return;
   decoding = true;
-  const picture = thumbnailOfPhoto(file)
+  const picture = loadDecoders()
+    .then(({ thumbnailOfPhoto }) => thumbnailOfPhoto(file))
     // The job meets the same fault, and reports it.
     .catch(() => undefined)
     .finally(() => (decoding = false));

@@ -2,8 +2,7 @@
 import { and, eq, isNull } from 'drizzle-orm';
 import type { Services } from '../../platform/services';
 import { announceAssets } from '../library/live';
-import { lookOf } from '../processing/pictures';
-import { processFile } from '../processing/processFile';
+import { loadDecoders } from '../processing/load';
 import type { Picture, Work } from '../processing/work';
 import { measure, storeDerived } from '../storedFiles';
 import { assets, mediaFiles, uploads, type AssetRow, type MediaFileRow } from '../tables';
@@ -16,6 +15,7 @@ export async function prepare(
   upload: Pending & { run_id: string },
   work: Pick<Work, 'path' | 'scratch' | 'signal' | 'report'>,
 ): Promise<Outcome> {
+  const { lookOf, processFile } = await loadDecoders();
   const { id: upload_id, org_id, asset_id, bytes } = upload;
   const files: MediaFileRow[] = [];
   const shown: Pick<AssetRow, 'thumbnail_hash' | 'look'> = { thumbnail_hash: null, look: null };

@@ -11,6 +11,9 @@ export const countColumns = {
   count: integer().notNull(),
 };
 
+/** In a key, the nil id stands for any. */
+export const ANY = sql.raw(`'00000000-0000-0000-0000-000000000000'::uuid`);
+
 /** Writers never wait for each other, so a key may have several rows, some of them negative. */
 export function total({ count }: { count: Column }): SQL<number> {
   return sql`coalesce(sum(${count}), 0)::int`;

@@ -1,7 +1,6 @@
 // Searches names for words, anywhere in them and in any order.
 import { fold } from '@signage/core/api/search';
 import { and, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
-import type { Sparse } from './paginate';
 
 const MAX_WORDS = 8;
 
@@ -23,10 +22,4 @@ export function holds(text: SQLWrapper, word: string): SQL {
 /** Rows whose folded text holds every word of `q`. No words match every row. */
 export function matches(text: SQLWrapper, q: string | undefined): SQL | undefined {
   return and(...wordsOf(q).map((word) => holds(text, word)));
-}
-
-/** The same for `Window.rowsOf`, where the column has a trigram index. */
-export function searchOf(column: SQLWrapper, q: string | undefined): Sparse | undefined {
-  const test = matches(column, q);
-  return test && { test, lookup: test };
 }

@@ -1,0 +1,4 @@
+// What the rest of the server uses of this folder. It is loaded on demand, by `load.ts`.
+export { thumbnailOfFrame, thumbnailOfPhoto } from './image';
+export { lookOf } from './pictures';
+export { processFile } from './processFile';
