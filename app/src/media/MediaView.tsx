@@ -52,6 +52,12 @@ export function MediaView({ route }: ViewProps<'Media'>): ReactElement {
 
   const openAsset = (id: string): void => nav.push('AssetDetail', { id });
   const actionsOf = (chosen: Folder) => folderActions(chosen, () => setMoving(chosen));
+  // Inside a folder it moves to the menu, which leaves the folder's name more room.
+  const newFolder = {
+    icon: 'folder-plus-outline',
+    label: t('media.folder.new'),
+    onPress: () => createFolder(folder_id),
+  };
 
   return (
     <Page
@@ -60,21 +66,19 @@ export function MediaView({ route }: ViewProps<'Media'>): ReactElement {
       onBack={folder_id && nav.getState().routes.length === 1 ? goUp : undefined}
       actions={
         <>
-          <EditIconAction
-            icon="folder-plus-outline"
-            label={t('media.folder.new')}
-            onPress={() => createFolder(folder_id)}
-          />
-          <EditIconAction
-            icon="checkbox-multiple-marked-outline"
-            label={t('media.select.start')}
-            onPress={selection.assets ? selection.stop : selection.start}
-          />
+          {!folder_id && <EditIconAction {...newFolder} />}
+          {(selection.assets || !library.isEmpty) && (
+            <EditIconAction
+              icon="checkbox-multiple-marked-outline"
+              label={t('media.select.start')}
+              onPress={selection.assets ? selection.stop : selection.start}
+            />
+          )}
           {folder && (
             <EditIconAction
               icon="dots-vertical"
               label={t('media.folder.actions')}
-              onPress={() => showActions(folder.name, actionsOf(folder))}
+              onPress={() => showActions(folder.name, [newFolder, ...actionsOf(folder)])}
             />
           )}
         </>
@@ -93,7 +97,7 @@ export function MediaView({ route }: ViewProps<'Media'>): ReactElement {
         selection.assets && (
           <AssetSelectionBar
             assets={selection.assets}
-            matching={library.matching}
+            query={library.query}
             onSelectAll={() => void selection.selectAll(library.query)}
             onDone={selection.stop}
           />

@@ -12,6 +12,8 @@ export const MAX_PAGES = 200;
 export const MAX_FOLDER_DEPTH = 20;
 /** The most assets or folders that one request moves or deletes. */
 export const MAX_SELECTION = 1000;
+/** Beside a search that finds more, numbers by type say little and take long to count. */
+export const COUNTED_MATCHES = 250;
 /** How long an image, or each page of a document, is shown by default. */
 export const STILL_DURATION_S = 10;
 /** Small enough for any proxy's cap on bodies, and for a phone to hold. */

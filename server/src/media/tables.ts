@@ -97,7 +97,9 @@ export const assets = pgTable(
 export const assetSearch = pgTable(
   'asset_search',
   {
-    id: uuid().primaryKey().references(() => assets.id, { onDelete: 'cascade' }),
+    id: uuid()
+      .primaryKey()
+      .references(() => assets.id, { onDelete: 'cascade' }),
     org_id: uuid().notNull(),
     folder_id: uuid(),
     created_at: instant().notNull(),

@@ -37,7 +37,7 @@ export function LibraryFilters({ library }: Props): ReactElement {
           onPress={chooseSort}
         />
       </View>
-      {kinds.length > 1 && (
+      {kinds.length > 1 && !library.isEmpty && (
         <FilterBar>
           {kinds.map((option) => (
             <FilterButton

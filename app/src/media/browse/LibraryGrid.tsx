@@ -8,7 +8,7 @@ import { t } from '../../services/i18n';
 import { space } from '../../theme';
 import { KIND_ICONS } from '../AssetThumbnail';
 import { Breadcrumbs } from './Breadcrumbs';
-import { COLUMNS, spanOf } from './cells';
+import { COLUMNS } from './cells';
 import { FileTile } from './FileTile';
 import { FolderTile } from './FolderTile';
 import type { Library } from './useLibrary';
@@ -72,7 +72,7 @@ export function LibraryGrid(props: Props): ReactElement {
       }
       numColumns={COLUMNS}
       getItemType={({ type }) => type}
-      overrideItemLayout={(layout, cell) => (layout.span = spanOf(cell))}
+      overrideItemLayout={(layout, cell) => (layout.span = cell.span)}
       contentContainerStyle={styles.grid}
       ListHeaderComponent={
         <>

@@ -7,12 +7,14 @@ import { space, useTheme } from '../../theme';
 type Props = { place: number };
 
 export function SelectionMark({ place }: Props): ReactElement {
-  const { colors, stage } = useTheme();
+  const { colors } = useTheme();
   return (
     <View
       style={[
         styles.ring,
-        { backgroundColor: place ? colors.primary : stage.scrim, borderColor: stage.text },
+        place
+          ? { backgroundColor: colors.primary, borderColor: colors.surface }
+          : { backgroundColor: colors.surface, borderColor: colors.outline },
       ]}>
       {place > 0 && (
         <Text variant="labelMedium" maxFontSizeMultiplier={1.2} style={{ color: colors.onPrimary }}>

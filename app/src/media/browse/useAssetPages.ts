@@ -28,6 +28,7 @@ export function useAssetPages(query: AssetQuery): AssetPages {
     { query },
     {
       alsoOn: ['folders'],
+      storedPages: 4,
       refetchPages: (held) =>
         refetchInView(
           held,

@@ -1,18 +1,16 @@
 // What a grid shows of one folder, or of a search across all of them.
-import {
-  assetRoutes,
-  folderRoutes,
-  type AssetFilter,
-  type AssetSort,
-} from '@signage/core/media/api';
+import { folderRoutes, type AssetCounts, type AssetSort } from '@signage/core/media/api';
 import type { Crumb, Folder } from '@signage/core/media/asset';
-import { ASSET_KINDS, type AssetKind } from '@signage/core/media/rules';
+import { ASSET_KINDS, COUNTED_MATCHES, type AssetKind } from '@signage/core/media/rules';
 import { useMemo, useState } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { isGone } from '../../components/Loaded';
 import { useApiList, useApiQuery, type ApiList } from '../../services/api/hooks';
 import { useSearch } from '../../services/useSearch';
+import { COLUMN } from '../../theme';
 import { useUploads } from '../uploads/store';
 import { cellsOf, type Cell } from './cells';
+import { useAssetCounts } from './useAssetCounts';
 import { useAssetPages, type AssetPages, type AssetQuery } from './useAssetPages';
 
 export type Library = ReturnType<typeof useSearch> & {
@@ -29,15 +27,12 @@ export type Library = ReturnType<typeof useSearch> & {
   /** The request for its assets. */
   query: AssetQuery;
   onView: AssetPages['onView'];
-  counts: Record<AssetKind | 'total', number> | undefined;
-  /** How many assets `query` finds. */
-  matching: number;
+  /** For the filters by type. Undefined for a search that finds a great many. */
+  counts: AssetCounts | undefined;
+  /** There is no file to filter or select. */
+  isEmpty: boolean;
   list: ApiList<Cell>;
 };
-
-function useCounts(query: AssetFilter) {
-  return useApiQuery(assetRoutes.counts, { query }, { alsoOn: ['folders'], keepPrevious: true });
-}
 
 /** With fewer than all `kinds`, one of them is always the filter. */
 export function useLibrary(
@@ -59,8 +54,7 @@ export function useLibrary(
   const folders = useApiList(folderRoutes.list, {
     query: { parent_id: q ? undefined : (folderId ?? 'root'), q },
   });
-  const counts = useCounts({ folder_id: counted, q });
-  const countsHere = useCounts({ folder_id: place, q });
+  const counts = useAssetCounts({ folder_id: counted, q, search_limit: COUNTED_MATCHES });
   const folder = useApiQuery(
     folderRoutes.get,
     { params: { id: folderId ?? '' } },
@@ -71,13 +65,14 @@ export function useLibrary(
   // Folders come first, so assets wait until the last page of those has come.
   const moreFolders = folders.hasMore && !hidesFolders;
   const shownAssets = moreFolders ? undefined : assets.items;
+  const wide = useWindowDimensions().width >= COLUMN;
   const items = useMemo(() => {
     if (!folders.items || !(shownAssets || moreFolders)) return undefined;
     const arriving = uploads.filter(
       (upload) => !q && upload.folder_id === folderId && (!kind || upload.kind === kind),
     );
-    return cellsOf(hidesFolders ? [] : folders.items, arriving, shownAssets ?? []);
-  }, [folders.items, moreFolders, hidesFolders, shownAssets, uploads, q, folderId, kind]);
+    return cellsOf(hidesFolders ? [] : folders.items, arriving, shownAssets ?? [], wide);
+  }, [folders.items, moreFolders, hidesFolders, shownAssets, uploads, q, folderId, kind, wide]);
 
   return {
     ...search,
@@ -86,8 +81,8 @@ export function useLibrary(
     path: folder.data?.path ?? [],
     folder: folder.data,
     folderIsGone: isGone(folder),
-    counts: counts.data,
-    matching: countsHere.data?.[kind ?? 'total'] ?? 0,
+    counts: q && counts.data?.total === COUNTED_MATCHES ? undefined : counts.data,
+    isEmpty: !q && !picked && counts.data?.total === 0,
     list: {
       ...(moreFolders || !folders.items ? folders : assets),
       items,

@@ -12,7 +12,7 @@ import { VideoPreview } from './VideoPreview';
 
 type Props = { asset: AssetDetail };
 
-export function AssetPreview({ asset }: Props): ReactElement {
+export function AssetPreview({ asset }: Props): ReactElement | null {
   const { stage } = useTheme();
   const window = useWindowDimensions();
   const upload = useUploadOf(asset.id);
@@ -25,6 +25,8 @@ export function AssetPreview({ asset }: Props): ReactElement {
   const height = Math.max(140, Math.min(width * shape, window.height * 0.45));
   const frame = [styles.frame, { height, backgroundColor: stage.background }];
 
+  // With nothing to show, the reason comes first.
+  if (asset.state === 'failed' && !localUri) return null;
   if (!url)
     return (
       <AssetThumbnail

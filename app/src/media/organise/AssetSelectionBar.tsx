@@ -4,6 +4,8 @@ import { MAX_SELECTION } from '@signage/core/media/rules';
 import { useState, type ReactElement } from 'react';
 import { SelectionBar } from '../../components/lists/SelectionBar';
 import { t } from '../../services/i18n';
+import { useAssetCounts } from '../browse/useAssetCounts';
+import type { AssetQuery } from '../browse/useAssetPages';
 import { AddToPlaylistSheet } from './AddToPlaylistSheet';
 import { MoveSheet } from './MoveSheet';
 import { removeAssets } from './removeAssets';
@@ -11,16 +13,21 @@ import { renameAsset } from './renameAsset';
 
 type Props = {
   assets: Asset[];
-  /** How many the grid holds. */
-  matching: number;
+  /** What the grid holds. */
+  query: AssetQuery;
   onSelectAll: () => void;
   onDone: () => void;
 };
 
-export function AssetSelectionBar({ assets, matching, onSelectAll, onDone }: Props): ReactElement {
+export function AssetSelectionBar({ assets, query, onSelectAll, onDone }: Props): ReactElement {
   const [sheet, setSheet] = useState<'move' | 'playlist'>();
   const close = (): void => setSheet(undefined);
   const endIf = (done: boolean): void => void (done && onDone());
+  const { folder_id, q, kind } = query;
+  const counts = useAssetCounts({ folder_id, q, search_limit: MAX_SELECTION + 1 }).data;
+  // Counting stopped early, so any one type may have more.
+  const matching =
+    (q && counts && counts.total > MAX_SELECTION ? counts.total : counts?.[kind ?? 'total']) ?? 0;
   const count = Math.min(matching, MAX_SELECTION);
   const label = t(count < matching ? 'media.select.first' : 'media.select.all', { count });
   const only = assets.length === 1 ? assets[0] : undefined;

@@ -7,7 +7,7 @@ import { call } from '../../services/api/client';
 import { toast } from '../../services/feedback/toast';
 import { t } from '../../services/i18n';
 import { useMessage } from '../../services/realtime/messages';
-import type { Library } from '../browse/useLibrary';
+import type { AssetQuery } from '../browse/useAssetPages';
 
 export type AssetSelection = {
   /** Undefined unless the grid is selecting. */
@@ -15,10 +15,10 @@ export type AssetSelection = {
   start: () => void;
   stop: () => void;
   toggle: (asset: Asset) => void;
-  selectAll: (query: Library['query']) => Promise<void>;
+  selectAll: (query: AssetQuery) => Promise<void>;
 };
 
-async function firstMatching(query: Library['query']): Promise<Asset[]> {
+async function firstMatching(query: AssetQuery): Promise<Asset[]> {
   const assets: Asset[] = [];
   let cursor: string | undefined;
   do {

@@ -15,6 +15,7 @@ import type { Sending, Upload } from './upload';
 const PAUSES_MS = [0, 1000, 3000];
 /** A connection can die with no error at all. */
 const STALL_MS = 45_000;
+const REDRAW_MS = 250;
 const SMALLEST_CHUNK = 512 * 1024;
 const REFUSALS = ['empty_file', 'file_too_large', 'unsupported_type', 'file_refused'];
 
@@ -28,10 +29,13 @@ async function sendWatched(upload: Upload, sending: Omit<Sending, 'onProgress'>)
   const watchdog = new AbortController();
   const stop = (): void => watchdog.abort();
   let timer: ReturnType<typeof setTimeout> | undefined;
+  let shownAt = 0;
   const onProgress = (bytes: number): void => {
     clearTimeout(timer);
     if (watchdog.signal.aborted) return;
     timer = setTimeout(stop, STALL_MS);
+    if (Date.now() - shownAt < REDRAW_MS) return;
+    shownAt = Date.now();
     useProgress.setState({ [upload.id]: bytes / upload.bytes });
   };
   sending.signal.addEventListener('abort', stop);

@@ -18,6 +18,12 @@ test('counts bytes, of which a Japanese letter has three', () => {
   expect(stored(japanese)).toEqual([]);
 });
 
+test('keeps only the first pages of a list that asks for that', () => {
+  const data = { pages: ['a', 'b', 'c'], pageParams: [null, 1, 2] };
+  const [kept] = stored({ meta: { storedPages: 2 }, state: { data, dataUpdatedAt: 1 } });
+  expect(kept.state.data).toEqual({ pages: ['a', 'b'], pageParams: [null, 1] });
+});
+
 test('keeps a list whose last refresh failed', () => {
   expect(stored(query('screens', 1, 3, 'error'))[0].state).toMatchObject({
     status: 'success',

@@ -1,6 +1,7 @@
 // Keeps the cache on the phone, per account, so that every list opens offline.
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
+import type { InfiniteData } from '@tanstack/react-query';
 import type {
   PersistedClient,
   PersistQueryClientOptions,
@@ -11,6 +12,16 @@ const PREFIX = 'cache:';
 /** In bytes. Android cannot read back a stored value of more than 2 MB. */
 const BUDGET = 1_500_000;
 
+function storedPart({ state, meta }: PersistedClient['clientState']['queries'][number]): unknown {
+  const count = meta?.storedPages;
+  if (typeof count !== 'number') return state.data;
+  const { pages, pageParams } = state.data as InfiniteData<unknown>;
+  return {
+    pages: pages.slice(0, count),
+    pageParams: pageParams.slice(0, count),
+  };
+}
+
 /** Keeps the newest queries that fit, each as it last loaded well. */
 export function serializeCache({ clientState, timestamp, buster }: PersistedClient): string {
   let room = BUDGET;
@@ -19,7 +30,13 @@ export function serializeCache({ clientState, timestamp, buster }: PersistedClie
     .map((query) =>
       JSON.stringify({
         ...query,
-        state: { ...query.state, status: 'success', error: null, fetchFailureReason: null },
+        state: {
+          ...query.state,
+          data: storedPart(query),
+          status: 'success',
+          error: null,
+          fetchFailureReason: null,
+        },
       }),
     )
     .filter((json) => {

@@ -22,15 +22,18 @@ export function mountBrowsing({ services, mount }: Feature): void {
   const { db } = services;
 
   mount(assetRoutes.list, ({ query, caller: { orgId } }) =>
-    paginate({ cursor: query.cursor, ...ORDERS[query.sort] }, ({ rowsOf, after, orderBy, first }) => {
-      const where = and(filterOf(orgId, query), query.kind && eq(assets.kind, query.kind));
-      const search = searchFor(query.q);
-      const sparse = search && {
-        test: search.test,
-        lookup: sql`id = any(array(select id from ${search.among(and(where, after))} ${orderBy} ${first}))`,
-      };
-      return viewsOf(services, rowsOf(assets, where, sparse), orderBy);
-    }),
+    paginate(
+      { cursor: query.cursor, ...ORDERS[query.sort] },
+      ({ rowsOf, after, orderBy, first }) => {
+        const where = and(filterOf(orgId, query), query.kind && eq(assets.kind, query.kind));
+        const search = searchFor(query.q);
+        const sparse = search && {
+          test: search.test,
+          lookup: sql`id = any(array(select id from ${search.among(and(where, after))} ${orderBy} ${first}))`,
+        };
+        return viewsOf(services, rowsOf(assets, where, sparse), orderBy);
+      },
+    ),
   );
 
   mount(assetRoutes.counts, ({ query, caller }) => countAssets(db, caller.orgId, query));

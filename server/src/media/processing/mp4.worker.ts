@@ -14,6 +14,10 @@ import type { VideoFacts } from './videoPlan';
 import { Refusal, damaged } from './work';
 import { answerCalls } from './workerCalls';
 
+/** One index for the whole file takes about 3 MB a minute to build. Fragments take none. */
+const FRAGMENTED_PAST_S = 600;
+const FRAGMENT_S = 4;
+
 const open = (path: string): Input =>
   new Input({ source: new FilePathSource(path), formats: [MP4, QTFF] });
 
@@ -52,10 +56,14 @@ const calls = {
   /** Copies the picture and sound alone, which leaves GPS data behind, with the index first. */
   async repack(path: string, target: string, withSound: boolean): Promise<void> {
     const input = open(path);
+    const long = (await input.computeDuration()) > FRAGMENTED_PAST_S;
     const conversion = await Conversion.init({
       input,
       output: new Output({
-        format: new Mp4OutputFormat({ fastStart: 'reserve' }),
+        format: new Mp4OutputFormat({
+          fastStart: long ? 'fragmented' : 'reserve',
+          minimumFragmentDuration: FRAGMENT_S,
+        }),
         target: new FilePathTarget(target, { chunkSize: 2 ** 20 }),
       }),
       tracks: 'primary',

@@ -92,6 +92,20 @@ describe.skipIf(!hasFfmpeg)('with ffmpeg', () => {
     await expect(run(ffmpeg(still, song))).rejects.toThrow(/no picture/);
   });
 
+  test('a long video is repacked in fragments without it, and keeps its length', async () => {
+    const still = await card(32, 24).png().toBuffer();
+    const sources = '-r 1 -loop 1 -i in -f lavfi -i anullsrc=r=8000:cl=mono';
+    const long = ffmpeg(still, `${sources} -t 620 -pix_fmt yuv420p`);
+    hideFfmpeg();
+    const { copy, duration_s } = await run(long);
+    vi.unstubAllEnvs();
+    expect(copy.includes('moof')).toBe(true);
+    const { seconds, ...facts } = await factsOf(copy);
+    expect(facts).toMatchObject({ ...PLAYABLE, sound: 'aac' });
+    expect([duration_s, seconds]).toEqual([620, 620]);
+    expect(await quartersOf(firstFrame(copy))).toEqual(CARD);
+  });
+
   test('sound that cannot be converted without it is dropped with a warning', async () => {
     const dolby = await film('-c:a ac3');
     hideFfmpeg();
