@@ -45,7 +45,6 @@ export type SourceContext = {
 
 /** The default export of `source.ts`. Runs on the server, once for all screens. */
 export type AppSource<Config, Data> = {
-  refresh_s: number;
   /** Returns JSON, the same for every location. Throws `SourceError` to say what is wrong. */
   load: (config: Config, context: SourceContext) => Promise<Data>;
 };

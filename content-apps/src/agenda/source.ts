@@ -7,7 +7,6 @@ import type { Config } from './app';
 const SPARE_DAYS = 14;
 
 export default {
-  refresh_s: 600,
   async load({ url, days }, context) {
     const body = await context.fetch(url, 'text/calendar, */*;q=0.5');
     return { events: readCalendar(body, context.now, days + SPARE_DAYS) };

@@ -47,7 +47,6 @@ const status = z.object({
 });
 
 export default {
-  refresh_s: 60,
   async load({ url, stations: wanted }, context) {
     const index = bodyJson(await context.fetch(url), discovery, 'a GBFS index (gbfs.json)');
     const read = async <Schema extends z.ZodType>(name: string, schema: Schema) => {

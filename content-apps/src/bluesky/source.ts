@@ -23,7 +23,6 @@ const inForce = (all: z.output<typeof labels>): string[] =>
   all.filter(({ val, neg }) => !neg && val !== 'bot').map(({ val }) => val);
 
 export default {
-  refresh_s: 300,
   async load({ url, handle }, context) {
     const request = new URL('/xrpc/app.bsky.feed.getAuthorFeed', url);
     const actor = /\/profile\/([^/?#]+)/.exec(handle)?.[1] ?? handle.replace(/^@/, '');

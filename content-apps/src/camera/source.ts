@@ -4,6 +4,5 @@ import type { Config } from './app';
 export type Snapshot = { picture: string };
 
 export default {
-  refresh_s: 15,
   load: async ({ url }, context) => ({ picture: await context.fetchImage(url, 1600) }),
 } satisfies AppSource<Config, Snapshot>;

@@ -60,7 +60,6 @@ function labelColumn(sheet: Sheet, figures: number[]): number {
 }
 
 export default {
-  refresh_s: 300,
   async load({ url, columns, path, decimal_mark }, context) {
     const text = bodyText(await context.fetch(url));
     const json = /^\s*[[{]/.test(text);

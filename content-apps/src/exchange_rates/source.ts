@@ -24,7 +24,6 @@ const answer = z.object({
 });
 
 export default {
-  refresh_s: 3600,
   async load(config, context) {
     const json = bodyJson(
       await context.fetch(config.url, 'application/json'),

@@ -21,7 +21,6 @@ function wordColumn({ header, rows }: Sheet, figures: number[]): number {
 }
 
 export default {
-  refresh_s: 120,
   async load(config, context) {
     const sheet = readCsv(bodyText(await context.fetch(config.url)));
     if (!sheet.rows.length) return { standings: [] };

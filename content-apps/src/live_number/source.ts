@@ -6,7 +6,6 @@ import type { Config } from './app';
 export type Reading = { value: number };
 
 export default {
-  refresh_s: 30,
   async load({ url, path }, context) {
     const found = valueAt(parseJson(bodyText(await context.fetch(url, 'application/json'))), path);
     // Many services quote their numbers.

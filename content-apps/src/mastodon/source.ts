@@ -31,7 +31,6 @@ async function timelineOf(address: string, context: SourceContext): Promise<stri
 }
 
 export default {
-  refresh_s: 300,
   async load({ url }, context) {
     const body = await context.fetch(await timelineOf(url, context));
     const stories = bodyJson(body, z.array(status), 'Mastodon posts')

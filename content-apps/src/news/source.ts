@@ -23,7 +23,6 @@ function isBlocked({ text, detail }: Story, blocked: string[]): boolean {
 }
 
 export default {
-  refresh_s: 900,
   async load({ urls, blocked_words }, context) {
     const results = await Promise.allSettled(urls.map((url) => fetchFeed(url, context)));
     const feeds = results.flatMap((result) =>

@@ -8,7 +8,6 @@ export type Photos = { photos: { picture: string; caption: string }[] };
 const MAX_PHOTOS = 12;
 
 export default {
-  refresh_s: 3600,
   async load({ url }, context) {
     const items = (await fetchFeed(url, context)).items.filter(({ picture }) => picture);
     if (!items.length) throw new SourceError('This feed has no pictures');

@@ -22,7 +22,6 @@ function regionCode({ country, region }: Config, regions: Record<string, string>
 }
 
 export default {
-  refresh_s: 86_400,
   async load(config, { now }) {
     // Loaded on first use, since it is slow to load and most servers never need it.
     const { default: Holidays } = await import('date-holidays');

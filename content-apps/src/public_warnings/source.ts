@@ -41,7 +41,6 @@ async function messageOf(
 }
 
 export default {
-  refresh_s: 120,
   async load(config, context) {
     const body = await context.fetch(config.url, ACCEPT);
     const root = rootOf(body);

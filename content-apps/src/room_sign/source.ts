@@ -4,7 +4,6 @@ import { readCalendar } from '../formats/calendar';
 import type { Config } from './app';
 
 export default {
-  refresh_s: 120,
   async load({ url, show_titles }, context) {
     const body = await context.fetch(url, 'text/calendar, */*;q=0.5');
     const bookings = readCalendar(body, context.now, 7).filter(({ busy }) => busy);

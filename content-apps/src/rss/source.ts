@@ -5,7 +5,6 @@ import type { Config } from './app';
 export type Headlines = { title: string; items: { title: string; at: number | null }[] };
 
 export default {
-  refresh_s: 600,
   async load({ url, count }, context) {
     const feed = await fetchFeed(url, context);
     const items = feed.items.filter(({ title }) => title).slice(0, count);

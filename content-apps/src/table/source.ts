@@ -12,7 +12,6 @@ const MAX_COLUMNS = 8;
 const MAX_ROWS = 500;
 
 export default {
-  refresh_s: 300,
   async load({ url, columns }, context) {
     const sheet = readCsv(bodyText(await context.fetch(url)));
     const shown = columns.length

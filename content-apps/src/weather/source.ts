@@ -22,7 +22,6 @@ function daysOf(hours: Hour[], timeZone: string): Day[] {
 }
 
 export default {
-  refresh_s: 1800,
   async load({ url, city }, context) {
     const address = url || context.weatherUrl;
     if (!address) {

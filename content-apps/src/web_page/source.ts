@@ -28,7 +28,6 @@ function framingOf(headers: Headers): Framing {
 }
 
 export default {
-  refresh_s: 3600,
   async load({ url }, context) {
     try {
       return framingOf((await context.fetch(url, 'text/html')).headers);

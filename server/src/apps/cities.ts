@@ -1,6 +1,5 @@
 // Finding a city by the start of its name. The list is loaded by the first search.
 import { once } from 'node:events';
-import zoneAt from '@photostructure/tz-lookup';
 import { PAGE_SIZE } from '@signage/core/api/page';
 import type { CityMatch } from '@signage/core/apps/api';
 import { perServer, type Services } from '../platform/services';
@@ -24,6 +23,7 @@ export async function findCities(services: Services, q: string): Promise<CityMat
   const [wanted = '', within = ''] = q.split(',').map(cityKey);
   if (!wanted) return [];
   const lines = await linesOf(services);
+  const { default: zoneAt } = await import('@photostructure/tz-lookup');
   const found = new Map<string, CityMatch>();
   // Whole names come before longer ones, however small the place.
   for (const start of [`${wanted}\t`, wanted]) {
