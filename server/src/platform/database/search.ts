@@ -12,7 +12,7 @@ export function wordsOf(q: string | undefined): string[] {
 }
 
 /** Asked for a word with no three letters or digits in a row, a trigram index reads all it holds. */
-export const hasTrigram = (word: string): boolean => /[\p{L}\p{N}]{3}/u.test(word);
+const hasTrigram = (word: string): boolean => /[\p{L}\p{N}]{3}/u.test(word);
 
 export function holds(text: SQLWrapper, word: string): SQL {
   const subject = hasTrigram(word) ? text : sql`(${text} || '')`;
