@@ -37,6 +37,8 @@ function clashOf(
   content: Plan['content'],
   clock: WallTime,
 ): Pick<Clash, 'when' | 'whole'> | null {
+  // Most pairs never meet, which is quick to see.
+  if (overlap(windowsOf(winner), windowsOf(loser)).length === 0) return null;
   const losing = timeLeft(loser, clock);
   const both = overlap(windowsOf(winner), losing);
   const hidden = during(both, playableDays(content, winner.content_id));
@@ -57,9 +59,21 @@ export function findConflicts(rule: ManifestRule, screens: ScreenPlan[], now: nu
   const hides = new Map<string, Clash | null>();
   const hiddenBy = new Map<string, Clash | null>();
   const from = Math.max(now, (dayOf(rule.start_date) - 1) * DAY_MS);
-  const firstPlayIn = oncePerPlan((plan) =>
-    firstWhen(plan, from, (winner) => winner.source_id === rule.id),
-  );
+  const firstPlays = new Map<string, number | null>();
+
+  /** Several rules may hide it only between them, so the engine has the last word. */
+  function firstPlayIn(plan: Plan): number | null {
+    const rules = plan.rules.filter(({ id }) => id === rule.id || hiddenBy.get(id));
+    const key = [plan.time_zone, ...rules.map(({ id }) => id)].join();
+    if (!firstPlays.has(key)) {
+      const rivals = { ...plan, rules, takeovers: [], assigned_id: null };
+      firstPlays.set(
+        key,
+        firstWhen(rivals, from, (winner) => winner.source_id === rule.id),
+      );
+    }
+    return firstPlays.get(key) ?? null;
+  }
 
   const examine = oncePerPlan((plan) => {
     const ranked = strongestFirst(plan.rules);
@@ -77,9 +91,7 @@ export function findConflicts(rule: ManifestRule, screens: ScreenPlan[], now: nu
       }
       return known.get(other.id) ?? [];
     });
-    // Several rules may hide it only between them, so the engine has the last word.
-    const rules = plan.rules.filter(({ id }) => id === rule.id || hiddenBy.get(id));
-    return { clashes, at: firstPlayIn({ ...plan, rules, takeovers: [], assigned_id: null }) };
+    return { clashes, at: firstPlayIn(plan) };
   });
 
   let first: { at: number; time_zone: string } | null = null;

@@ -60,29 +60,42 @@ export function playingAt(plan: Plan, ms: number): Playing {
   return playing(turn?.winner ?? IDLE);
 }
 
+function segmentOf({ start, end, winner, rank, claims }: Turn): Segment {
+  const { source, source_id, content_id } = winner;
+  const hidden_rule_ids: string[] = [];
+  const empty_rule_ids: string[] = [];
+  // A rule's two claims on one day are neighbours.
+  let listed: Contender | undefined;
+  claims.forEach((claim, place) => {
+    const { contender } = claim;
+    if (claim.start >= end || claim.end <= start || place === rank || contender === listed) return;
+    if (contender.source !== 'rule' || contender.source_id === null) return;
+    (place < rank ? empty_rule_ids : hidden_rule_ids).push(contender.source_id);
+    listed = contender;
+  });
+  return { start, end, source, source_id, content_id, hidden_rule_ids, empty_rule_ids };
+}
+
+function extend(segment: Segment, next: Segment): void {
+  segment.end = next.end;
+  for (const key of ['hidden_rule_ids', 'empty_rule_ids'] as const) {
+    segment[key] = [...new Set([...segment[key], ...next[key]])];
+  }
+}
+
 /** Segments that cover the span with no gap. */
 export function timeline(plan: Plan, from: number, to: number): Segment[] {
-  const runs: (Turn & { hidden: Set<string>; empty: Set<string> })[] = [];
+  const segments: Segment[] = [];
+  let last: { winner: Playing; segment: Segment } | undefined;
   for (const turn of turns(contendersOf(plan), plan.time_zone, from, to)) {
-    let run = runs[runs.length - 1];
-    if (run?.winner !== turn.winner) {
-      run = { ...turn, hidden: new Set(), empty: new Set() };
-      runs.push(run);
+    const segment = segmentOf(turn);
+    if (last?.winner === turn.winner) extend(last.segment, segment);
+    else {
+      segments.push(segment);
+      last = { winner: turn.winner, segment };
     }
-    run.end = turn.end;
-    const { hidden, empty } = run;
-    turn.claims.forEach(({ contender: { source, source_id }, start, end }, rank) => {
-      if (source !== 'rule' || source_id === null || rank === turn.rank) return;
-      if (start < turn.end && end > turn.start) (rank < turn.rank ? empty : hidden).add(source_id);
-    });
   }
-  return runs.map(({ start, end, winner, hidden, empty }) => ({
-    start,
-    end,
-    ...playing(winner),
-    hidden_rule_ids: [...hidden],
-    empty_rule_ids: [...empty],
-  }));
+  return segments;
 }
 
 /** Roughly when something starts or stops applying. Between two, every week is the same. */
@@ -115,10 +128,4 @@ export function firstWhen(
     searched = end;
   }
   return null;
-}
-
-/** When the winner next changes, or null if it never does. */
-export function nextChange(plan: Plan, ms: number): number | null {
-  const { source, source_id } = playingAt(plan, ms);
-  return firstWhen(plan, ms, (next) => next.source !== source || next.source_id !== source_id);
 }

@@ -4,15 +4,16 @@ import { DAY_MINUTES, dateOf, dayOf, minuteOf, timeOf, weekdayOf } from './calen
 import type { WallTime } from './wallClock';
 import { type DailyWindow, type Days, type Timing, opensOn } from './windows';
 
+const WEEK = [0, 1, 2, 3, 4, 5, 6];
+
 /** The window with only the days on which it opens. Nothing if there are none. */
 function trim(window: DailyWindow): DailyWindow[] {
-  if (window.start >= window.end) return [];
-  const week = Array.from({ length: 7 }, (_, index) => index);
-  const opening = week.map((index) => window.first + index).filter((day) => opensOn(window, day));
+  if (window.start >= window.end || window.first > window.last) return [];
+  const opening = WEEK.map((index) => window.first + index).filter((day) => opensOn(window, day));
   const [first] = opening;
   if (first === undefined) return [];
   const last = Number.isFinite(window.last)
-    ? week.map((index) => window.last - index).find((day) => opensOn(window, day))
+    ? WEEK.map((index) => window.last - index).find((day) => opensOn(window, day))
     : undefined;
   const weekdays = opening.map(weekdayOf).sort();
   return [{ ...window, first, last: last ?? Infinity, weekdays }];

@@ -8,7 +8,7 @@ import { among } from '../platform/database/among';
 import { total } from '../platform/database/counts';
 import type { Db } from '../platform/database/db';
 import { paginate } from '../platform/database/paginate';
-import { fixed, reader as readerFor } from '../platform/database/reader';
+import { lookUp, reader as readerFor } from '../platform/database/reader';
 import { notFound, only } from '../platform/errors';
 import { screens } from '../screens/tables';
 import { saveSettings, type Reader } from './settings';
@@ -37,9 +37,7 @@ const readAlerts = readerFor({
   read: sql<boolean>`not is_unread`,
 });
 
-const places = fixed(sql`
-  join lateral (select * from ${screens} where id = ${alerts.screen_id} limit 1) ${screens} on true
-  join ${locations} on ${locations.id} = ${screens.location_id}`);
+const places = sql`${lookUp(screens.id, alerts.screen_id)} ${lookUp(locations.id, screens.location_id)}`;
 
 export function pageOfAlerts(
   db: Db,

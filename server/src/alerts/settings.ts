@@ -1,9 +1,9 @@
 // How each member wants to be told.
 import type { NotificationSettings } from '@signage/core/alerts/api';
-import type { SQL } from 'drizzle-orm';
+import type { Placeholder, SQL } from 'drizzle-orm';
 import { and, eq, isNotNull, sql } from 'drizzle-orm';
 import { members, users } from '../accounts/tables';
-import type { Db } from '../platform/database/db';
+import { statement, type Db } from '../platform/database/db';
 import { conflict, found } from '../platform/errors';
 import type { Member } from '../platform/http/access';
 import { alertSettings } from './tables';
@@ -12,15 +12,22 @@ export const DEFAULT_SWITCHES = { push: true, email: false, recoveries: false };
 
 export type Reader = NotificationSettings & { member_id: string; read_through: number };
 
-export const isCaller = ({ orgId, userId }: Member): SQL =>
+export const isCaller = ({
+  orgId,
+  userId,
+}: Record<'orgId' | 'userId', string | Placeholder>): SQL =>
   sql`${members.org_id} = ${orgId} and ${members.user_id} = ${userId}`;
 
-export async function readerOf(db: Db, caller: Member): Promise<Reader> {
-  const rows = await db
+const selectReader = statement((db) =>
+  db
     .select({ id: members.id, muted: members.muted_location_ids, chosen: alertSettings })
     .from(members)
     .leftJoin(alertSettings, eq(alertSettings.member_id, members.id))
-    .where(isCaller(caller));
+    .where(isCaller({ orgId: sql.placeholder('orgId'), userId: sql.placeholder('userId') })),
+);
+
+export async function readerOf(db: Db, caller: Member): Promise<Reader> {
+  const rows = await selectReader(db, caller);
   const { id, muted, chosen } = found(rows, 'Member');
   return {
     ...DEFAULT_SWITCHES,

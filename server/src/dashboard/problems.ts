@@ -8,7 +8,7 @@ import { instant } from '../platform/database/columns';
 import { ANY } from '../platform/database/counts';
 import type { Db } from '../platform/database/db';
 import { paginate, type Window } from '../platform/database/paginate';
-import { fixed, reader } from '../platform/database/reader';
+import { lookUp, reader } from '../platform/database/reader';
 import { screenCounts, screens } from '../screens/tables';
 import { isFailing } from '../screens/targets';
 import { screenFields, screenJoins, withProblem } from '../screens/view';
@@ -27,6 +27,7 @@ const DOWN_RANK = STATUSES.length + 1;
 
 const read = reader({
   ...screenFields,
+  kind: sql<'screen'>`'screen'`,
   rank: problem.rank,
   status_since: problem.status_since,
   id: problem.id,
@@ -35,8 +36,7 @@ const read = reader({
     from ${locations} l where l.id = ${problem.id} and screen_count is not null)`,
 });
 
-const withScreens = fixed(sql`left join lateral (
-  select * from ${screens} where id = ${problem.id} limit 1) ${screens} on true ${screenJoins}`);
+const withScreens = sql`${lookUp(screens.id, problem.id)} ${screenJoins}`;
 
 function locationsDown(orgId: string): SQL {
   return sql`
@@ -87,7 +87,7 @@ export async function pageOfProblems(
   const items = page.items.map((row): Problem => {
     const { id, status_since, place } = row;
     if (place) return { ...place, kind: 'location', id, status: 'offline', status_since };
-    return Object.assign(withProblem(row), { kind: 'screen' as const });
+    return withProblem(row);
   });
   return { ...page, items };
 }

@@ -4,9 +4,12 @@ import { and, eq, sql } from 'drizzle-orm';
 import { ruleIsLive, takeoverIsLive } from '../content/audience';
 import type { Compiled } from '../content/programmes';
 import { programmesOf } from '../content/programmes';
+import { amongFew } from '../platform/database/among';
 import { statement } from '../platform/database/db';
+import { reader } from '../platform/database/reader';
 import type { Services } from '../platform/services';
 import { scheduleRules as rules, takeovers } from '../schedules/tables';
+import { targetKey } from '../schedules/targets';
 
 /** A screen, real or imagined. Without an id it stands for any screen at its location. */
 export type Place = {
@@ -19,26 +22,20 @@ export type Place = {
 
 export type Plans = { plans: Plan[]; programmes: Map<string, Compiled> };
 
-const EVERY_SCREEN = '';
-const targetsOf = (place: Place): string[] =>
-  [place.id ?? [], place.location_id, place.tag_ids].flat();
+export const targetsOf = ({ id, location_id, tag_ids }: Place): string[] =>
+  id ? [id, location_id, ...tag_ids] : [location_id, ...tag_ids];
 
-const selectRules = statement((db) => {
-  const { screen_id, location_id, tag_id, sequence, id, content_id, weekdays, priority } = rules;
-  const { start_date, end_date, start_time, end_time } = rules;
-  const target = sql<string | null>`coalesce(${screen_id}, ${location_id}, ${tag_id})`;
-  const rule = { id, content_id, start_date, end_date, start_time, end_time, weekdays, priority };
-  const wanted = sql`select unnest((select ${sql.placeholder('targets')}::uuid[]))`;
-  return db
-    .select({ target, sequence, rule })
-    .from(rules)
-    .where(
-      and(
-        eq(rules.org_id, sql.placeholder('orgId')),
-        sql`(${target} is null or ${target} in (${wanted}))`,
-        ruleIsLive(sql.placeholder('now')),
-      ),
-    );
+const readRules = reader({
+  target: targetKey,
+  sequence: rules.sequence,
+  id: rules.id,
+  content_id: rules.content_id,
+  start_date: rules.start_date,
+  end_date: rules.end_date,
+  start_time: rules.start_time,
+  end_time: rules.end_time,
+  weekdays: rules.weekdays,
+  priority: rules.priority,
 });
 
 const selectTakeovers = statement((db) =>
@@ -52,19 +49,29 @@ const selectTakeovers = statement((db) =>
 );
 
 async function rulesByTarget({ db }: Services, orgId: string, places: Place[], now: number) {
-  const targets = [...new Set(places.flatMap(targetsOf))];
-  const rows = await selectRules(db, { orgId, now, targets });
+  const targets = [orgId, ...new Set(places.flatMap(targetsOf))];
+  const rows = await readRules(
+    db,
+    sql`${rules} where org_id = ${orgId} and ${amongFew(targetKey, targets)} and ${ruleIsLive(now)}`,
+  );
   const byTarget = new Map<string, { sequence: number; rule: ManifestRule }[]>();
-  for (const row of rows) {
-    const key = row.target ?? EVERY_SCREEN;
-    const list = byTarget.get(key) ?? [];
-    byTarget.set(key, list);
-    list.push(row);
+  for (const { target, sequence, ...rule } of rows) {
+    const list = byTarget.get(target) ?? [];
+    byTarget.set(target, list);
+    list.push({ sequence, rule });
   }
   return byTarget;
 }
 
-/** One plan for each place, in order, with what could still play at `now` or later. */
+function contentIdsOf(plan: Plan): string[] {
+  const scheduled = [...plan.takeovers, ...plan.rules].map(({ content_id }) => content_id);
+  return plan.assigned_id ? [plan.assigned_id, ...scheduled] : scheduled;
+}
+
+/**
+ * One plan for each place, in order, with what could still play at `now` or later. Places that
+ * nothing tells apart share one object.
+ */
 export async function plansFor(
   services: Services,
   orgId: string,
@@ -80,11 +87,17 @@ export async function plansFor(
     targets: new Set([...row.screen_ids, ...row.location_ids]),
   }));
 
-  const outlines = places.map((place) => {
-    const own = targetsOf(place);
-    const outline = {
-      time_zone: place.time_zone,
-      assigned_id: place.assigned_id,
+  const named = new Set([...byTarget.keys(), ...reaches.flatMap(({ targets }) => [...targets])]);
+  named.delete(orgId);
+
+  const distinct = new Map<string, Plan>();
+  const plans = places.map((place) => {
+    const { time_zone, assigned_id } = place;
+    const own = targetsOf(place).filter((target) => named.has(target));
+    const key = `${time_zone} ${assigned_id} ${own}`;
+    const plan = distinct.get(key) ?? {
+      time_zone,
+      assigned_id,
       takeovers: reaches
         .filter(({ row, targets }) => row.all_screens || own.some((target) => targets.has(target)))
         .map(({ row: { id, content_id, starts_at, ends_at } }) => ({
@@ -93,26 +106,23 @@ export async function plansFor(
           starts_at,
           ends_at,
         })),
-      rules: [EVERY_SCREEN, ...own]
+      rules: [orgId, ...own]
         .flatMap((target) => byTarget.get(target) ?? [])
         .sort((a, b) => a.sequence - b.sequence)
         .map(({ rule }) => rule),
+      content: {},
     };
-    const scheduled = [...outline.takeovers, ...outline.rules].map(({ content_id }) => content_id);
-    return {
-      outline,
-      contentIds: place.assigned_id ? [place.assigned_id, ...scheduled] : scheduled,
-    };
+    distinct.set(key, plan);
+    return plan;
   });
 
-  const programmes = await programmesOf(
-    services,
-    orgId,
-    outlines.flatMap(({ contentIds }) => contentIds),
-  );
-  const plans = outlines.map(({ outline, contentIds }) => {
-    const entries = contentIds.flatMap((id) => programmes.get(id)?.entry ?? []);
-    return { ...outline, content: Object.fromEntries(entries.map((entry) => [entry.id, entry])) };
-  });
+  const wanted = new Set([...distinct.values()].flatMap(contentIdsOf));
+  const programmes = await programmesOf(services, orgId, [...wanted]);
+  for (const plan of distinct.values()) {
+    for (const id of contentIdsOf(plan)) {
+      const entry = programmes.get(id)?.entry;
+      if (entry) plan.content[id] = entry;
+    }
+  }
   return { plans, programmes };
 }

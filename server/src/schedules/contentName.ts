@@ -1,11 +1,11 @@
+// The name of the playlist or layout that a column points at.
 import { sql, type Column, type SQL } from 'drizzle-orm';
 import { layouts } from '../layouts/tables';
+import { lookUp } from '../platform/database/reader';
 import { playlists } from '../playlists/tables';
 
-/** The name of the playlist or layout that a column points at. */
-export function contentName(id: Column): SQL<string> {
-  return sql`coalesce(
-    (select p.name from ${playlists} p where p.id = ${id}),
-    (select l.name from ${layouts} l where l.id = ${id})
-  )`;
-}
+export const joinContent = (id: Column): SQL =>
+  sql`${lookUp(playlists.id, id)} ${lookUp(layouts.id, id)}`;
+
+/** Needs `joinContent`. */
+export const contentName = sql<string>`coalesce(${playlists.name}, ${layouts.name})`;

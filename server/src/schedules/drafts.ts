@@ -1,9 +1,10 @@
 // Puts an unsaved rule into plans, just as saving it would.
 import type { ManifestRule, Plan } from '@signage/core/device/manifest';
 import { DRAFT_ID, type DraftRule } from '@signage/core/schedules/rule';
+import { oncePerPlan } from '@signage/core/schedules/screenPlans';
 import { and, eq, gt } from 'drizzle-orm';
 import { programmesOf, type Compiled } from '../content/programmes';
-import type { Place } from '../manifests/plans';
+import { targetsOf, type Place } from '../manifests/plans';
 import { found } from '../platform/errors';
 import type { Services } from '../platform/services';
 import { columnsOf, ruleWithId } from './rules';
@@ -48,14 +49,20 @@ export async function loadDraft(
   const programme = found([...programmes.values()], 'Content');
   const target = screen_id ?? location_id ?? tag_id;
 
-  const applyTo = (plan: Plan, place: Place): Plan => {
+  // Remembered, so that places that shared a plan still do.
+  const without = oncePerPlan((plan) => ({
+    ...plan,
+    rules: plan.rules.filter((other) => other.id !== rule.id),
+  }));
+  const within = oncePerPlan((plan) => {
     const others = plan.rules.filter((other) => other.id !== rule.id);
-    const reaches =
-      target === null || [place.id, place.location_id, ...place.tag_ids].includes(target);
-    if (paused || !reaches) return { ...plan, rules: others };
     const age = others.findLastIndex((other) => !newer.has(other.id)) + 1;
     const content = { ...plan.content, [rule.content_id]: programme.entry };
     return { ...plan, rules: others.toSpliced(age, 0, rule), content };
+  });
+  const applyTo = (plan: Plan, place: Place): Plan => {
+    const reaches = target === null || targetsOf(place).includes(target);
+    return reaches && !paused ? within(plan) : without(plan);
   };
   return { rule, target: { screen_id, location_id, tag_id }, programme, applyTo };
 }

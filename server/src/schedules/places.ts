@@ -1,12 +1,25 @@
 // The screens and locations that a question about the schedule is asked of.
-import { and, eq, type SQL } from 'drizzle-orm';
+import { and, eq, sql, type SQL } from 'drizzle-orm';
 import { locations } from '../locations/tables';
 import type { Place } from '../manifests/plans';
 import type { Db } from '../platform/database/db';
+import { fixed, lookUp, reader } from '../platform/database/reader';
 import { found } from '../platform/errors';
 import { screens } from '../screens/tables';
+import { LIST_ORDER } from '../screens/view';
 
 export type ScreenPlace = Place & { id: string; name: string };
+
+const readPlaces = reader({
+  id: screens.id,
+  name: screens.name,
+  location_id: screens.location_id,
+  tag_ids: screens.tag_ids,
+  assigned_id: screens.assigned_id,
+  time_zone: locations.time_zone,
+});
+const withLocations = fixed(sql`${screens} ${lookUp(locations.id, screens.location_id)}`);
+const inListOrder = fixed(sql`order by ${sql.join(LIST_ORDER, sql`, `)}`);
 
 /** By location, then by name. */
 export function screenPlaces(
@@ -14,13 +27,8 @@ export function screenPlaces(
   orgId: string,
   where: SQL | undefined,
 ): Promise<ScreenPlace[]> {
-  const { id, name, location_id, tag_ids, assigned_id } = screens;
-  return db
-    .select({ id, name, location_id, tag_ids, assigned_id, time_zone: locations.time_zone })
-    .from(screens)
-    .innerJoin(locations, eq(locations.id, location_id))
-    .where(and(eq(screens.org_id, orgId), where))
-    .orderBy(screens.folded_location, location_id, screens.folded_name, id);
+  const wanted = and(eq(screens.org_id, orgId), where);
+  return readPlaces(db, sql`${withLocations} where ${wanted} ${inListOrder}`);
 }
 
 export async function screenPlace(db: Db, orgId: string, id: string): Promise<ScreenPlace> {

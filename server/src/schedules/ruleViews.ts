@@ -4,14 +4,14 @@ import type { RuleFilter } from '@signage/core/schedules/api';
 import type { RuleState, ScheduleRule } from '@signage/core/schedules/rule';
 import { and, eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
 import { locations } from '../locations/tables';
-import { among } from '../platform/database/among';
+import { amongFew } from '../platform/database/among';
 import { paginate } from '../platform/database/paginate';
-import { fixed, reader } from '../platform/database/reader';
+import { fixed, lookUp, reader } from '../platform/database/reader';
 import { found } from '../platform/errors';
 import type { Services } from '../platform/services';
 import { screens } from '../screens/tables';
 import { tags } from '../tags/tables';
-import { contentName } from './contentName';
+import { contentName, joinContent } from './contentName';
 import { aimedAs, mentioning } from './ruleFilter';
 import { inState, isOnEdge, readClocks, stateByDates, stateOfRule } from './ruleState';
 import type { Clocks } from './ruleState';
@@ -27,17 +27,18 @@ const readRules = reader({
   target_id: targetId,
   target_name: sql<string | null>`coalesce(${screens.name}, ${locations.name}, ${tags.name})`,
   time_zone: locations.time_zone,
-  content_name: contentName(rules.content_id),
+  content_name: contentName,
   state: sql<RuleState>`judged.state`,
 });
 
-const targets = fixed(sql`
-  left join lateral (select * from ${screens} where id = ${screen_id} limit 1) ${screens} on true
-  left join ${locations} on ${locations.id} = coalesce(${location_id}, ${screens.location_id})
-  left join ${tags} on ${tags.id} = ${tag_id}`);
+const names = fixed(sql`
+  ${lookUp(screens.id, screen_id)}
+  ${lookUp(locations.id, sql`coalesce(${location_id}, ${screens.location_id})`)}
+  ${lookUp(tags.id, tag_id)}
+  ${joinContent(rules.content_id)}`);
 
 const joins = (clocks: Clocks): SQL =>
-  sql`${targets}, lateral (select ${stateOfRule(clocks)} as state) judged`;
+  sql`${names}, lateral (select ${stateOfRule(clocks)} as state) judged`;
 
 /** In the order of the ids, leaving out those that do not exist. */
 export async function rulesWithIds(
@@ -47,7 +48,7 @@ export async function rulesWithIds(
 ): Promise<ScheduleRule[]> {
   if (ids.length === 0) return [];
   const clocks = await readClocks(db, orgId, clock.now());
-  const where = and(eq(rules.org_id, orgId), among(rules.id, ids));
+  const where = and(eq(rules.org_id, orgId), amongFew(rules.id, ids));
   const rows = await readRules(db, sql`${rules} ${joins(clocks)} where ${where}`);
   return rows.sort((a, b) => ids.indexOf(a.id) - ids.indexOf(b.id));
 }

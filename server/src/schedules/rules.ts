@@ -40,11 +40,13 @@ export async function createRule(
 ): Promise<ScheduleRule> {
   const { db, clock } = services;
   return withContentLock(db, orgId, async (tx) => {
-    const columns = await columnsOf(tx, orgId, input);
-    const held = await tx
-      .select({ count: total(ruleCounts) })
-      .from(ruleCounts)
-      .where(eq(ruleCounts.org_id, orgId));
+    const [columns, held] = await Promise.all([
+      columnsOf(tx, orgId, input),
+      tx
+        .select({ count: total(ruleCounts) })
+        .from(ruleCounts)
+        .where(eq(ruleCounts.org_id, orgId)),
+    ]);
     if (only(held).count >= MAX_RULES) {
       const most = MAX_RULES.toLocaleString('en');
       throw conflict(
@@ -54,8 +56,11 @@ export async function createRule(
     }
     const values = { ...columns, org_id: orgId, created_at: clock.iso() };
     const { id } = only(await tx.insert(rules).values(values).returning({ id: rules.id }));
-    if (!input.paused) await touchScreens(services, tx, orgId, reachedByRule(columns));
-    return getRule({ db: tx, clock }, orgId, id);
+    const [rule] = await Promise.all([
+      getRule({ db: tx, clock }, orgId, id),
+      input.paused || touchScreens(services, tx, orgId, reachedByRule(columns)),
+    ]);
+    return rule;
   });
 }
 

@@ -1,7 +1,7 @@
 // "Show now". A takeover's end is in the manifest, so it ends on screens that are offline too.
 import { MINUTE_MS } from '@signage/core/schedules/calendar';
 import { MAX_TAKEOVERS, type Takeover, type TakeoverInput } from '@signage/core/schedules/takeover';
-import { and, desc, eq, getTableColumns, not, sql, type SQL } from 'drizzle-orm';
+import { and, eq, getTableColumns, not, sql, type SQL } from 'drizzle-orm';
 import { takeoverIsLive } from '../content/audience';
 import { withContentLock } from '../content/lock';
 import { requireContent } from '../content/lookup';
@@ -10,33 +10,43 @@ import { devices } from '../devices/tables';
 import { locations } from '../locations/tables';
 import { among } from '../platform/database/among';
 import type { Db } from '../platform/database/db';
+import { fixed, lookUp, reader } from '../platform/database/reader';
 import { conflict, found, invalid, notFound, only } from '../platform/errors';
 import type { Services } from '../platform/services';
 import { screens } from '../screens/tables';
 import { reachedByTakeover, requireScreens } from '../screens/targets';
 import { touchScreens } from '../screens/touch';
-import { contentName } from './contentName';
+import { contentName, joinContent } from './contentName';
 import { takeovers } from './tables';
+
+const readTakeovers = reader({
+  ...getTableColumns(takeovers),
+  content_name: contentName,
+  screen_count: sql<number>`reach.screen_count`,
+  confirmed_count: sql<number>`reach.confirmed_count`,
+});
+
+const tally = sql`
+  select count(*)::int as screen_count,
+    (count(*) filter (where ${devices.applied_version} >= ${screens.manifest_version}))::int as confirmed_count`;
+
+// Two ways, so that a takeover of a few screens reads only those.
+const joins = fixed(sql`${joinContent(takeovers.content_id)}, lateral (
+  ${tally} from ${screens} left join ${devices} on ${devices.screen_id} = ${screens.id}
+  where ${takeovers.all_screens} and ${screens.org_id} = ${takeovers.org_id}
+  having ${takeovers.all_screens}
+  union all
+  ${tally} from ${screens} ${lookUp(devices.screen_id, screens.id)}
+  where ${screens.id} = any(${takeovers.screen_ids}) or ${screens.location_id} = any(${takeovers.location_ids})
+  having not ${takeovers.all_screens}
+) reach`);
 
 /** Newest first. */
 function selectTakeovers(db: Db, where: SQL | undefined): Promise<Takeover[]> {
-  const reached = sql`${screens.org_id} = ${takeovers.org_id} and (${takeovers.all_screens}
-    or ${screens.id} = any(${takeovers.screen_ids})
-    or ${screens.location_id} = any(${takeovers.location_ids}))`;
-  const confirmed = sql`${devices.applied_version} >= ${screens.manifest_version}`;
-  return db
-    .select({
-      ...getTableColumns(takeovers),
-      content_name: contentName(takeovers.content_id),
-      screen_count: sql<number>`count(${screens.id})::int`,
-      confirmed_count: sql<number>`(count(*) filter (where ${confirmed}))::int`,
-    })
-    .from(takeovers)
-    .leftJoin(screens, reached)
-    .leftJoin(devices, eq(devices.screen_id, screens.id))
-    .where(where)
-    .groupBy(takeovers.id)
-    .orderBy(desc(takeovers.sequence));
+  return readTakeovers(
+    db,
+    sql`${takeovers} ${joins} where ${where} order by ${takeovers.sequence} desc`,
+  );
 }
 
 export function runningTakeovers({ db, clock }: Services, orgId: string): Promise<Takeover[]> {

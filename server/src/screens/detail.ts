@@ -1,37 +1,40 @@
 // One screen with its tags, its recent errors and what it is showing.
 import type { ScreenDetail } from '@signage/core/screens/screen';
-import { eq, sql } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
+import { reader } from '../platform/database/reader';
 import { found } from '../platform/errors';
 import type { Services } from '../platform/services';
 import { tags } from '../tags/tables';
 import { playingOn } from './playing';
 import { screens } from './tables';
-import { screensById } from './view';
+import { screenFields, screenJoins, withProblem } from './view';
+
+const readDetail = reader({
+  ...screenFields,
+  org_id: screens.org_id,
+  recent_errors: screens.recent_errors,
+  tags: sql<ScreenDetail['tags']>`(
+    select coalesce(json_agg(json_build_object('id', t.id, 'name', t.name) order by t.folded_name), '[]')
+    from ${tags} t where t.id = any(${screens.tag_ids}))`,
+});
 
 export async function screenDetail(
   services: Services,
   orgId: string,
   id: string,
 ): Promise<ScreenDetail> {
-  const { db } = services;
-  const screen = found(await screensById(db, orgId, [id]), 'Screen');
-  const [reports, playing, itsTags] = await Promise.all([
-    db.select({ recent_errors: screens.recent_errors }).from(screens).where(eq(screens.id, id)),
+  const [rows, playing] = await Promise.all([
+    readDetail(
+      services.db,
+      sql`${screens} ${screenJoins} where ${screens.org_id} = ${orgId} and ${screens.id} = ${id}`,
+    ),
     playingOn(services, orgId, [id]),
-    db
-      .select({ id: tags.id, name: tags.name })
-      .from(screens)
-      .innerJoin(tags, sql`${tags.id} = any(${screens.tag_ids})`)
-      .where(eq(screens.id, id))
-      .orderBy(tags.folded_name),
   ]);
+  const screen = withProblem(found(rows, 'Screen'));
   return {
     ...screen,
-    org_id: orgId,
     pair_code: null,
-    tag_ids: itsTags.map((tag) => tag.id),
-    tags: itsTags,
-    recent_errors: found(reports, 'Screen').recent_errors,
+    tag_ids: screen.tags.map((tag) => tag.id),
     playing: playing[id] ?? null,
   };
 }

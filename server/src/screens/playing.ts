@@ -5,7 +5,7 @@ import { and, eq, isNotNull, sql } from 'drizzle-orm';
 import { cardsOf } from '../content/cards';
 import { programmesOf } from '../content/programmes';
 import { devices } from '../devices/tables';
-import { among } from '../platform/database/among';
+import { amongFew } from '../platform/database/among';
 import type { Services } from '../platform/services';
 import { screens } from './tables';
 
@@ -29,7 +29,7 @@ export async function playingOn(
     .where(
       and(
         eq(screens.org_id, orgId),
-        among(screens.id, screenIds),
+        amongFew(screens.id, screenIds),
         isNotNull(devices.current_item_id),
       ),
     );

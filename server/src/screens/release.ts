@@ -6,6 +6,7 @@ import type { Tx } from '../platform/database/db';
 import { conflict } from '../platform/errors';
 import type { Services } from '../platform/services';
 import { playlists } from '../playlists/tables';
+import { contentName } from '../schedules/contentName';
 import { scheduleRules as rules, takeovers } from '../schedules/tables';
 
 type Target = { type: 'screen' | 'location' | 'tag'; id: string };
@@ -21,7 +22,6 @@ export async function releaseTarget(
   { type, id }: Target,
   force: boolean | undefined,
 ): Promise<void> {
-  const contentName = sql<string>`coalesce(${playlists.name}, ${layouts.name})`;
   const itsRules = await tx
     .select({
       id: rules.id,

@@ -3,7 +3,7 @@ import type { ScreenFilter, ScreenSelection } from '@signage/core/screens/api';
 import type { SQL } from 'drizzle-orm';
 import { and, eq, sql } from 'drizzle-orm';
 import { locations } from '../locations/tables';
-import { among } from '../platform/database/among';
+import { among, amongFew } from '../platform/database/among';
 import type { Db } from '../platform/database/db';
 import type { Sparse } from '../platform/database/paginate';
 import { matches } from '../platform/database/search';
@@ -75,6 +75,6 @@ export function inSelection({ screen_ids, filter }: ScreenSelection): SQL | unde
 
 /** 404 unless every one of these is the organisation's. */
 export async function requireScreens(db: Db, orgId: string, ids: string[]): Promise<void> {
-  const owned = await db.$count(screens, and(eq(screens.org_id, orgId), among(screens.id, ids)));
+  const owned = await db.$count(screens, and(eq(screens.org_id, orgId), amongFew(screens.id, ids)));
   if (owned < new Set(ids).size) throw notFound('Screen');
 }

@@ -20,12 +20,16 @@ export async function touchScreens(
   set?: PgUpdateSetSource<typeof screens>,
 ): Promise<string[]> {
   const locked = lockScreens(tx, and(eq(screens.org_id, orgId), where));
-  const rows = await tx
+  const update = tx
     .update(screens)
     .set({ ...set, manifest_version: sql`${screens.manifest_version} + 1` })
     .where(inArray(screens.id, locked))
     .returning({ id: screens.id });
-  const ids = rows.map((row) => row.id);
+  // One value, since each row of an answer costs more than its id does.
+  const { rows } = await tx.execute<{ ids: string[] | null }>(
+    sql`with touched as (${update.getSQL()}) select json_agg(id) as ids from touched`,
+  );
+  const ids = rows[0]?.ids ?? [];
   if (ids.length > 0) {
     events.publish(tx, manifestsChanged, ids);
     events.publish(tx, screensChanged, { orgId, ids });

@@ -6,14 +6,19 @@ import type { SQL } from 'drizzle-orm';
 import { and, eq, sql } from 'drizzle-orm';
 import { devices } from '../devices/tables';
 import { locations } from '../locations/tables';
-import { among } from '../platform/database/among';
+import { amongFew } from '../platform/database/among';
 import type { Db } from '../platform/database/db';
 import { paginate, type Sparse } from '../platform/database/paginate';
-import { fixed, reader } from '../platform/database/reader';
-import { contentName } from '../schedules/contentName';
+import { fixed, lookUp, reader } from '../platform/database/reader';
+import { contentName, joinContent } from '../schedules/contentName';
 import { screens } from './tables';
 
-const LIST_ORDER = [screens.folded_location, screens.location_id, screens.folded_name, screens.id];
+export const LIST_ORDER = [
+  screens.folded_location,
+  screens.location_id,
+  screens.folded_name,
+  screens.id,
+];
 
 /** A condition on `screens`, joined with `devices`. */
 export const upToDate = sql<boolean>`coalesce(${devices.applied_version} = ${screens.manifest_version}, false)`;
@@ -41,17 +46,19 @@ export const screenFields = {
   rotation: screens.rotation,
   assigned_type: screens.assigned_type,
   assigned_id: screens.assigned_id,
-  assigned_name: sql<string | null>`${contentName(screens.assigned_id)}`,
+  assigned_name: sql<string | null>`${contentName}`,
 };
 
-/** What `screenFields` needs beside `screens`. The limit keeps it from reading every device. */
+/** What `screenFields` needs beside `screens`. */
 export const screenJoins = fixed(sql`
-  left join ${locations} on ${locations.id} = ${screens.location_id}
-  left join lateral (
-    select * from ${devices} where ${devices.screen_id} = ${screens.id} limit 1) ${devices} on true`);
+  ${lookUp(locations.id, screens.location_id)}
+  ${lookUp(devices.screen_id, screens.id)}
+  ${joinContent(screens.assigned_id)}`);
 
 export function withProblem<Row extends Omit<Screen, 'problem'>>(row: Row): Row & Screen {
-  return Object.assign(row, { problem: problemOf(row) });
+  const screen = row as Row & Screen;
+  screen.problem = problemOf(row);
+  return screen;
 }
 
 const readScreens = reader(screenFields);
@@ -64,7 +71,7 @@ const readInOrder = reader({
 /** Those that exist, in no order. */
 export async function screensById(db: Db, orgId: string, ids: string[]): Promise<Screen[]> {
   if (ids.length === 0) return [];
-  const where = and(eq(screens.org_id, orgId), among(screens.id, ids));
+  const where = and(eq(screens.org_id, orgId), amongFew(screens.id, ids));
   return (await readScreens(db, sql`${screens} ${screenJoins} where ${where}`)).map(withProblem);
 }
 

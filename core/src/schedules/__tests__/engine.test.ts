@@ -1,8 +1,13 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { nextChange, playingAt, timeline } from '../engine';
+import { firstWhen, playingAt, timeline } from '../engine';
 import cases from './fixtures/schedule-cases.json';
 import { at, plan, readPlan, rule, scenario } from './plans';
+
+function nextChange(subject, now) {
+  const { source, source_id } = playingAt(subject, now);
+  return firstWhen(subject, now, (next) => next.source !== source || next.source_id !== source_id);
+}
 
 describe.each(cases)('$name', ({ time_zone, from, to, rules, winners }) => {
   const subject = plan(
@@ -63,7 +68,7 @@ describe('the order of play', () => {
   });
 });
 
-describe('nextChange', () => {
+describe('firstWhen', () => {
   const now = at('2027-01-06T12:00:00Z');
 
   it('finds a change decades ahead', () => {

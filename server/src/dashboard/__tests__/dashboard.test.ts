@@ -1,3 +1,4 @@
+import { fold } from '@signage/core/api/search';
 import { dashboardRoutes } from '@signage/core/dashboard/api';
 import { screenRoutes } from '@signage/core/screens/api';
 import { describe, expect, it } from 'vitest';
@@ -83,6 +84,26 @@ describe('with 1,000 screens', async () => {
     expect(await search('900 south')).toHaveLength(1);
     expect(await search('%')).toEqual([]);
   });
+
+  // Matches that are everywhere, far apart, all at the end, or too short for the index.
+  it.each(['ecran', '77', 'south', 'sou 1', 'th 9', '100', 'o', 'nowhere'])(
+    'pages through what “%s” finds, in order',
+    async (q) => {
+      const listed = async (query) => {
+        const rows = [];
+        for (let cursor; cursor !== null;) {
+          const page = await owner.call(screenRoutes.list, { query: { ...query, cursor } });
+          rows.push(...page.items);
+          cursor = page.next_cursor;
+        }
+        return rows.map(({ name, location_name }) => fold(`${name} ${location_name}`));
+      };
+      const expected = (await listed({})).filter((text) =>
+        q.split(' ').every((word) => text.includes(word)),
+      );
+      expect(await listed({ q })).toEqual(expected);
+    },
+  );
 
   it('counts what choosing each filter would list', async () => {
     const query = { status: 'online', location_id: sites[0].id };

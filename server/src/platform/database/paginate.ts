@@ -1,7 +1,7 @@
 // Keyset paging: a page costs the same however deep it is, and no insert repeats or hides a row.
 import { id, instant } from '@signage/core/api/fields';
 import { PAGE_SIZE, type Page } from '@signage/core/api/page';
-import { and, asc, desc, sql, type Column, type SQL, type Table } from 'drizzle-orm';
+import { and, getTableName, sql, type Column, type SQL, type Table } from 'drizzle-orm';
 import { z } from 'zod';
 import { invalid } from '../errors';
 
@@ -57,6 +57,8 @@ function pageRows(table: Table, where: SQL | undefined, orderBy: SQL, sparse?: S
   ) ${table}`;
 }
 
+const nameOf = ({ table, name }: Column): string => `"${getTableName(table)}"."${name}"`;
+
 export async function paginate<Row extends Record<string, unknown>>(
   { cursor, by, descending, keyOf }: Paging<NoInfer<Row>>,
   query: (window: Window) => PromiseLike<Row[]>,
@@ -64,7 +66,7 @@ export async function paginate<Row extends Record<string, unknown>>(
   const after = cursor
     ? sql`${by} ${sql.raw(descending ? '<' : '>')} ${decode(cursor, by)}`
     : undefined;
-  const order = by.map((column) => (descending ? desc(column) : asc(column)));
+  const order = by.map((column) => sql.raw(`${nameOf(column)} ${descending ? 'desc' : 'asc'}`));
   const orderBy = sql`order by ${sql.join(order, sql`, `)}`;
   const rows = await query({
     after,

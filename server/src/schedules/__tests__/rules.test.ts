@@ -3,6 +3,7 @@ import { playlistRoutes } from '@signage/core/playlists/api';
 import { ruleRoutes } from '@signage/core/schedules/api';
 import { playingAt } from '@signage/core/schedules/engine';
 import { tagRoutes } from '@signage/core/tags/api';
+import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { addLocation } from '../../../testing/players';
 import { addContent, addRule, hours, on, ruleOf } from '../../../testing/schedules';
@@ -147,6 +148,32 @@ describe('the list', () => {
     expect(await idsIn(owner, { state: 'running' })).toEqual([today.id, lastNight.id]);
     expect(await idsIn(owner, { state: 'upcoming' })).toEqual([tomorrow.id]);
     expect(await owner.call(ruleRoutes.counts)).toEqual({ running: 2, upcoming: 1, ended: 1 });
+  });
+
+  it('counts and lists by the state that each rule shows, in zones a day apart', async () => {
+    const { owner, location, menu, screenIn } = await openShop(server, 'Pacific/Kiritimati');
+    const behind = await screenIn('Samoa', 'Pacific/Pago_Pago');
+    const day = fc.integer({ min: 3, max: 9 }).map((number) => `2027-01-0${number}`);
+    const rule = fc.tuple(
+      fc.constantFrom({}, on('location', location.id), on('screen', behind.screenId)),
+      fc.constantFrom({}, hours('22:00', '03:00'), hours('00:00', '00:30')),
+      fc.array(day, { minLength: 1, maxLength: 2 }).map((days) => {
+        const [start_date, end_date = null] = days.sort();
+        return { start_date, end_date };
+      }),
+    );
+    const ids = { running: [], upcoming: [], ended: [] };
+    for (const parts of fc.sample(rule, { seed: 9, numRuns: 45 })) {
+      const { id, state } = await addRule(owner, Object.assign({}, menu, ...parts));
+      ids[state].unshift(id);
+    }
+    for (const query of [{}, { q: 'menu' }]) {
+      const counts = await owner.call(ruleRoutes.counts, { query });
+      for (const state of Object.keys(ids)) {
+        expect(counts[state]).toBe(ids[state].length);
+        expect(await idsIn(owner, { ...query, state })).toEqual(ids[state]);
+      }
+    }
   });
 
   it('finds rules by words, by content and by the place that they reach', async () => {

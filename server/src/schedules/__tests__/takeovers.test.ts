@@ -1,5 +1,5 @@
 import { takeoverRoutes } from '@signage/core/schedules/api';
-import { nextChange, playingAt } from '@signage/core/schedules/engine';
+import { firstWhen, playingAt } from '@signage/core/schedules/engine';
 import { expect, it } from 'vitest';
 import { pairScreen } from '../../../testing/players';
 import { addContent, addRule } from '../../../testing/schedules';
@@ -44,7 +44,9 @@ it('ends by itself on a player that hears nothing more, uncovering an older one'
 
   const held = await manifestOf(till);
   expect(playingAt(held, server.clock.now()).content_id).toBe(sale.content_id);
-  expect(nextChange(held, server.clock.now())).toBe(Date.parse('2027-01-06T12:05:00Z'));
+  expect(firstWhen(held, server.clock.now(), (next) => next.content_id !== sale.content_id)).toBe(
+    Date.parse('2027-01-06T12:05:00Z'),
+  );
   server.clock.advance(5 * 60_000);
   expect(playingAt(held, server.clock.now()).content_id).toBe(menu.content_id);
   expect(await running(owner)).toMatchObject([{ id: older.id }]);
