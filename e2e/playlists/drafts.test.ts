@@ -62,7 +62,7 @@ test('a draft survives leaving the editor, a rename and the app being killed', a
   const app = await first.context().newPage();
   await first.close();
   await app.goto(`${server.url}/app/${path}`);
-  await see(app, '3 items · 1 min 35 s · Unsaved changes');
+  await see(app, 'Unsaved · 3 items · 1 min 35 s');
   expect(await lettersOn(app)).toBe('CAB');
   await tap(app, 'Save');
   await see(app, 'Saved as version 3');

@@ -192,6 +192,21 @@ test('a row is lifted again the moment that it has been dropped, tapped or inter
   expect(await savedOrder(app, playlist)).toEqual(moved(order, 5, 4));
 });
 
+test('a row that is touched while the last one is still settling is lifted in its turn', async () => {
+  const playlist = await addLong();
+  const app = await open(playlist);
+  await gripAt(app, 9).waitFor();
+  const touch = await finger(app);
+  const { x, y } = await gripAt(app, 7).boundingBox();
+  await (await lift(app, touch, 2)).moveBy(2.4);
+  await Promise.all([touch.up(), touch.down(x + 24, y + 30)]);
+  await gripAt(app, 7).and(app.getByTestId('held-grip')).waitFor();
+  for (const dy of [10, -30, -90]) await touch.move(x + 24, y + dy).then(() => frame(app));
+  await touch.up();
+  await untilHeld(app, false);
+  expect(await savedOrder(app, playlist)).toEqual(moved(moved(POSITIONS, 2, 4), 7, 5));
+});
+
 test('the first of 200 rows is dragged to the end, with few of them mounted', async () => {
   const playlist = await addLong();
   const app = await open(playlist);

@@ -42,7 +42,7 @@ test('a playlist is built from media and a layout, previewed, saved and put on a
   await app.getByRole('radio', { name: 'Fill' }).tap();
   await audit(app, 'playlist-item');
   await tap(app, 'Move to top');
-  await tap(app, 'Between items: Cut');
+  await tap(app, 'Fade off');
   await app.getByText('Cross-fade').tap();
 
   await tap(app, 'Preview');
@@ -71,6 +71,10 @@ test('a playlist is built from media and a layout, previewed, saved and put on a
   await tap(app, 'Put on 1 screen');
   await see(app, 'On 0 of 1 screen');
   await see(app, '1 portrait item will have bars');
+  await fill(app, 'Duration of B.png', '20');
+  await tap(app, 'Save');
+  await see(app, 'Saved as version 2');
+  await see(app, 'On 0 of 1 screen');
   await audit(app, 'playlist-saved');
   await tap(app, 'Schedule');
   await app.waitForURL(new RegExp(`schedules\\?content_id=${items[0].id}`));

@@ -23,6 +23,7 @@
   line-height: 1.1;
   text-align: center;
   overflow-wrap: break-word;
+  text-wrap: balance;
 }
 
 @keyframes identify {

@@ -1,16 +1,25 @@
 // Playlists, their items and their changes in words.
 import type { ContentCard } from '@signage/core/content/api';
+import { slotSeconds } from '@signage/core/playlists/items';
 import { DateTime } from 'luxon';
 import { writeDate } from '../schedules/words';
 import { formatDate, formatDuration } from '../services/format';
 import { t } from '../services/i18n';
 import type { Change } from './draft/changes';
 import { secondsOf, type Cards, type Design, type DraftItem } from './draft/design';
+import { writeDuration } from './draft/duration';
 
-function datesOf({ start_date, end_date }: DraftItem): string | undefined {
+const hasEnded = ({ end_date }: DraftItem): boolean =>
+  !!end_date && end_date < DateTime.now().toISODate();
+
+/** Screens pass over it, and will go on doing so unless something changes. */
+export const isLeftOut = (item: DraftItem, card: ContentCard): boolean =>
+  !card.ready || hasEnded(item);
+
+function datesOf(item: DraftItem): string | undefined {
+  const { start_date, end_date } = item;
   const [from, until] = [start_date, end_date].map((date) => date && writeDate(date, 'd MMM'));
-  if (end_date && end_date < DateTime.now().toISODate())
-    return t('playlists.item.ended', { until });
+  if (hasEnded(item)) return t('playlists.item.ended', { until });
   if (from && until) return t('playlists.item.between', { from, until });
   if (from) return t('playlists.item.from', { from });
   return until ? t('playlists.item.until', { until }) : undefined;
@@ -18,11 +27,15 @@ function datesOf({ start_date, end_date }: DraftItem): string | undefined {
 
 /** "Until 5 Jan · Video · Sound" */
 export function describeItem(item: DraftItem, card: ContentCard): string {
+  const { page_count: count } = card;
   return [
     !card.ready && t('playlists.item.notReady'),
     datesOf(item),
-    card.page_count
-      ? t('playlists.item.pages', { count: card.page_count })
+    count
+      ? t('playlists.item.pages', {
+          count,
+          total: writeDuration(slotSeconds(secondsOf(item, card) ?? 0, count)),
+        })
       : t(`playlists.kind.${card.kind}`),
     item.fit === 'fill' && t('playlists.item.fill'),
     item.sound && t('playlists.item.sound'),

@@ -12,6 +12,7 @@
   max-width: 80%;
   margin: 0.5em 0 0;
   overflow-wrap: break-word;
+  text-wrap: balance;
 }
 
 .idle-mark {

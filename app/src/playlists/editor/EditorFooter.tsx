@@ -24,6 +24,7 @@ type Props = {
 
 export function EditorFooter({ editor, saving, ...props }: Props): ReactElement {
   const { saved, draft } = editor;
+  const empty = editor.design.items.length === 0;
   const upload = (): void =>
     chooseUploads({ folder_id: null }, ({ id }) => {
       if (editor.edit(addItems([{ type: 'asset', id }]))) props.onUploaded();
@@ -34,7 +35,7 @@ export function EditorFooter({ editor, saving, ...props }: Props): ReactElement 
         <DeliveryProgress
           key={saved.version}
           of={{ content: { type: 'playlist', id: saved.id } }}
-          label={t('playlists.versions.number', { version: saved.version })}
+          label={t('playlists.save.done', { version: saved.version })}
           onDismiss={props.onDismissDelivery}
         />
       )}
@@ -47,18 +48,23 @@ export function EditorFooter({ editor, saving, ...props }: Props): ReactElement 
       )}
       <FormError message={saving.error} />
       <View style={styles.buttons}>
-        <EditButton mode="tonal" icon="plus" label={t('common.action.add')} onPress={props.onAdd} />
+        <EditButton
+          mode={empty ? 'contained' : 'tonal'}
+          icon="plus"
+          label={t('common.action.add')}
+          onPress={props.onAdd}
+        />
         <EditIconAction icon="upload" label={t('playlists.upload')} onPress={upload} />
         {saved && !draft ? (
           <EditButton
             mode="outlined"
-            icon="television"
             label={t('playlists.assign.title')}
             onPress={props.onAssign}
             style={styles.main}
           />
         ) : (
           <EditButton
+            mode={empty ? 'outlined' : 'contained'}
             label={t('common.action.save')}
             loading={saving.busy}
             onPress={saving.start}

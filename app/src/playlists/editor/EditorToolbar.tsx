@@ -15,7 +15,7 @@ import { space } from '../../theme';
 import { OrientationNotice } from './OrientationNotice';
 import type { Editor } from './useEditor';
 
-const TRANSITION_ICONS = { cut: 'content-cut', fade: 'transition' };
+const TRANSITION_ICONS = { cut: 'flip-horizontal', fade: 'transition' };
 
 type Props = { editor: Editor; onPreview: () => void; onReview: () => void };
 
@@ -50,8 +50,7 @@ export function EditorToolbar({ editor, onPreview, onReview }: Props): ReactElem
         {edit.visible && (
           <Tool
             icon={TRANSITION_ICONS[design.transition]}
-            label={t(`playlists.transition.${design.transition}`)}
-            name={`${t('playlists.transition.title')}: ${t(`playlists.transition.${design.transition}`)}`}
+            label={t(`playlists.transition.${design.transition}State`)}
             disabled={edit.disabled}
             onPress={edit.guard(chooseTransition)}
           />

@@ -51,10 +51,11 @@ export function PlaylistEditorView({ route }: ViewProps<'PlaylistEditor'>): Reac
   }
 
   const count = design.items.length;
-  const state = draft
-    ? t('playlists.draft.unsaved')
-    : saved && t('playlists.versions.number', { version: saved.version });
   const summary = summarisePlaylist(count, loopSeconds(design.items, editor.cards));
+  // A narrow bar cuts the end off, and a draft must not pass for what screens play.
+  const subtitle = draft
+    ? [t('playlists.draft.unsaved'), summary]
+    : [summary, saved && t('playlists.versions.number', { version: saved.version })];
   const footer = selected ? (
     <ItemSelectionBar editor={editor} selected={selected} onSelect={setSelected} onMoved={reveal} />
   ) : (
@@ -71,7 +72,7 @@ export function PlaylistEditorView({ route }: ViewProps<'PlaylistEditor'>): Reac
   return (
     <Page
       title={design.name || t('playlists.new')}
-      subtitle={[summary, state].filter(Boolean).join(' · ')}
+      subtitle={subtitle.filter(Boolean).join(' · ')}
       query={saved && query}
       actions={<EditorActions editor={editor} onSelect={() => setSelected([])} />}
       toolbar={

@@ -1,6 +1,7 @@
 // The playlist as it stands, saved or not, drawn by the player's renderer.
 import type { Orientation } from '@signage/core/api/fields';
 import { useState, type ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { Hint } from '../../components/Hint';
 import { Sheet } from '../../components/overlays/Sheet';
 import { ScrollBody } from '../../components/ScrollBody';
@@ -17,6 +18,8 @@ type Props = { editor: Editor; onClose: () => void };
 export function PreviewSheet({ editor, onClose }: Props): ReactElement {
   const { design, cards, saved } = editor;
   const [shape, setShape] = useState<Orientation>(shapesIn(saved?.screens)[0] ?? 'landscape');
+  // A small phone keeps room for the warning under it.
+  const { height } = useWindowDimensions();
   const items = design.items
     .filter((item) => cards.has(item.item_id) && faultOf(item) !== 'dates')
     .map(inputOf);
@@ -33,6 +36,7 @@ export function PreviewSheet({ editor, onClose }: Props): ReactElement {
         <ContentPreview
           source={{ playlist: { transition: design.transition, items } }}
           orientation={shape}
+          maxHeight={Math.min(360, height * 0.45)}
         />
         <OrientationNotice editor={editor} screens={{ [shape]: 1 }} />
         <Hint small>{t('playlists.preview.hint')}</Hint>

@@ -11,6 +11,7 @@ import { t } from '../../services/i18n';
 import { combine } from '../draft/changes';
 import { designOf, faultOf, inputOf, secondsOf, type Design } from '../draft/design';
 import { rebase } from '../draft/draft';
+import { shapesIn } from '../draft/orientation';
 import { draftOf, setDraft } from '../draft/store';
 import type { Editor } from './useEditor';
 
@@ -59,7 +60,9 @@ export function useSave(editor: Editor, { onSaved, onStale, onFault }: Events): 
     setDraft(key, undefined);
     setDraft(playlist.id, rebase(base, combine(withIds(design), withIds(since), base.design)));
     if (playlist.id !== key) nav.setParams({ id: playlist.id });
-    toast.success(t('playlists.save.done', { version: playlist.version }));
+    // With screens, the editor says so above their progress, which a toast would cover.
+    if (shapesIn(screens).length === 0)
+      toast.success(t('playlists.save.done', { version: playlist.version }));
     onSaved();
   }
 

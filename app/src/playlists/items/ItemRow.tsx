@@ -9,7 +9,7 @@ import { t } from '../../services/i18n';
 import { space, useTheme } from '../../theme';
 import { defaultFor, faultOf, secondsOf, type DraftItem } from '../draft/design';
 import { writeDuration } from '../draft/duration';
-import { describeItem } from '../words';
+import { describeItem, isLeftOut } from '../words';
 import { DurationField } from './DurationField';
 import { Grip } from './Grip';
 
@@ -50,6 +50,7 @@ export const ItemRow = memo(function ItemRow(props: Props): ReactElement {
   const note = fault ? t(`playlists.fault.${fault}`) : card && describeItem(item, card);
   const seconds = secondsOf(item, card);
   const quiet = { color: colors.onSurfaceVariant };
+  const noteColour = card && isLeftOut(item, card) ? { color: tones.warning.main } : quiet;
   const text = { numberOfLines: 1, maxFontSizeMultiplier: MAX_FONT_SCALE };
   const raised = {
     backgroundColor: colors.elevation.level3,
@@ -74,7 +75,7 @@ export const ItemRow = memo(function ItemRow(props: Props): ReactElement {
           {props.clashing && <Icon name="screen-rotation" size={14} color={tones.warning.main} />}
           <Text
             {...text}
-            style={[fonts.bodySmall, styles.tight, fault ? { color: colors.error } : quiet]}>
+            style={[fonts.bodySmall, styles.tight, fault ? { color: colors.error } : noteColour]}>
             {note}
           </Text>
         </View>

@@ -1,6 +1,7 @@
 // The kept versions of a playlist, newest first.
 import { playlistRoutes } from '@signage/core/playlists/api';
 import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { PagedList } from '../../components/lists/PagedList';
 import { Row } from '../../components/lists/Row';
 import { Page } from '../../components/Page';
@@ -9,6 +10,7 @@ import type { ViewProps } from '../../navigation/views';
 import { useApiList } from '../../services/api/hooks';
 import { formatMoment } from '../../services/format';
 import { t } from '../../services/i18n';
+import { space } from '../../theme';
 import { VersionSheet } from './VersionSheet';
 
 export function VersionsView({ route }: ViewProps<'PlaylistVersions'>): ReactElement {
@@ -30,7 +32,9 @@ export function VersionsView({ route }: ViewProps<'PlaylistVersions'>): ReactEle
             chevron={version !== current?.version}
             right={
               version === current?.version && (
-                <Pill tone="good" icon="check" label={t('playlists.versions.current')} />
+                <View style={styles.pill}>
+                  <Pill tone="good" icon="check" label={t('playlists.versions.current')} />
+                </View>
               )
             }
             onPress={() => setOpen(version)}
@@ -43,3 +47,5 @@ export function VersionsView({ route }: ViewProps<'PlaylistVersions'>): ReactEle
     </Page>
   );
 }
+
+const styles = StyleSheet.create({ pill: { marginRight: space.sm } });
