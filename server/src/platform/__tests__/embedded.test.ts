@@ -23,6 +23,12 @@ test('every commit is synced to the disk', async () => {
   }
 });
 
+test('only its owner can read the database and the files', async () => {
+  for (const name of ['database', 'files']) {
+    expect((await stat(join(DATA_DIR, name))).mode & 0o077, name).toBe(0);
+  }
+});
+
 test('a second process cannot open the folder', async () => {
   await expect(startTestServer({ storage })).rejects.toThrow('Another signage process');
   expect(await query('select 1 as ok')).toEqual([{ ok: 1 }]);

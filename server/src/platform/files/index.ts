@@ -31,7 +31,7 @@ export async function openUncheckedFiles(settings: FileSettings): Promise<Files>
     return { ...store, scratch, spareBytes: () => spareBytes(dataDir) };
   }
   const folder = join(dataDir, 'files');
-  await mkdir(folder, { recursive: true });
+  await mkdir(folder, { recursive: true, mode: 0o700 });
   return { ...folderStore(folder), scratch, spareBytes: () => spareBytes(folder) };
 }
 
