@@ -4,6 +4,8 @@ import {
   FilePathSource,
   FilePathTarget,
   Input,
+  Logging,
+  LogLevel,
   MP4,
   Mp4OutputFormat,
   Output,
@@ -17,6 +19,9 @@ import { answerCalls } from './workerCalls';
 /** One index for the whole file takes about 3 MB a minute to build. Fragments take none. */
 const FRAGMENTED_PAST_S = 600;
 const FRAGMENT_S = 4;
+
+// Its remarks on users' files would land among the log's JSON lines.
+Logging.level = LogLevel.Silent;
 
 const open = (path: string): Input =>
   new Input({ source: new FilePathSource(path), formats: [MP4, QTFF] });
