@@ -1,10 +1,10 @@
 # The server, with the player and the app's web build. See docs/operations.md.
-FROM node:20-bookworm-slim AS build
+FROM node:24-bookworm-slim AS build
 WORKDIR /source
 COPY . .
 RUN node scripts/build.js && npm pack --pack-destination /tmp
 
-FROM node:20-bookworm-slim
+FROM node:24-bookworm-slim
 RUN apt-get update \
   && apt-get install -y --no-install-recommends ca-certificates ffmpeg fonts-dejavu-core \
   && rm -rf /var/lib/apt/lists/*
