@@ -1,8 +1,10 @@
 import { join } from 'node:path';
-import { afterAll, test } from 'vitest';
+import type { Page } from 'playwright-core';
+import { afterAll, expect, test } from 'vitest';
 import { FIXTURES } from '../server/testing/mediaSamples';
 import { shows } from './player/watch';
-import { button, fill, openTab, see, tap } from './support/app';
+import { button, fill, openTab, see, tap, text } from './support/app';
+import { audit } from './support/audit';
 import { openWindow } from './support/browser';
 import { phoneOptions } from './support/chromium';
 import { openPlayer, pairCodeOn } from './support/player';
@@ -11,11 +13,14 @@ import { startServer } from './support/server';
 const server = await startServer();
 afterAll(() => server.close());
 
-test('from signing up to a photo on a screen, all of which outlasts a restart of the server', async () => {
-  const app = await openWindow(phoneOptions(server.url, null));
+const PHOTO = join(FIXTURES, 'everyday', 'IMG_0001.JPG');
+
+async function signUpAndPair(email: string, viewport = { width: 390, height: 844 }) {
+  const options = { viewport, timezoneId: 'Europe/Dublin' };
+  const app = await openWindow({ ...phoneOptions(server.url, null), ...options });
   await app.goto(`${server.url}/signup`);
   await app.getByLabel('Organisation name').fill('Harbour Café');
-  await app.getByLabel('Email').fill('owner@example.com');
+  await app.getByLabel('Email').fill(email);
   await app.getByLabel('Password', { exact: true }).fill('a long way to the harbour');
   await tap(app, 'Start free trial');
 
@@ -24,16 +29,41 @@ test('from signing up to a photo on a screen, all of which outlasts a restart of
   await app.getByRole('textbox', { name: 'Pairing code' }).first().tap();
   await app.keyboard.insertText(await pairCodeOn(player));
   await fill(app, 'Screen name', 'Front window');
-  await tap(app, 'Location: Add your first location');
-  await fill(app, 'Location name', 'High Street');
-  await tap(app, 'Create location');
-  await button(app, 'Location: High Street').waitFor();
+  await see(app, 'Your first location, on Dublin time');
   await tap(app, 'Pair');
-  await button(app, /^Front window, Online/).waitFor();
+  await button(app, /^Front window, Online, Harbour Café/).waitFor();
+  return { app, player };
+}
+
+async function uploadPhoto(app: Page) {
+  const [chooser] = await Promise.all([app.waitForEvent('filechooser'), tap(app, 'Upload')]);
+  await chooser.setFiles(PHOTO);
+}
+
+test('on a small phone, the dashboard leads a café to a picture on its TV', async () => {
+  const { app, player } = await signUpAndPair('cafe@example.com', { width: 320, height: 568 });
+  await tap(app, 'Done');
+  await see(app, 'Put something on “Front window”');
+  await audit(app, 'first-day-step-2');
+  await tap(app, 'Assign content');
+  await audit(app, 'first-day-assign');
+  await tap(app, /^Pictures or videos/);
+  await uploadPhoto(app);
+  await tap(app, 'Add 1 item');
+  await shows(player, 'IMG_0001.JPG');
+
+  await button(app, /^Front window, Online/)
+    .locator('img')
+    .waitFor({ timeout: 90_000 });
+  expect(await text(app, 'Step 2 of 2').count()).toBe(0);
+  await audit(app, 'first-day-done');
+});
+
+test('from signing up to a playlist on a screen, all of which outlasts a restart of the server', async () => {
+  const { app, player } = await signUpAndPair('owner@example.com');
 
   await openTab(app, 'Media');
-  const [chooser] = await Promise.all([app.waitForEvent('filechooser'), tap(app, 'Upload')]);
-  await chooser.setFiles(join(FIXTURES, 'everyday', 'IMG_0001.JPG'));
+  await uploadPhoto(app);
   await see(app, 'IMG_0001.JPG');
 
   await openTab(app, 'Playlists');

@@ -41,7 +41,7 @@ test('Acceptance 2: a typed code pairs the real player, which turns online and p
   await boxes(app).first().tap();
   await app.keyboard.type((await pairCodeOn(player)).toLowerCase());
   await fill(app, 'Screen name', 'Front window');
-  await tap(app, 'Location: Add your first location');
+  await tap(app, /^Location:/);
   await fill(app, 'Location name', 'High Street');
   await audit(app, 'pair-new-location');
   await tap(app, 'Create location');

@@ -5,7 +5,7 @@ import { screenRoutes } from '@signage/core/screens/api';
 import { afterAll, expect, test } from 'vitest';
 import { addLocation, pairScreen } from '../server/testing/players';
 import { addContent, addRule, hours, on } from '../server/testing/schedules';
-import { button, openApp, openTab, see, tap } from './support/app';
+import { button, openApp, openSection, openTab, see, tap } from './support/app';
 import { audit } from './support/audit';
 import { openPlayer, pairCodeOn } from './support/player';
 import { startServer } from './support/server';
@@ -43,7 +43,7 @@ async function pickDayOfFebruary(phone, field, day) {
 test('“Weekdays, breakfast, this location” takes at most 7 taps from the calendar', async () => {
   const { open, rules, here, menu } = await openShop();
   const phone = await open('schedules');
-  await block(phone, 'Idle', '00:00–24:00').waitFor();
+  await block(phone, 'Idle', 'All day').waitFor();
   await phone.evaluate(() => {
     window.taps = 0;
     addEventListener('touchend', () => window.taps++, true);
@@ -129,7 +129,7 @@ test('T4: the calendar plays priority 3 under an empty priority 7, and warns', a
   const empty = await addContent(owner, 'Soon', { empty: true });
   await addRule(owner, { ...here, ...empty, ...hours('11:00', '14:00'), priority: 7 });
   const phone = await open('schedules');
-  await block(phone, 'Menu', '00:00–24:00 · Priority 3').waitFor();
+  await block(phone, 'Menu', 'All day · Priority 3').waitFor();
   await see(phone, '“Soon” has nothing to play, so its rule is passed over.');
   await tap(phone, 'Empty: Soon, 11:00–14:00');
   await see(phone, 'Its content has nothing to play on those dates.');
@@ -157,7 +157,7 @@ test('a rule is found, duplicated, paused and deleted from the list', async () =
   await addRule(owner, { ...here, ...menu, end_date: '2020-12-31' });
   await addRule(owner, { ...here, ...sale, ...hours('11:00', '14:00') });
   const phone = await open('schedules');
-  await tap(phone, 'Rules');
+  await openSection(phone, 'Rules');
   await phone.getByRole('checkbox', { name: 'Ended 1' }).waitFor();
   await phone.getByRole('searchbox').last().fill('sale');
   await phone.getByRole('checkbox', { name: 'Ended 0' }).waitFor();
@@ -267,7 +267,7 @@ test('assigning under a rule says when it shows, and a move says what changes', 
   await phone.getByRole('dialog').getByText('Sale', { exact: true }).tap();
   await see(phone, '“Menu” is on now. This will show at 00:00 on Friday 14 February 2031.');
 
-  await phone.getByText('Manage', { exact: true }).tap();
+  await openSection(phone, 'Manage');
   await tap(phone, /^Move to a location/);
   await phone.getByRole('dialog').getByText('Shibuya').tap();
   await see(phone, 'Till switches at once from “Menu” to “Sale”.');

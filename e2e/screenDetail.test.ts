@@ -2,7 +2,7 @@
 import { screenRoutes } from '@signage/core/screens/api';
 import { afterAll, expect, test } from 'vitest';
 import { addLocation } from '../server/testing/players';
-import { button, fill, openApp, see, tap, text } from './support/app';
+import { button, fill, openApp, openSection, see, tap, text } from './support/app';
 import { audit } from './support/audit';
 import { addRealScreen, addTextPlaylist } from './support/fleet';
 import { openPlayer, pairCodeOn } from './support/player';
@@ -53,7 +53,7 @@ test('assign, identify, refresh and restart', async () => {
   await player.getByText('Lunch').first().waitFor();
   await expect.poll(states).toEqual(['restart done', 'refresh done', 'identify done']);
 
-  await tap(app, 'Health');
+  await openSection(app, 'Health');
   await see(app, 'Last 30 days');
   await expect.poll(() => app.getByText('Done', { exact: true }).count()).toBe(3);
   await audit(app, 'screen-health');
@@ -62,7 +62,7 @@ test('assign, identify, refresh and restart', async () => {
 test('rename, move, tag and rotate', async () => {
   const { owner, player, app, id } = await openPlayingScreen();
   await addLocation(owner, { name: 'Harbour' });
-  await tap(app, 'Manage');
+  await openSection(app, 'Manage');
   await tap(app, /^Rename/);
   await fill(app, 'Name', 'Counter');
   await audit(app, 'screen-rename');
@@ -92,7 +92,7 @@ test('rename, move, tag and rotate', async () => {
   await expect.poll(isSideways).toBe(true);
   await audit(app, 'screen-manage');
 
-  await tap(app, 'Overview');
+  await openSection(app, 'Overview');
   await tap(app, 'Identify');
   await player.getByRole('alert').getByText('Counter').waitFor();
   expect(await owner.call(screenRoutes.get, { params: { id } })).toMatchObject({
@@ -112,7 +112,7 @@ test('replace the device, unpair and delete', async () => {
   };
 
   const spare = await openPlayer(server.url);
-  await tap(app, 'Manage');
+  await openSection(app, 'Manage');
   await giveTo(spare, /^Replace the device/);
   await pairCodeOn(player);
 

@@ -60,9 +60,9 @@ test('search, pages, and tagging, moving and restarting beyond the first page', 
     })
     .toBe(1);
   await app.getByRole('searchbox').fill('ZURICH cafe');
-  await button(app, 'Any status 1/121').waitFor();
+  await button(app, 'All 1/121').waitFor();
   await app.getByRole('searchbox').fill('gate');
-  await button(app, 'Any status 120/121').waitFor();
+  await button(app, 'All 120/121').waitFor();
 
   await tap(app, 'Select screens');
   await tap(app, 'Select all 120');
@@ -77,7 +77,7 @@ test('search, pages, and tagging, moving and restarting beyond the first page', 
   await tap(app, 'Clear search');
   await tap(app, 'Tag');
   await app.getByRole('radio', { name: /^Departures/ }).tap();
-  await button(app, 'Any status 119/121').waitFor();
+  await button(app, 'All 119/121').waitFor();
   await tap(app, 'Select all at Airport');
   await tap(app, 'Move');
   await app.getByRole('radio', { name: /^Zürich/ }).tap();

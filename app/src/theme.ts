@@ -5,6 +5,7 @@ import {
   useTheme as usePaperTheme,
   type MD3Theme,
 } from 'react-native-paper';
+import { BROWSER_TEXT_SCALE } from './services/browserTextScale';
 
 export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 } as const;
 export const radius = { sm: 8, md: 12, lg: 20 } as const;
@@ -28,8 +29,22 @@ export type Theme = MD3Theme & {
 const tint = (main: string, container: string, edge: string): Tint => ({ main, container, edge });
 const stage = { background: '#000000', text: '#ffffff', scrim: 'rgba(0, 0, 0, 0.62)' };
 
+const fonts = Object.fromEntries(
+  Object.entries(MD3LightTheme.fonts).map(([name, font]) => [
+    name,
+    'fontSize' in font
+      ? {
+          ...font,
+          fontSize: font.fontSize * BROWSER_TEXT_SCALE,
+          lineHeight: font.lineHeight * BROWSER_TEXT_SCALE,
+        }
+      : font,
+  ]),
+) as MD3Theme['fonts'];
+
 export const lightTheme: Theme = {
   ...MD3LightTheme,
+  fonts,
   roundness: 5,
   colors: {
     ...MD3LightTheme.colors,
@@ -93,6 +108,7 @@ export const lightTheme: Theme = {
 
 export const darkTheme: Theme = {
   ...MD3DarkTheme,
+  fonts,
   roundness: 5,
   colors: {
     ...MD3DarkTheme.colors,

@@ -50,3 +50,8 @@ export function fill(page: Page, label: string, value: string) {
 export function openTab(page: Page, name: string) {
   return page.getByRole('navigation').getByRole('tab', { name }).tap();
 }
+
+/** One of the tabs within a view, such as Health. */
+export function openSection(page: Page, name: string) {
+  return page.getByRole('main').getByRole('tab', { name }).last().tap();
+}

@@ -4,13 +4,11 @@ import type { Page } from 'playwright-core';
 import { expect } from 'vitest';
 import { screenshot } from './browser';
 
-async function faultsOf(page: Page): Promise<string[]> {
+export async function faultsOf(page: Page): Promise<string[]> {
   await page.evaluate(axe.source);
   return page.evaluate(async () => {
     const { violations } = await (window as unknown as { axe: typeof axe }).axe.run({
       runOnly: ['wcag2a', 'wcag2aa'],
-      // React Native Web's scroll views take no tab stop of their own.
-      rules: { 'scrollable-region-focusable': { enabled: false } },
     });
     const scrollsSideways = (node: Element | null): boolean =>
       node !== null &&

@@ -6,8 +6,9 @@ import { Text, TouchableRipple } from 'react-native-paper';
 import { Hint } from '../components/Hint';
 import { Icon } from '../components/Icon';
 import { STATUS_LOOK } from '../screens/status';
-import { formatMoment } from '../services/format';
+import { formatAgo, formatMoment } from '../services/format';
 import { t } from '../services/i18n';
+import { useNow } from '../services/useNow';
 import { space, useTheme } from '../theme';
 
 type Props = { alert: Alert; onPress: (alert: Alert) => void };
@@ -19,7 +20,9 @@ export const AlertRow = memo(function AlertRow({ alert, onPress }: Props): React
   const title = t(`alerts.change.${from === 'unpaired' && to === 'online' ? 'first' : to}`, {
     name: alert.screen_name,
   });
-  const place = `${alert.location_name} · ${formatMoment(alert.at, alert.time_zone)}`;
+  // The clocks of several locations would look out of order without the age.
+  const age = formatAgo(alert.at, useNow());
+  const place = [alert.location_name, age, formatMoment(alert.at, alert.time_zone)].join(' · ');
   return (
     <TouchableRipple
       role="button"

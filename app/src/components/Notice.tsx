@@ -26,7 +26,7 @@ export function Notice({
     <View
       role={tone === 'danger' ? 'alert' : 'status'}
       style={[styles.notice, { backgroundColor: tones[tone].container }]}>
-      <View style={styles.message}>
+      <View style={[styles.message, { flexBasis: detail ? 240 : 180 }]}>
         <Icon name={icon} size={20} color={tones[tone].main} />
         <View style={styles.words}>
           <Text variant="bodyMedium">{text}</Text>
@@ -54,7 +54,6 @@ const styles = StyleSheet.create({
   message: {
     flexGrow: 1,
     flexShrink: 1,
-    flexBasis: 180,
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.md,

@@ -16,6 +16,7 @@ type Props = {
 export function ScrollBody({ query, flush, children }: Props): ReactElement {
   return (
     <ScrollView
+      tabIndex={0}
       keyboardShouldPersistTaps="handled"
       refreshControl={query && <PullToRefresh query={query} />}
       contentContainerStyle={[styles.body, !flush && styles.padded]}>

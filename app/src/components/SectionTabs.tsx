@@ -2,7 +2,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Tabs, TabScreen, TabsProvider } from 'react-native-paper-tabs';
-import { useTheme } from '../theme';
+import { SectionTabBar } from './SectionTabBar';
 
 type Props = {
   /** Entries that are `false` are left out. */
@@ -11,31 +11,19 @@ type Props = {
 };
 
 export function SectionTabs({ sections, onChange }: Props): ReactElement {
-  const { colors } = useTheme();
+  const shown = sections.filter((section) => section !== false);
   return (
     <TabsProvider defaultIndex={0} onChangeIndex={onChange}>
-      <Tabs
-        uppercase={false}
-        style={{
-          ...styles.bar,
-          backgroundColor: colors.background,
-          borderColor: colors.outlineVariant,
-        }}
-        tabLabelStyle={styles.label}>
-        {sections
-          .filter((section) => section !== false)
-          .map(({ label, content }) => (
-            <TabScreen key={label} label={label}>
-              {content}
-            </TabScreen>
-          ))}
+      <SectionTabBar labels={shown.map(({ label }) => label)} />
+      <Tabs tabHeaderStyle={styles.hidden}>
+        {shown.map(({ label, content }) => (
+          <TabScreen key={label} label={label}>
+            {content}
+          </TabScreen>
+        ))}
       </Tabs>
     </TabsProvider>
   );
 }
 
-const styles = StyleSheet.create({
-  bar: { borderBottomWidth: StyleSheet.hairlineWidth },
-  // The library fades an inactive label below a readable contrast.
-  label: { letterSpacing: 0, opacity: 1 },
-});
+const styles = StyleSheet.create({ hidden: { display: 'none' } });

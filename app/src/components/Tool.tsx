@@ -1,7 +1,8 @@
 // One of a row of equal buttons: an icon over a word.
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { Text, TouchableRipple } from 'react-native-paper';
+import { TouchableRipple } from 'react-native-paper';
+import { CappedText } from './CappedText';
 import { Icon } from './Icon';
 import { radius, space, useTheme } from '../theme';
 
@@ -27,9 +28,12 @@ export function Tool({ icon, label, name, disabled, onPress }: Props): ReactElem
       style={[styles.tool, { backgroundColor: colors.elevation.level1 }]}>
       <>
         <Icon name={icon} size={20} color={color} />
-        <Text variant="labelMedium" maxFontSizeMultiplier={1.3} style={[styles.label, { color }]}>
+        <CappedText
+          variant="labelMedium"
+          maxFontSizeMultiplier={1.3}
+          style={[styles.label, { color }]}>
           {label}
-        </Text>
+        </CappedText>
       </>
     </TouchableRipple>
   );

@@ -2,13 +2,14 @@
 import { useRoute } from '@react-navigation/native';
 import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { ProgressBar, Text } from 'react-native-paper';
+import { ProgressBar } from 'react-native-paper';
 import { AlertBell } from '../alerts/AlertBell';
 import { useNav } from '../navigation/useNav';
 import { useSystemBack } from '../navigation/useSystemBack';
 import { t } from '../services/i18n';
 import { useDebounced } from '../services/useDebounced';
 import { space, useTheme } from '../theme';
+import { CappedText } from './CappedText';
 import { IconAction } from './IconAction';
 
 export type TopBarProps = {
@@ -41,7 +42,7 @@ export function TopBar({ title, subtitle, actions, loading, onBack }: TopBarProp
         />
       )}
       <View style={[styles.titles, !back && styles.inset]}>
-        <Text
+        <CappedText
           role="heading"
           aria-level={1}
           variant="titleLarge"
@@ -49,11 +50,15 @@ export function TopBar({ title, subtitle, actions, loading, onBack }: TopBarProp
           maxFontSizeMultiplier={1.4}
           style={styles.title}>
           {title}
-        </Text>
+        </CappedText>
         {subtitle && (
-          <Text variant="bodySmall" numberOfLines={1} style={{ color: colors.onSurfaceVariant }}>
+          <CappedText
+            variant="bodySmall"
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.4}
+            style={{ color: colors.onSurfaceVariant }}>
             {subtitle}
-          </Text>
+          </CappedText>
         )}
       </View>
       {actions}

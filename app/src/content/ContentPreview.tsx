@@ -2,7 +2,7 @@
 import type { Orientation } from '@signage/core/api/fields';
 import type { PreviewRequest } from '@signage/core/content/preview';
 import { useMemo, useState, type ReactElement } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import { Text } from 'react-native-paper';
 import { IconAction } from '../components/IconAction';
 import { Notice } from '../components/Notice';
@@ -23,6 +23,8 @@ type Props = {
   /** Starts the screen's clock at this instant. */
   at?: string;
   maxHeight?: number;
+  /** Only the picture, once there is one: no stand, spinner or notices. */
+  bare?: boolean;
   /** Shown until there is something to draw. */
   placeholder?: string;
   onPlaying?: (slotId: string | null) => void;
@@ -43,7 +45,8 @@ export function ContentPreview(props: Props): ReactElement {
 
   const screen = SCREENS[props.orientation ?? (turned ? 'portrait' : 'landscape')];
   const scale = Math.min(
-    Math.max(0, room - 2 * EDGE - (props.orientation ? 0 : TOUCH)) / screen.width,
+    Math.max(0, room - (props.bare ? 0 : 2 * EDGE) - (props.orientation ? 0 : TOUCH)) /
+      screen.width,
     maxHeight / screen.height,
   );
   const request = useMemo(
@@ -54,10 +57,22 @@ export function ContentPreview(props: Props): ReactElement {
   );
   const problem = Object.values(preview?.app_data ?? {}).find((data) => data.error)?.error;
 
+  const measure = ({ nativeEvent }: LayoutChangeEvent): void =>
+    setRoom(nativeEvent.layout.width || room);
+  const picture = request && inView && (
+    <View style={[styles.renderer, screen, { transform: [{ scale }] }]}>
+      <RendererFrame
+        request={request}
+        onEvent={(event) => event.type === 'playing' && onPlaying?.(event.slot_id)}
+      />
+    </View>
+  );
+  if (props.bare) return <View onLayout={measure}>{picture}</View>;
+
   return (
     <View style={styles.preview}>
       <View
-        onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.width || room)}
+        onLayout={measure}
         style={[
           styles.stand,
           { backgroundColor: colors.elevation.level3, borderColor: colors.outlineVariant },
@@ -71,14 +86,7 @@ export function ContentPreview(props: Props): ReactElement {
               backgroundColor: stage.background,
             },
           ]}>
-          {request && inView ? (
-            <View style={[styles.renderer, screen, { transform: [{ scale }] }]}>
-              <RendererFrame
-                request={request}
-                onEvent={(event) => event.type === 'playing' && onPlaying?.(event.slot_id)}
-              />
-            </View>
-          ) : (
+          {picture || (
             <Text style={[styles.words, { color: stage.text }]}>
               {online ? !loading && props.placeholder : t('apps.preview.offline')}
             </Text>

@@ -2,12 +2,14 @@
 import type { ProgrammeRef, ProgrammeType } from '@signage/core/content/refs';
 import { layoutRoutes } from '@signage/core/layouts/api';
 import { playlistRoutes } from '@signage/core/playlists/api';
-import { useState, type ReactElement } from 'react';
+import { useState, type ComponentProps, type ReactElement } from 'react';
 import { FilterBar, FilterButton } from '../components/lists/FilterButton';
 import { PickerSheet } from '../components/overlays/PickerSheet';
+import { useNav } from '../navigation/useNav';
 import { useApiList, type ApiList } from '../services/api/hooks';
 import { t } from '../services/i18n';
 import { useSearch } from '../services/useSearch';
+import { CardThumbnail } from './CardThumbnail';
 import { summariseLayout, summarisePlaylist } from './words';
 
 export type PickedProgramme = ProgrammeRef & { name: string };
@@ -33,6 +35,7 @@ export function ProgrammePicker({
   onPick,
   ...sheet
 }: Props): ReactElement {
+  const nav = useNav();
   const [type, setType] = useState(initialType);
   const { q, ...search } = useSearch();
   const playlists = useApiList(
@@ -43,6 +46,14 @@ export function ProgrammePicker({
   const layouts = useApiList(layoutRoutes.list, { query: { q } }, { enabled: type === 'layout' });
   type Entry = NonNullable<typeof playlists.items | typeof layouts.items>[number];
   const list: ApiList<Entry> = type === 'playlist' ? playlists : layouts;
+
+  const coverOf = (entry: Entry): ComponentProps<typeof CardThumbnail>['card'] =>
+    'zones' in entry ? { kind: 'layout', thumbnail_url: null, app_key: null } : entry.cover[0];
+
+  const create = (): void => {
+    sheet.onClose();
+    nav.push(type === 'playlist' ? 'PlaylistEditor' : 'LayoutDesigner');
+  };
 
   return (
     <PickerSheet
@@ -57,13 +68,13 @@ export function ProgrammePicker({
           'zones' in entry
             ? summariseLayout(entry)
             : summarisePlaylist(entry.item_count, entry.loop_s),
-        icon: ICONS[type],
+        left: <CardThumbnail card={coverOf(entry)} />,
       })}
       onPick={({ id, name }) => onPick({ type, id, name })}
       empty={{
         icon: ICONS[type],
         title: t(`common.programme.${type}.empty`),
-        hint: t(`common.programme.${type}.emptyHint`),
+        action: { label: t(`common.programme.${type}.create`), onPress: create, edits: true },
       }}
       toolbar={
         <FilterBar>

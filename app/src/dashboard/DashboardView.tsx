@@ -3,7 +3,6 @@ import { dashboardRoutes, type Dashboard, type Problem } from '@signage/core/das
 import { useCallback, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { PlanNotice } from '../accounts/PlanNotice';
-import { EmptyState } from '../components/EmptyState';
 import { FilterBar } from '../components/lists/FilterButton';
 import { PagedList } from '../components/lists/PagedList';
 import { Page } from '../components/Page';
@@ -23,10 +22,10 @@ import { t } from '../services/i18n';
 import { useEditGuard } from '../services/useEditGuard';
 import { space } from '../theme';
 import { CountCard } from './CountCard';
-import { FirstSteps } from './FirstSteps';
+import { FewScreens } from './FewScreens';
 
-/** An organisation with more screens than this has found its way. */
-const STARTING_OUT = 3;
+/** Up to this many screens, the working ones are listed too. */
+const FEW = 12;
 
 const problemsIn = (dashboard: Dashboard): Dashboard['problems'] => dashboard.problems;
 
@@ -41,7 +40,7 @@ export function DashboardView({ route }: ViewProps<'Dashboard'>): ReactElement {
   });
   const counts = problems.firstPage?.counts;
   const total = STATUSES.reduce((sum, status) => sum + (counts?.[status] ?? 0), 0);
-  const guiding = counts && canEdit && !location_id && total <= STARTING_OUT;
+  const few = counts && !location_id && total <= FEW && (canEdit || total > 0);
 
   const openScreen = useCallback(
     ({ id }: { id: string }) => nav.navigate('ScreenDetail', { id }),
@@ -64,7 +63,7 @@ export function DashboardView({ route }: ViewProps<'Dashboard'>): ReactElement {
     <View style={styles.header}>
       <PlanNotice />
       <TakeoverBanner />
-      {(total > 0 || location_id) && (
+      {(total > 1 || location_id) && (
         <FilterBar>
           <LocationFilter id={location_id} onChange={(id) => nav.setParams({ location_id: id })} />
         </FilterBar>
@@ -105,13 +104,9 @@ export function DashboardView({ route }: ViewProps<'Dashboard'>): ReactElement {
         empty={total > 0 ? allWell : noScreens}
         renderItem={renderProblem}
         ListHeaderComponent={header}
-        {...(guiding && {
-          ListEmptyComponent: total === 0 ? null : <EmptyState {...allWell} />,
-          ListFooterComponent: (
-            <View style={[styles.header, Boolean(problems.items?.length) && styles.below]}>
-              <FirstSteps hasScreens={total > 0} />
-            </View>
-          ),
+        {...(few && {
+          ListEmptyComponent: null,
+          ListFooterComponent: <FewScreens allWell={allWell.title} onOpen={openScreen} />,
         })}
       />
     </Page>
@@ -120,6 +115,5 @@ export function DashboardView({ route }: ViewProps<'Dashboard'>): ReactElement {
 
 const styles = StyleSheet.create({
   header: { gap: space.md, paddingBottom: space.md },
-  below: { paddingTop: space.md },
   counts: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
 });

@@ -1,78 +1,60 @@
-// The way from an empty organisation to a picture on a TV. It goes once something is playing.
-import { assetRoutes } from '@signage/core/media/api';
-import { playlistRoutes } from '@signage/core/playlists/api';
-import { screenRoutes } from '@signage/core/screens/api';
+// The next step from an empty organisation to a picture on a TV. It goes once something is playing.
+import { ruleRoutes } from '@signage/core/schedules/api';
+import type { Screen } from '@signage/core/screens/screen';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { EditButton, EditRow } from '../components/EditControls';
+import { EditButton } from '../components/EditControls';
 import { Hint } from '../components/Hint';
+import { Row } from '../components/lists/Row';
 import { SectionTitle } from '../components/SectionTitle';
 import { TintedCard } from '../components/TintedCard';
 import { openTab, useNav } from '../navigation/useNav';
+import { AssignButton } from '../screens/details/AssignButton';
 import { useApiList } from '../services/api/hooks';
 import { t } from '../services/i18n';
 import { serverUrl } from '../services/server';
-import { space, useTheme } from '../theme';
+import { space } from '../theme';
 
-type Props = { hasScreens: boolean };
+type Props = { screens: Screen[] };
 
-export function FirstSteps({ hasScreens }: Props): ReactElement | null {
+export function FirstSteps({ screens }: Props): ReactElement | null {
   const nav = useNav();
-  const { tones } = useTheme();
-  const screens = useApiList(screenRoutes.list, { query: {} }, { enabled: hasScreens }).items;
-  const assets = useApiList(assetRoutes.list, { query: {} }).items;
-  const playlists = useApiList(playlistRoutes.list, { query: {} }).items;
-  const first = hasScreens ? screens?.[0] : undefined;
-  const playing =
-    screens?.some((screen) => screen.assigned_type !== 'none') ||
-    playlists?.some((playlist) => playlist.screen_count > 0);
-  if (hasScreens && (!screens || !playlists || playing)) return null;
+  const rules = useApiList(ruleRoutes.list, { query: {} }).items;
+  const [first] = screens;
 
-  const pair = (): void => nav.navigate('PairScreen');
-  const steps = [
-    { name: 'pair', done: hasScreens, go: pair },
-    { name: 'upload', done: Boolean(assets?.length), go: () => openTab('Media') },
-    {
-      name: 'playlist',
-      done: Boolean(playlists?.length),
-      go: () => nav.navigate('PlaylistEditor'),
-    },
-    {
-      name: 'assign',
-      done: false,
-      go: first ? () => nav.navigate('ScreenDetail', { id: first.id }) : pair,
-    },
-  ] as const;
-
-  return (
-    <>
-      {!hasScreens && (
+  if (!first) {
+    return (
+      <>
         <TintedCard tone="info" style={styles.prompt}>
+          <Hint small>{t('dashboard.step', { step: 1 })}</Hint>
           <SectionTitle title={t('dashboard.first.title')} />
           <Hint>{t('dashboard.first.hint', { url: serverUrl('/player') })}</Hint>
-          <EditButton icon="plus" label={t('screens.pair.title')} onPress={pair} />
-        </TintedCard>
-      )}
-      <TintedCard style={styles.steps}>
-        <SectionTitle title={t('dashboard.steps.title')} />
-        {steps.map(({ name, done, go }, index) => (
-          <EditRow
-            key={name}
-            flush
-            chevron={!done}
-            value={done ? t('common.action.done') : undefined}
-            icon={done ? 'check-circle' : `numeric-${index + 1}-circle-outline`}
-            iconColor={tones[done ? 'good' : 'info'].main}
-            title={t(`dashboard.steps.${name}`)}
-            onPress={go}
+          <EditButton
+            icon="plus"
+            label={t('screens.pair.title')}
+            onPress={() => nav.navigate('PairScreen')}
           />
-        ))}
-      </TintedCard>
-    </>
+        </TintedCard>
+        <Row
+          flush
+          chevron
+          icon="image-plus-outline"
+          title={t('dashboard.noTv.title')}
+          description={t('dashboard.noTv.hint')}
+          onPress={() => openTab('Media')}
+        />
+      </>
+    );
+  }
+  if (rules?.length !== 0 || screens.some((screen) => screen.assigned_type !== 'none')) return null;
+  return (
+    <TintedCard tone="info" style={styles.prompt}>
+      <Hint small>{t('dashboard.step', { step: 2 })}</Hint>
+      <SectionTitle title={t('dashboard.second.title', { name: first.name })} />
+      <Hint>{t('dashboard.second.hint')}</Hint>
+      <AssignButton screen={first} />
+    </TintedCard>
   );
 }
 
-const styles = StyleSheet.create({
-  prompt: { padding: space.lg, gap: space.md },
-  steps: { paddingHorizontal: space.lg, paddingBottom: space.xs, gap: 0 },
-});
+const styles = StyleSheet.create({ prompt: { padding: space.lg } });

@@ -5,7 +5,7 @@ import { useMemo, type ReactElement } from 'react';
 import { t } from '../services/i18n';
 import { useTheme } from '../theme';
 import { dropOpenedLink, linking } from './linking';
-import { TabBar, TABS } from './TabBar';
+import { TabBar, TABS, useTabBarPosition } from './TabBar';
 import { TabStack } from './TabStack';
 import { rootNav } from './useNav';
 
@@ -13,6 +13,7 @@ const Tabs = createBottomTabNavigator();
 
 export function MainTabs(): ReactElement {
   const { dark, colors } = useTheme();
+  const tabBarPosition = useTabBarPosition();
   const theme = useMemo(
     () => ({
       ...DefaultTheme,
@@ -33,7 +34,7 @@ export function MainTabs(): ReactElement {
       <Tabs.Navigator
         backBehavior="history"
         tabBar={(props) => <TabBar {...props} />}
-        screenOptions={{ headerShown: false }}>
+        screenOptions={{ headerShown: false, tabBarPosition }}>
         {TABS.map(({ name }) => (
           <Tabs.Screen key={name} name={`${name}Tab`}>
             {() => <TabStack tab={name} />}

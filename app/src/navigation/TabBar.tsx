@@ -1,13 +1,16 @@
-// The bottom bar: outline icons that fill when active.
+// The bottom bar, or on a wide window a rail: outline icons that fill when active.
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { CommonActions } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Text, TouchableRipple } from 'react-native-paper';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { TouchableRipple } from 'react-native-paper';
+import { CappedText } from '../components/CappedText';
 import { Icon } from '../components/Icon';
 import { t } from '../services/i18n';
 import { COLUMN, space, useTheme } from '../theme';
 import type { TabName } from './views';
+
+const RAIL_WIDTH = 96;
 
 export const TABS: { name: TabName; icons: [idle: string, active: string] }[] = [
   { name: 'Dashboard', icons: ['view-dashboard-outline', 'view-dashboard'] },
@@ -17,13 +20,22 @@ export const TABS: { name: TabName; icons: [idle: string, active: string] }[] = 
   { name: 'More', icons: ['dots-horizontal-circle-outline', 'dots-horizontal-circle'] },
 ];
 
+export function useTabBarPosition(): 'left' | 'bottom' {
+  return useWindowDimensions().width >= COLUMN + 2 * RAIL_WIDTH ? 'left' : 'bottom';
+}
+
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const { colors } = useTheme();
+  const rail = useTabBarPosition() === 'left';
   return (
     <View
       role="navigation"
       style={{ backgroundColor: colors.elevation.level2, paddingBottom: insets.bottom }}>
-      <View role="tablist" style={styles.bar}>
+      <View
+        role="tablist"
+        style={
+          rail ? [styles.rail, { marginTop: insets.top, marginLeft: insets.left }] : styles.bar
+        }>
         {TABS.map(({ name, icons }) => {
           const route = state.routes.find((candidate) => candidate.name === `${name}Tab`);
           if (!route) return null;
@@ -41,18 +53,18 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
               role="tab"
               aria-selected={active}
               onPress={open}
-              style={styles.tab}>
+              style={[styles.tab, rail && styles.onRail]}>
               <>
                 <View style={[styles.mark, active && { backgroundColor: colors.primaryContainer }]}>
                   <Icon name={icons[active ? 1 : 0]} color={color} />
                 </View>
-                <Text
+                <CappedText
                   variant="labelMedium"
                   numberOfLines={1}
                   maxFontSizeMultiplier={1.15}
                   style={[styles.label, { color }, active && styles.active]}>
                   {t(`common.tab.${name}`)}
-                </Text>
+                </CappedText>
               </>
             </TouchableRipple>
           );
@@ -64,6 +76,8 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
 
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row', height: 68, width: '100%', maxWidth: COLUMN, alignSelf: 'center' },
+  rail: { width: RAIL_WIDTH, paddingTop: space.sm },
+  onRail: { flexGrow: 0, height: 68 },
   tab: {
     flexGrow: 1,
     flexBasis: 'auto',

@@ -8,18 +8,18 @@ import { Page } from '../components/Page';
 import { SectionTabs } from '../components/SectionTabs';
 import { useNav } from '../navigation/useNav';
 import { DeliveryProgress } from '../screens/DeliveryProgress';
-import { phoneZone } from '../services/format';
+import { formatTime, phoneZone } from '../services/format';
 import { t } from '../services/i18n';
 import { useNow } from '../services/useNow';
-import { space } from '../theme';
 import { CalendarSection } from './calendar/CalendarSection';
 import { SPANS } from './calendar/spans';
 import { useTimeline } from './calendar/useTimeline';
 import { forgetLastSaved, screensOf, useLastSaved } from './lastSaved';
 import { RuleList } from './list/RuleList';
 import { useRuleList } from './list/useRuleList';
-import { PlaceButton } from './PlaceButton';
+import { PlaceBar } from './PlaceBar';
 import { idsOf, usePlace, type PlaceIds } from './places';
+import { useStandIn } from './useStandIn';
 import { differsFromPhone, sayZone } from './words';
 
 export function PlaceSchedule(ids: PlaceIds): ReactElement {
@@ -32,11 +32,21 @@ export function PlaceSchedule(ids: PlaceIds): ReactElement {
   const [date = now.date, setDate] = useState<string>();
   const [tab, setTab] = useState(0);
   const span = SPANS[tab];
-  const [onlyHere, setOnlyHere] = useState(Boolean(ids.screen_id ?? ids.location_id));
+  const chosen = Boolean(ids.screen_id ?? ids.location_id);
+  const [onlyHere, setOnlyHere] = useState(chosen);
   const timeline = useTimeline(span && place, span ?? 'day', date);
   const rules = useRuleList(onlyHere && place ? idsOf(place) : {}, !span);
   const saved = useLastSaved((state) => state.rule);
   useEffect(() => forgetLastSaved, []);
+
+  const location_id = placeQuery.locationId;
+  const standIn = useStandIn(location_id, !chosen && Boolean(timeline.data?.differing_screens));
+  const [openedOn, setOpenedOn] = useState(ids.screen_id);
+  useEffect(() => {
+    if (!standIn) return;
+    setOpenedOn(standIn);
+    nav.setParams({ location_id, screen_id: standIn });
+  }, [nav, standIn, location_id]);
 
   const addRule = (): void =>
     nav.push('ScheduleRule', {
@@ -69,19 +79,28 @@ export function PlaceSchedule(ids: PlaceIds): ReactElement {
   return (
     <Page
       title={t('schedules.title')}
-      subtitle={differsFromPhone(zone, instant) ? `${now.time}, ${sayZone(zone)}` : undefined}
+      subtitle={
+        differsFromPhone(zone, instant) ? `${formatTime(now.time)}, ${sayZone(zone)}` : undefined
+      }
       query={!span ? rules.list : place ? timeline : placeQuery}
+      actions={
+        <EditButton
+          mode="text"
+          icon="lightning-bolt"
+          label={t('schedules.now.title')}
+          onPress={showNow}
+        />
+      }
       toolbar={
         <>
-          <View style={styles.controls}>
-            <PlaceButton place={place} onChange={(next) => nav.setParams(next)} />
-            <EditButton
-              mode="text"
-              icon="lightning-bolt"
-              label={t('schedules.now.title')}
-              onPress={showNow}
+          {location_id && (
+            <PlaceBar
+              location_id={location_id}
+              screen_id={ids.screen_id}
+              firstId={openedOn}
+              onChange={(next) => nav.setParams(next)}
             />
-          </View>
+          )}
           {saved && (
             <DeliveryProgress
               of={screensOf(saved)}
@@ -101,11 +120,5 @@ export function PlaceSchedule(ids: PlaceIds): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  controls: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    columnGap: space.sm,
-  },
   section: { flex: 1 },
 });

@@ -1,5 +1,4 @@
-// Says what an assignment, a move or a change of zone does to the schedule. Each throws `ApiError`.
-import type { ProgrammeRef } from '@signage/core/content/refs';
+// Says what an assignment, a move or a change of zone does to the schedule.
 import type { AssignmentEffect, MoveEffect } from '@signage/core/schedules/answers';
 import { forecastRoutes } from '@signage/core/schedules/api';
 import type { ScreenSelection } from '@signage/core/screens/api';
@@ -25,17 +24,9 @@ function sayWait(wait: NonNullable<AssignmentEffect['longest_wait']>): string {
     : t('schedules.effect.waits', { content: quoted(content_name), moment });
 }
 
-/** When assigned content will show, or null if it shows at once. Ask before or after assigning. */
-export async function describeAssignment(
-  screens: ScreenSelection,
-  content: ProgrammeRef,
-): Promise<string | null> {
-  const { empty, longest_wait, waiting_count, screen_count } = await call(
-    forecastRoutes.assignment,
-    {
-      body: { ...screens, content_type: content.type, content_id: content.id },
-    },
-  );
+/** When assigned content will show, or null if it shows at once. */
+export function sayAssignment(effect: AssignmentEffect): string | null {
+  const { empty, longest_wait, waiting_count, screen_count } = effect;
   if (empty) return t('schedules.effect.empty');
   if (!longest_wait) return null;
   const wait = sayWait(longest_wait);

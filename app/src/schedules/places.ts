@@ -28,6 +28,8 @@ const placeOf = (type: Place['type'], { id, name, time_zone }: Omit<Place, 'type
 /** The place that the ids name, or else the first location. Null if there is none. */
 export function usePlace({ screen_id, location_id }: PlaceIds): Loadable & {
   data: Place | null | undefined;
+  /** The location that it is, or is at. */
+  locationId: string | undefined;
 } {
   const screen = useApiQuery(
     screenRoutes.get,
@@ -40,9 +42,11 @@ export function usePlace({ screen_id, location_id }: PlaceIds): Loadable & {
     { query: {} },
     { enabled: !screen_id && !location_id },
   );
-  if (screen_id) return { ...screen, data: screen.data && placeOf('screen', screen.data) };
-  if (location_id)
-    return { ...location, data: location.data && placeOf('location', location.data) };
   const first = all.data?.items[0];
-  return { ...all, data: first ? placeOf('location', first) : all.data && null };
+  const locationId = location_id ?? (screen_id ? screen.data?.location_id : first?.id);
+  if (screen_id)
+    return { ...screen, locationId, data: screen.data && placeOf('screen', screen.data) };
+  if (location_id)
+    return { ...location, locationId, data: location.data && placeOf('location', location.data) };
+  return { ...all, locationId, data: first ? placeOf('location', first) : all.data && null };
 }

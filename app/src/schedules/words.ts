@@ -1,9 +1,10 @@
-// Rules and times in plain words, on the location's 24-hour clock.
+// Rules and times in plain words, on the location's clock.
 import { addDays, dayOf, dateOf, weekdayOf } from '@signage/core/schedules/calendar';
 import { EVERY_DAY } from '@signage/core/schedules/rule';
 import { offsetAt, wallTime } from '@signage/core/schedules/wallClock';
 import type { Timing } from '@signage/core/schedules/windows';
 import { DateTime, Info } from 'luxon';
+import { formatTime } from '../services/format';
 import { t } from '../services/i18n';
 
 export const DAY_PRESETS = {
@@ -73,9 +74,12 @@ const isAllDay = ({ start_time, end_time }: Timing): boolean =>
   start_time === '00:00' && end_time === '24:00';
 
 function sayWindow(timing: Timing): string {
-  const { start_time: from, end_time } = timing;
+  const { start_time, end_time } = timing;
   if (isAllDay(timing)) return t('schedules.words.allDay');
-  const to = ['00:00', '24:00'].includes(end_time) ? t('schedules.words.midnight') : end_time;
+  const from = formatTime(start_time);
+  const to = ['00:00', '24:00'].includes(end_time)
+    ? t('schedules.words.midnight')
+    : formatTime(end_time);
   return t(endsNextDay(timing) ? 'schedules.words.nextDay' : 'schedules.words.range', { from, to });
 }
 
@@ -116,7 +120,8 @@ export const differsFromPhone = (zone: string, at: number): boolean =>
 
 /** "11:00", "06:00 tomorrow" or "22:00 on Friday 8 January", with the zone if the phone's differs. */
 export function sayMoment(at: string, zone: string, now: number): string {
-  const { date, time } = wallTime(Date.parse(at), zone);
+  const { date, time: clock } = wallTime(Date.parse(at), zone);
+  const time = formatTime(clock);
   const today = wallTime(now, zone).date;
   const later =
     date === addDays(today, 1)

@@ -7,6 +7,7 @@ import { Button } from '../components/Button';
 import { ProgrammePicker } from '../content/ProgrammePicker';
 import { t } from '../services/i18n';
 import { space } from '../theme';
+import { QuickPlaylistRow } from './QuickPlaylistRow';
 
 type Props = {
   /** The one screen that this is for, if it is for one. */
@@ -27,6 +28,14 @@ export function AssignSheet({ screen, onPick, onClose }: Props): ReactElement {
       initialType={screen?.assigned_type === 'layout' ? 'layout' : 'playlist'}
       onPick={({ type, id, name }) => pick({ assigned_type: type, assigned_id: id }, name)}
       onClose={onClose}
+      header={
+        screen && (
+          <QuickPlaylistRow
+            name={screen.name}
+            onCreated={({ id, name }) => pick({ assigned_type: 'playlist', assigned_id: id }, name)}
+          />
+        )
+      }
       footer={
         <View style={styles.others}>
           {(['schedule', 'none'] as const).map((type) => (

@@ -13,14 +13,25 @@ import { Meter } from '../components/Meter';
 import { Sheet } from '../components/overlays/Sheet';
 import { TintedCard } from '../components/TintedCard';
 import { useNav } from '../navigation/useNav';
+import { sayList } from '../schedules/words';
 import { useApiPages } from '../services/api/hooks';
 import { t } from '../services/i18n';
 import { space, useTheme } from '../theme';
 import { SCREEN_STATES } from './LiveScreens';
 import { ScreenCard } from './ScreenCard';
 
-const NAMES_SHOWN = 3;
+const PLACES_NAMED = 2;
 const pendingIn = (delivery: Delivery): Delivery['pending'] => delivery.pending;
+
+/** A chain's screens share their names, so several are told by where they are. */
+function sayWaiting(screens: Screen[], count: number): string {
+  const places = [...new Set(screens.map((screen) => screen.location_name))];
+  const named = places.slice(0, PLACES_NAMED);
+  if (places.length > named.length || count > screens.length) {
+    named.push(t('screens.delivery.elsewhere'));
+  }
+  return t('screens.delivery.waiting', { count, name: screens[0]?.name, places: sayList(named) });
+}
 
 type Props = {
   of: DeliveryRequest;
@@ -44,10 +55,6 @@ export function DeliveryProgress({ of, label, onDismiss }: Props): ReactElement 
   const { total, delivered } = pending.firstPage;
   const left = total - delivered;
   const tone = left === 0 ? 'good' : 'info';
-  const names = pending.items
-    ?.slice(0, NAMES_SHOWN)
-    .map((screen) => screen.name)
-    .join(', ');
   const open = ({ id }: Screen): void => {
     setListing(false);
     nav.push('ScreenDetail', { id });
@@ -74,10 +81,7 @@ export function DeliveryProgress({ of, label, onDismiss }: Props): ReactElement 
           <View style={styles.row}>
             <View style={styles.words}>
               <Hint small lines={2}>
-                {t(
-                  left > NAMES_SHOWN ? 'screens.delivery.waitingMore' : 'screens.delivery.waiting',
-                  { names, more: left - NAMES_SHOWN },
-                )}
+                {sayWaiting(pending.items ?? [], left)}
               </Hint>
             </View>
             <Button

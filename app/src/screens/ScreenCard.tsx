@@ -1,12 +1,19 @@
 // A screen in a list: what is wrong with it, or else what it plays.
 import type { Screen } from '@signage/core/screens/screen';
 import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { ScreenPicture } from './ScreenPicture';
 import { describeAssigned, describeDownload } from './status';
 import { StatusCard } from './StatusCard';
+import { usePlaying } from './usePlaying';
+
+const PICTURE = 64;
 
 type Props = {
   screen: Screen;
   withLocation?: boolean;
+  /** Shows what it plays. The cards that are given the same ids share one request. */
+  batch?: string[];
   selected?: boolean;
   onPress?: (screen: Screen) => void;
   onLongPress?: (screen: Screen) => void;
@@ -15,15 +22,29 @@ type Props = {
 export const ScreenCard = memo(function ScreenCard({
   screen,
   withLocation,
+  batch,
   selected,
   onPress,
   onLongPress,
 }: Props): ReactElement {
-  const state = screen.problem ?? describeDownload(screen) ?? describeAssigned(screen);
+  const playing = usePlaying(screen.id, batch);
+  const content = (screen.up_to_date && playing?.content_name) || describeAssigned(screen);
+  const state = screen.problem ?? describeDownload(screen) ?? content;
   return (
     <StatusCard
       name={screen.name}
-      detail={withLocation ? `${state} · ${screen.location_name}` : state}
+      detail={withLocation ? `${screen.location_name} · ${state}` : state}
+      picture={
+        batch && (
+          <View style={styles.picture}>
+            <ScreenPicture
+              screen={screen}
+              playing={playing}
+              size={screen.orientation === 'portrait' ? 48 : PICTURE}
+            />
+          </View>
+        )
+      }
       status={screen.status}
       since={screen.status_since}
       selected={selected}
@@ -32,3 +53,5 @@ export const ScreenCard = memo(function ScreenCard({
     />
   );
 });
+
+const styles = StyleSheet.create({ picture: { width: PICTURE, alignItems: 'center' } });

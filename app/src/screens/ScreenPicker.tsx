@@ -1,24 +1,17 @@
 // Choosing a screen by its name or its location's, or several.
 import { screenRoutes } from '@signage/core/screens/api';
 import type { Screen } from '@signage/core/screens/screen';
-import type { ReactElement, ReactNode } from 'react';
-import { PickerSheet } from '../components/overlays/PickerSheet';
+import type { ReactElement } from 'react';
+import { PickerSheet, type PickerProps } from '../components/overlays/PickerSheet';
 import { useApiList } from '../services/api/hooks';
 import { t } from '../services/i18n';
 import { useSearch } from '../services/useSearch';
 import { STATUS_LOOK } from './status';
 
-type Props = {
-  title?: string;
-  selectedIds?: readonly string[];
-  multiple?: boolean;
-  header?: ReactElement;
-  footer?: ReactNode;
-  onPick: (screen: Screen) => void;
-  onClose: () => void;
-};
-
-export function ScreenPicker({ title = t('screens.choose'), ...sheet }: Props): ReactElement {
+export function ScreenPicker({
+  title = t('screens.choose'),
+  ...sheet
+}: PickerProps<Screen>): ReactElement {
   const { q, ...search } = useSearch();
   const list = useApiList(screenRoutes.list, { query: { q } });
   return (

@@ -44,13 +44,29 @@ export function formatDate(date: string): string {
   return DateTime.fromISO(date).toLocaleString(DateTime.DATE_MED);
 }
 
+/** Whether the phone's language writes times with AM and PM. */
+export function usesAmPm(): boolean {
+  return !DateTime.fromObject({ hour: 13 }, { numberingSystem: 'latn' })
+    .toLocaleString(DateTime.TIME_SIMPLE)
+    .includes('13');
+}
+
+/** A time of day (HH:MM) on the phone's kind of clock: "18:30" or "6:30 PM". */
+export function formatTime(time: string, { short = false } = {}): string {
+  if (!usesAmPm()) return time;
+  return DateTime.fromISO(time, { zone: 'utc', locale: 'en-US' }).toFormat(
+    short && time.endsWith(':00') ? 'h\u00a0a' : 'h:mm\u00a0a',
+  );
+}
+
 /** The time in a zone, with the date unless it is today, and the zone if the phone's differs. */
 export function formatMoment(at: Instant, zone = phoneZone()): string {
   // A phone's zones are as old as its system.
   const known = IANAZone.create(zone).isValid ? zone : (FORMER_NAMES[zone] ?? 'UTC');
   const time = DateTime.fromMillis(toMs(at), { zone: known });
   return time.toLocaleString({
-    ...DateTime.TIME_SIMPLE,
+    hour: usesAmPm() ? 'numeric' : '2-digit',
+    minute: '2-digit',
     ...(!time.hasSame(DateTime.now().setZone(known), 'day') && { month: 'short', day: 'numeric' }),
     ...(time.offset !== time.toLocal().offset && { timeZoneName: 'short' }),
   });

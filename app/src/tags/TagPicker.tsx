@@ -1,25 +1,13 @@
 // Choosing a tag by name, or several. Editors can also make one here.
 import { tagInput, tagRoutes, type Tag } from '@signage/core/tags/api';
-import type { ReactElement, ReactNode } from 'react';
-import { EditRow } from '../components/EditControls';
-import { Row } from '../components/lists/Row';
-import { PickerSheet } from '../components/overlays/PickerSheet';
+import type { ReactElement } from 'react';
+import { PickerSheet, type PickerProps } from '../components/overlays/PickerSheet';
 import { save, useApiList } from '../services/api/hooks';
 import { promptName } from '../services/feedback/dialogs';
 import { t } from '../services/i18n';
 import { useSearch } from '../services/useSearch';
 
-type Props = {
-  title?: string;
-  selectedIds?: readonly string[];
-  multiple?: boolean;
-  canCreate?: boolean;
-  footer?: ReactNode;
-  onPick: (tag: Tag) => void;
-  /** Adds an "Any tag" row, for a filter. */
-  onPickAll?: () => void;
-  onClose: () => void;
-};
+type Props = PickerProps<Tag> & { canCreate?: boolean };
 
 export function promptNewTag(initial: string, onCreated?: (tag: Tag) => void): Promise<boolean> {
   return promptName({
@@ -34,14 +22,10 @@ export function promptNewTag(initial: string, onCreated?: (tag: Tag) => void): P
   });
 }
 
-export function TagPicker({
-  title = t('tags.choose'),
-  canCreate,
-  onPickAll,
-  ...sheet
-}: Props): ReactElement {
+export function TagPicker({ title = t('tags.choose'), canCreate, ...sheet }: Props): ReactElement {
   const { q, ...search } = useSearch();
   const list = useApiList(tagRoutes.list, { query: { q } });
+  const create = (): unknown => promptNewTag(search.search, sheet.onPick);
   return (
     <PickerSheet
       {...sheet}
@@ -54,26 +38,8 @@ export function TagPicker({
         value: t('screens.count', { count: tag.screen_count }),
       })}
       empty={{ icon: 'tag-outline', title: t('tags.empty'), hint: t('tags.emptyHint') }}
-      header={
-        <>
-          {onPickAll && (
-            <Row
-              icon="tag-multiple-outline"
-              title={t('tags.any')}
-              mark="radio"
-              checked={!sheet.selectedIds?.length}
-              onPress={onPickAll}
-            />
-          )}
-          {canCreate && (
-            <EditRow
-              icon="plus"
-              title={t('tags.new')}
-              onPress={() => promptNewTag(search.search, sheet.onPick)}
-            />
-          )}
-        </>
-      }
+      all={{ icon: 'tag-multiple-outline', title: t('tags.any') }}
+      create={canCreate ? { title: t('tags.new'), onPress: create } : undefined}
     />
   );
 }

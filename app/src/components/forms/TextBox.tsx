@@ -3,7 +3,7 @@ import { useState, type ReactElement, type Ref } from 'react';
 import { StyleSheet, View, type TextInput as NativeInput } from 'react-native';
 import { TextInput, type TextInputProps } from 'react-native-paper';
 import { t } from '../../services/i18n';
-import { radius, space } from '../../theme';
+import { radius, space, useTheme } from '../../theme';
 import { FieldNote } from './FieldNote';
 
 export type TextBoxProps = Omit<TextInputProps, 'label' | 'error' | 'ref' | 'mode'> & {
@@ -19,8 +19,10 @@ export function TextBox({
   error,
   inputRef,
   secureTextEntry,
+  style,
   ...input
 }: TextBoxProps): ReactElement {
+  const { fontSize } = useTheme().fonts.bodyLarge;
   const [revealed, setRevealed] = useState(false);
   const reveal = secureTextEntry && (
     <TextInput.Icon
@@ -42,6 +44,7 @@ export function TextBox({
         secureTextEntry={secureTextEntry && !revealed}
         right={reveal}
         outlineStyle={styles.outline}
+        style={[{ fontSize }, style]}
         {...input}
       />
       <FieldNote hint={hint} error={error} />

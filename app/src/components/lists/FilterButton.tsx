@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { Text, TouchableRipple } from 'react-native-paper';
 import { formatCount } from '../../services/format';
+import { useTextScale } from '../../services/useTextScale';
 import { radius, space, TOUCH, useTheme } from '../../theme';
 import { Icon } from '../Icon';
 
@@ -29,6 +30,7 @@ export function FilterButton({
 }: Props): ReactElement {
   const { colors } = useTheme();
   const color = active ? colors.onSecondaryContainer : colors.onSurface;
+  const maxWidth = 180 * useTextScale();
   const figures = [count, total]
     .filter((figure) => figure !== undefined)
     .map(formatCount)
@@ -48,7 +50,7 @@ export function FilterButton({
       ]}>
       <>
         {icon && <Icon name={icon} size={18} color={color} />}
-        <Text variant="labelLarge" numberOfLines={1} style={[styles.label, { color }]}>
+        <Text variant="labelLarge" numberOfLines={1} style={{ color, maxWidth }}>
           {label}
         </Text>
         {figures !== '' && (
@@ -85,7 +87,6 @@ const styles = StyleSheet.create({
     borderRadius: radius.md,
     borderWidth: 1,
   },
-  label: { maxWidth: 180 },
   // It runs to the edges of a padded toolbar, so that a cut-off button shows there is more.
   bar: { flexGrow: 0, flexShrink: 0, marginHorizontal: -space.lg },
   buttons: { gap: space.sm, paddingHorizontal: space.lg },

@@ -50,6 +50,7 @@ export function PagedList<T extends { id: string }>({
 
   return (
     <FlashList
+      tabIndex={0}
       data={items}
       keyExtractor={(item) => item.id}
       onEndReached={() => setEndReachedAt(items?.length)}

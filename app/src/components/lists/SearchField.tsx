@@ -36,6 +36,7 @@ export function SearchField({
             color: colors.onSurface,
             outlineColor: colors.primary,
             fontFamily: fonts.bodyLarge.fontFamily,
+            fontSize: fonts.bodyLarge.fontSize,
           },
         ]}
       />
@@ -55,6 +56,6 @@ export function SearchField({
 const styles = StyleSheet.create({
   field: { borderRadius: TOUCH / 2, justifyContent: 'center' },
   icon: { position: 'absolute', left: space.md, pointerEvents: 'none' },
-  input: { minHeight: TOUCH, paddingHorizontal: TOUCH, borderRadius: TOUCH / 2, fontSize: 16 },
+  input: { minHeight: TOUCH, paddingHorizontal: TOUCH, borderRadius: TOUCH / 2 },
   clear: { position: 'absolute', right: 0 },
 });

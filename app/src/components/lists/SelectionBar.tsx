@@ -7,6 +7,7 @@ import { t } from '../../services/i18n';
 import { useEditGuard } from '../../services/useEditGuard';
 import { radius, space, useTheme } from '../../theme';
 import { Button } from '../Button';
+import { CappedText } from '../CappedText';
 import { Icon } from '../Icon';
 import { IconAction } from '../IconAction';
 
@@ -45,12 +46,12 @@ export function SelectionBar({ count, onClear, extend, actions }: Props): ReactE
             style={styles.action}>
             <>
               <Icon name={icon} color={color} />
-              <Text
+              <CappedText
                 variant="labelMedium"
                 maxFontSizeMultiplier={1.3}
                 style={[styles.label, { color }]}>
                 {label}
-              </Text>
+              </CappedText>
             </>
           </TouchableRipple>
         ))}

@@ -24,7 +24,10 @@ export function DialogFrame({
 }: Props): ReactElement {
   return (
     <Overlay inline label={title} place="centre" onClose={onCancel}>
-      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
+      <ScrollView
+        tabIndex={0}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.body}>
         <Text role="heading" aria-level={2} variant="titleLarge">
           {title}
         </Text>

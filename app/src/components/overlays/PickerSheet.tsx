@@ -3,13 +3,28 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { ApiList } from '../../services/api/hooks';
 import { space } from '../../theme';
+import { EditRow } from '../EditControls';
 import { noMatches, type EmptyStateProps } from '../EmptyState';
 import { PagedList } from '../lists/PagedList';
 import { Row, type RowProps } from '../lists/Row';
 import { SearchField } from '../lists/SearchField';
 import { Sheet } from './Sheet';
 
-type Props<T> = {
+/** What a picker of one kind of thing is given. It is open for as long as it is rendered. */
+export type PickerProps<T> = {
+  title?: string;
+  selectedIds?: readonly string[];
+  multiple?: boolean;
+  onPick: (item: T) => void;
+  /** Adds a row such as "All locations", for a filter. */
+  onPickAll?: () => void;
+  onClose: () => void;
+  /** Rows before the choices. */
+  header?: ReactElement;
+  footer?: ReactNode;
+};
+
+type Props<T> = PickerProps<T> & {
   title: string;
   /** From `useApiList`, or `localList` for choices that the app already holds. */
   list: ApiList<T>;
@@ -18,16 +33,13 @@ type Props<T> = {
   describe: (
     item: T,
   ) => Pick<RowProps, 'title' | 'description' | 'icon' | 'left' | 'value' | 'disabled'>;
-  selectedIds?: readonly string[];
-  multiple?: boolean;
-  onPick: (item: T) => void;
-  onClose: () => void;
   empty: EmptyStateProps;
   /** Under the search field, such as filters. */
   toolbar?: ReactNode;
-  /** Rows before the choices, such as "All locations" or "New location". */
-  header?: ReactElement;
-  footer?: ReactNode;
+  /** The row for `onPickAll`. */
+  all?: Pick<RowProps, 'title' | 'icon'>;
+  /** A row that makes a new choice. Only editors see it. */
+  create?: { title: string; onPress: () => unknown };
 };
 
 export function localList<T>(items: T[]): ApiList<T> {
@@ -45,7 +57,16 @@ export function localList<T>(items: T[]): ApiList<T> {
 }
 
 export function PickerSheet<T extends { id: string }>(props: Props<T>): ReactElement {
-  const { search, selectedIds, describe, onPick } = props;
+  const { search, selectedIds, describe, onPick, onPickAll, all, create } = props;
+  const header = (
+    <>
+      {all && onPickAll && (
+        <Row {...all} mark="radio" checked={!selectedIds?.length} onPress={onPickAll} />
+      )}
+      {create && <EditRow icon="plus" {...create} />}
+      {props.header}
+    </>
+  );
   return (
     <Sheet tall title={props.title} onClose={props.onClose} footer={props.footer}>
       <View style={styles.toolbar}>
@@ -55,7 +76,7 @@ export function PickerSheet<T extends { id: string }>(props: Props<T>): ReactEle
       <PagedList
         list={props.list}
         empty={search ? noMatches() : props.empty}
-        ListHeaderComponent={props.header}
+        ListHeaderComponent={header}
         renderItem={({ item }) => (
           <Row
             {...describe(item)}

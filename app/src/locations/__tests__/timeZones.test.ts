@@ -15,6 +15,10 @@ test('the phone’s own zone comes first, even under an old name', () => {
   expect(found('', 'Asia/Calcutta')[0]).toBe('Asia/Calcutta');
 });
 
+test('its neighbours come next', () => {
+  expect(found('').slice(1, 4)).toEqual(['Europe/Dublin', 'Europe/Guernsey', 'Europe/Isle_of_Man']);
+});
+
 test('the server accepts every zone on offer', () => {
   expect(found('').length).toBeGreaterThan(300);
   expect(found('').filter((zone) => !timeZone.safeParse(zone).success)).toEqual([]);

@@ -1,7 +1,7 @@
 // A ring on a tile that can be selected. It shows the tile's place, which is its order in a playlist.
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Text } from 'react-native-paper';
+import { CappedText } from '../../components/CappedText';
 import { space, useTheme } from '../../theme';
 
 type Props = { place: number };
@@ -17,9 +17,12 @@ export function SelectionMark({ place }: Props): ReactElement {
           : { backgroundColor: colors.surface, borderColor: colors.outline },
       ]}>
       {place > 0 && (
-        <Text variant="labelMedium" maxFontSizeMultiplier={1.2} style={{ color: colors.onPrimary }}>
+        <CappedText
+          variant="labelMedium"
+          maxFontSizeMultiplier={1.2}
+          style={{ color: colors.onPrimary }}>
           {place}
-        </Text>
+        </CappedText>
       )}
     </View>
   );

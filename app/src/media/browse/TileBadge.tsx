@@ -1,7 +1,7 @@
 // A short fact over a thumbnail, legible on any picture.
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Text } from 'react-native-paper';
+import { CappedText } from '../../components/CappedText';
 import { Icon } from '../../components/Icon';
 import { space, useTheme } from '../../theme';
 
@@ -13,13 +13,13 @@ export function TileBadge({ label, icon, alarming }: Props): ReactElement {
   return (
     <View style={[styles.badge, { backgroundColor: alarming ? colors.error : stage.scrim }]}>
       {icon && <Icon name={icon} size={14} color={color} />}
-      <Text
+      <CappedText
         variant="labelSmall"
         numberOfLines={1}
         maxFontSizeMultiplier={1.3}
         style={[styles.label, { color }]}>
         {label}
-      </Text>
+      </CappedText>
     </View>
   );
 }

@@ -2,6 +2,7 @@
 import type { ContentCard } from '@signage/core/content/api';
 import { memo, type ReactElement } from 'react';
 import { Pressable, StyleSheet, Text, View } from 'react-native';
+import { CappedText } from '../../components/CappedText';
 import { Icon } from '../../components/Icon';
 import { RowMark } from '../../components/lists/RowMark';
 import { CardThumbnail } from '../../content/CardThumbnail';
@@ -62,22 +63,26 @@ export const ItemRow = memo(function ItemRow(props: Props): ReactElement {
       {selecting ? (
         <RowMark mark="checkbox" checked={checked} />
       ) : (
-        <Text {...text} style={[fonts.labelMedium, styles.position, quiet]}>
+        <CappedText {...text} variant="labelMedium" style={[styles.position, quiet]}>
           {index + 1}
-        </Text>
+        </CappedText>
       )}
       <CardThumbnail card={card} />
       <View style={styles.words}>
-        <Text {...text} style={[fonts.bodyLarge, styles.tight, { color: colors.onSurface }]}>
+        <CappedText
+          {...text}
+          variant="bodyLarge"
+          style={[styles.tight, { color: colors.onSurface }]}>
           {name}
-        </Text>
+        </CappedText>
         <View style={styles.note}>
           {props.clashing && <Icon name="screen-rotation" size={14} color={tones.warning.main} />}
-          <Text
+          <CappedText
             {...text}
-            style={[fonts.bodySmall, styles.tight, fault ? { color: colors.error } : noteColour]}>
+            variant="bodySmall"
+            style={[styles.tight, fault ? { color: colors.error } : noteColour]}>
             {note}
-          </Text>
+          </CappedText>
         </View>
       </View>
     </>

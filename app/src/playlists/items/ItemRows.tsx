@@ -11,9 +11,10 @@ import {
   type Ref,
   type SetStateAction,
 } from 'react';
-import { Platform, StyleSheet, useWindowDimensions } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import DraggableFlatList, { type RenderItem } from 'react-native-draggable-flatlist';
 import type { FlatList } from 'react-native-gesture-handler';
+import { useTextScale } from '../../services/useTextScale';
 import type { DraftItem } from '../draft/design';
 import { moveItems, setItems } from '../draft/edits';
 import { clashes, shapesIn } from '../draft/orientation';
@@ -49,7 +50,7 @@ export function ItemRows(props: Props): ReactElement {
   const { ref, editor, editable, selected, onSelect, onOpen } = props;
   const { design, cards, settled, edit, saved } = editor;
   const { items } = design;
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useTextScale();
   const height = Math.round(ROW_HEIGHT * Math.min(Math.max(fontScale, 1), MAX_FONT_SCALE));
 
   const list = useRef<FlatList<DraftItem>>(null);

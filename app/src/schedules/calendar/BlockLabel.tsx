@@ -2,6 +2,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
+import { CappedText } from '../../components/CappedText';
 import { space } from '../../theme';
 import { isGap, type Block } from './days';
 import { detailOf, nameOf } from './labels';
@@ -31,15 +32,15 @@ export function BlockLabel({ block, top, height, color, narrow }: Props): ReactE
   }
   return (
     <View style={[styles.wide, place, lines < 3 && styles.inLine]}>
-      <Text
+      <CappedText
         {...ONE_LINE}
         variant="labelLarge"
         style={[styles.name, { color, fontWeight: isGap(block) ? '400' : '600' }]}>
         {nameOf(block)}
-      </Text>
-      <Text {...ONE_LINE} variant="bodySmall" style={[lines < 3 && styles.rest, { color }]}>
+      </CappedText>
+      <CappedText {...ONE_LINE} variant="bodySmall" style={[lines < 3 && styles.rest, { color }]}>
         {detailOf(block)}
-      </Text>
+      </CappedText>
     </View>
   );
 }

@@ -35,7 +35,11 @@ export function CalendarSection({ place, ...view }: Props): ReactElement {
       icon="calendar-clock"
       title={t('schedules.scope.none')}
       hint={t('schedules.scope.noneHint')}
-      action={{ label: t('schedules.scope.noneAction'), onPress: () => nav.push('Locations') }}
+      action={{
+        label: t('screens.pair.title'),
+        onPress: () => nav.push('PairScreen'),
+        edits: true,
+      }}
     />
   );
 }

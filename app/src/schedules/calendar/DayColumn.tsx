@@ -3,6 +3,7 @@ import { DAY_MINUTES, minuteOf } from '@signage/core/schedules/calendar';
 import type { WallTime } from '@signage/core/schedules/wallClock';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { formatTime } from '../../services/format';
 import { t } from '../../services/i18n';
 import { useTheme } from '../../theme';
 import { BlockView } from './BlockView';
@@ -41,7 +42,7 @@ export function DayColumn({ day, now, ...shared }: Props): ReactElement {
         <View
           accessible
           role="img"
-          aria-label={t('schedules.calendar.now', { time: now.time })}
+          aria-label={t('schedules.calendar.now', { time: formatTime(now.time) })}
           style={[
             styles.now,
             { top: heightOf(minuteOf(now.time)), backgroundColor: colors.error },

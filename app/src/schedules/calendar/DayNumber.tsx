@@ -1,7 +1,7 @@
 // A date's number, circled if it is today.
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { Text } from 'react-native-paper';
+import { CappedText } from '../../components/CappedText';
 import { useTheme } from '../../theme';
 
 type Props = { date: string; today: string; muted?: boolean };
@@ -9,7 +9,7 @@ type Props = { date: string; today: string; muted?: boolean };
 export function DayNumber({ date, today, muted }: Props): ReactElement {
   const { colors } = useTheme();
   return (
-    <Text
+    <CappedText
       variant="labelLarge"
       maxFontSizeMultiplier={1.2}
       style={[
@@ -18,7 +18,7 @@ export function DayNumber({ date, today, muted }: Props): ReactElement {
         date === today && { backgroundColor: colors.primary, color: colors.onPrimary },
       ]}>
       {Number(date.slice(8))}
-    </Text>
+    </CappedText>
   );
 }
 

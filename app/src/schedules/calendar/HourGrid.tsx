@@ -2,7 +2,8 @@
 import { timeOf } from '@signage/core/schedules/calendar';
 import { useRef, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { Text } from 'react-native-paper';
+import { CappedText } from '../../components/CappedText';
+import { formatTime } from '../../services/format';
 import { space, useTheme } from '../../theme';
 import { heightOf, RULER_WIDTH } from './grid';
 
@@ -33,12 +34,12 @@ export function HourGrid({ openAt, children }: Props): ReactElement {
       <View>
         {HOURS.map((minute) => (
           <View key={minute} aria-hidden style={[styles.hour, { top: heightOf(minute) - 8 }]}>
-            <Text
+            <CappedText
               variant="labelSmall"
               maxFontSizeMultiplier={1.2}
               style={[styles.time, { color: colors.onSurfaceVariant }]}>
-              {timeOf(minute)}
-            </Text>
+              {formatTime(timeOf(minute), { short: true })}
+            </CappedText>
             <View style={[styles.line, { backgroundColor: colors.surfaceVariant }]} />
           </View>
         ))}

@@ -2,13 +2,12 @@
 import { EVERY_DAY } from '@signage/core/schedules/rule';
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { Hint } from '../../components/Hint';
 import { space } from '../../theme';
-import { weekdayName } from '../words';
 import { NO_DAY, type CalendarDay } from './days';
 import { MonthCell } from './MonthCell';
 import { datesOf } from './spans';
 import type { TintOf } from './tints';
+import { WeekdayLabel } from './WeekdayLabel';
 
 type Props = {
   /** Any in the month. */
@@ -29,9 +28,7 @@ export function MonthGrid({ date: shown, days, onOpenDay, ...shared }: Props): R
       <View aria-hidden style={styles.week}>
         {EVERY_DAY.map((weekday) => (
           <View key={weekday} style={styles.heading}>
-            <Hint small lines={1}>
-              {weekdayName(weekday, 'short')}
-            </Hint>
+            <WeekdayLabel weekday={weekday} />
           </View>
         ))}
       </View>

@@ -1,7 +1,7 @@
 // Marks rules that are active but do not play, beside the block that plays instead.
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { Text } from 'react-native-paper';
+import { CappedText } from '../../components/CappedText';
 import { Icon } from '../../components/Icon';
 import { space, useTheme } from '../../theme';
 import type { Shadow } from './days';
@@ -32,13 +32,13 @@ export function ShadowView({ shadow, narrow, onShadow }: Props): ReactElement {
       {!narrow && frame.height >= 20 && (
         <>
           <Icon name={empty ? SHADOW_ICONS.empty : SHADOW_ICONS.hidden} size={14} color={main} />
-          <Text
+          <CappedText
             variant="labelSmall"
             numberOfLines={Math.floor(frame.height / 18)}
             maxFontSizeMultiplier={1.3}
             style={[styles.label, { color: main }]}>
             {shadowLabel(shadow)}
-          </Text>
+          </CappedText>
         </>
       )}
     </Spot>

@@ -1,12 +1,13 @@
 // The dates above a week's columns. Each opens its day.
+import { dayOf, weekdayOf } from '@signage/core/schedules/calendar';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
-import { Hint } from '../../components/Hint';
 import { radius, space, TOUCH } from '../../theme';
-import { sayDate, writeDate } from '../words';
+import { sayDate } from '../words';
 import { DayNumber } from './DayNumber';
 import { RULER_WIDTH } from './grid';
+import { WeekdayLabel } from './WeekdayLabel';
 
 type Props = { dates: string[]; today: string; onOpenDay: (date: string) => void };
 
@@ -22,9 +23,7 @@ export function WeekHeader({ dates, today, onOpenDay }: Props): ReactElement {
           onPress={() => onOpenDay(date)}
           style={styles.date}>
           <>
-            <Hint small lines={1}>
-              {writeDate(date, 'ccc')}
-            </Hint>
+            <WeekdayLabel weekday={weekdayOf(dayOf(date))} />
             <DayNumber date={date} today={today} />
           </>
         </TouchableRipple>

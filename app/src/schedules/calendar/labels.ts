@@ -1,10 +1,14 @@
 // What the calendar's blocks are called, on the page and to a screen reader.
-import { timeOf } from '@signage/core/schedules/calendar';
+import { DAY_MINUTES, timeOf } from '@signage/core/schedules/calendar';
 import { DRAFT_ID } from '@signage/core/schedules/rule';
+import { formatTime } from '../../services/format';
 import { t } from '../../services/i18n';
 import type { Block, Minutes, Shadow } from './days';
 
-export const hoursOf = ({ start, end }: Minutes): string => `${timeOf(start)}–${timeOf(end)}`;
+export const hoursOf = ({ start, end }: Minutes): string =>
+  end - start === DAY_MINUTES
+    ? t('schedules.rule.daypart.allDay')
+    : `${formatTime(timeOf(start))}–${formatTime(timeOf(end))}`;
 
 export function nameOf({ segment, name }: Block): string {
   if (name === null) return t('schedules.idle');

@@ -3,6 +3,7 @@ import { DAY_MINUTES, minuteOf, timeOf } from '@signage/core/schedules/calendar'
 import { useState, type ComponentProps, type ReactElement } from 'react';
 import { TimePickerModal } from 'react-native-paper-dates';
 import { ChoiceField } from '../../components/forms/ChoiceField';
+import { formatTime, usesAmPm } from '../../services/format';
 import { t } from '../../services/i18n';
 import { PICKER_LOCALE } from './pickerLocale';
 
@@ -18,11 +19,16 @@ export function TimeField({ value, onChange, ends, ...field }: Props): ReactElem
   const shown = minuteOf(value) % DAY_MINUTES;
   return (
     <>
-      <ChoiceField icon="clock-outline" {...field} value={value} onPress={() => setOpen(true)} />
+      <ChoiceField
+        icon="clock-outline"
+        {...field}
+        value={formatTime(value)}
+        onPress={() => setOpen(true)}
+      />
       {open && (
         <TimePickerModal
           visible
-          use24HourClock
+          use24HourClock={!usesAmPm()}
           locale={PICKER_LOCALE}
           label={field.label}
           cancelLabel={t('common.action.cancel')}

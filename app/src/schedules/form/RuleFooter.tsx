@@ -2,8 +2,8 @@
 import type { ConflictReport } from '@signage/core/schedules/answers';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Text } from 'react-native-paper';
 import { Button } from '../../components/Button';
+import { CappedText } from '../../components/CappedText';
 import { EditButton } from '../../components/EditControls';
 import { FormError } from '../../components/forms/FormError';
 import { Pill } from '../../components/Pill';
@@ -34,9 +34,9 @@ export function RuleFooter({
         <FormError message={problem} />
       ) : (
         <View aria-live="polite" style={styles.summary}>
-          <Text variant="titleSmall" maxFontSizeMultiplier={1.3}>
+          <CappedText variant="titleSmall" maxFontSizeMultiplier={1.3}>
             {sentence}
-          </Text>
+          </CappedText>
           {report && <Pill {...verdictOf(report)} />}
         </View>
       )}

@@ -27,8 +27,8 @@ export function TargetField({
   const { target_type: type, target_id } = values;
   // The type changes only once something is picked, so closing a picker loses nothing.
   const [picking, setPicking] = useState<TargetType>();
-  const selectedIds = target_id ? [target_id] : [];
   const picker = {
+    selectedIds: target_id ? [target_id] : [],
     onClose: () => setPicking(undefined),
     onPick: (picked: { id: string; name: string; time_zone?: string }) => {
       onChange({ target_type: picking, target_id: picked.id });
@@ -63,9 +63,9 @@ export function TargetField({
           onPress={() => setPicking(type)}
         />
       )}
-      {picking === 'screen' && <ScreenPicker selectedIds={selectedIds} {...picker} />}
-      {picking === 'location' && <LocationPicker selectedId={target_id} {...picker} />}
-      {picking === 'tag' && <TagPicker selectedIds={selectedIds} {...picker} />}
+      {picking === 'screen' && <ScreenPicker {...picker} />}
+      {picking === 'location' && <LocationPicker {...picker} />}
+      {picking === 'tag' && <TagPicker {...picker} />}
     </FieldGroup>
   );
 }

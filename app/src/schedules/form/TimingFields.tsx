@@ -73,6 +73,14 @@ export function TimingFields({ values, errors, disabled, onChange }: RuleFieldPr
             {...bind('end_date')}
           />
         </FieldPair>
+        {values.end_date === null && !disabled && (
+          <Button
+            mode="text"
+            icon="calendar-today"
+            label={t('schedules.rule.oneDay')}
+            onPress={() => onChange({ end_date: values.start_date })}
+          />
+        )}
         {values.end_date !== null && !disabled && (
           <Button
             mode="text"

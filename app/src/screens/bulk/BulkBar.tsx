@@ -11,8 +11,8 @@ import { confirm, showActions } from '../../services/feedback/dialogs';
 import { toast } from '../../services/feedback/toast';
 import { t } from '../../services/i18n';
 import { TagPicker } from '../../tags/TagPicker';
+import type { Assignment } from '../AssignmentProgress';
 import { AssignSheet } from '../AssignSheet';
-import { labelAssignment } from '../labelAssignment';
 import { COMMAND_ICONS } from '../status';
 import { idsMatching } from './useSelection';
 
@@ -20,7 +20,7 @@ type Props = {
   selection: ScreenSelection;
   count: number;
   extend?: { label: string; onPress: () => void };
-  onAssigned: (label: string) => void;
+  onAssigned: (assignment: Assignment) => void;
   onDone: () => void;
 };
 
@@ -56,7 +56,7 @@ export function BulkBar({ selection, count, extend, onAssigned, onDone }: Props)
       if (!(await agrees(verb, change.set, name))) return;
       const changed = await save(screenRoutes.bulk, { body: { ...selection, ...change } });
       onDone();
-      if (verb === 'assign') onAssigned(await labelAssignment(selection, change.set ?? {}, name));
+      if (verb === 'assign') onAssigned({ screens: selection, changes: change.set ?? {}, name });
       else toast.success(t(`screens.bulk.${verb}.done`, { count: changed.count, name }));
     } catch (error) {
       toast.error(error);

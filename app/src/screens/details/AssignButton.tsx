@@ -5,26 +5,25 @@ import { useState, type ReactElement } from 'react';
 import { EditButton } from '../../components/EditControls';
 import { toast } from '../../services/feedback/toast';
 import { t } from '../../services/i18n';
+import { AssignmentProgress, type Assignment } from '../AssignmentProgress';
 import { AssignSheet } from '../AssignSheet';
-import { DeliveryProgress } from '../DeliveryProgress';
-import { labelAssignment } from '../labelAssignment';
 import { changeScreen } from './useScreen';
 
 type Props = { screen: Screen };
 
 export function AssignButton({ screen }: Props): ReactElement {
   const [picking, setPicking] = useState(false);
-  const [sent, setSent] = useState<string>();
-  const of = { screen_ids: [screen.id] };
+  const [sent, setSent] = useState<Assignment>();
   const assign = (changes: ScreenChanges, name: string): void => {
     setSent(undefined);
-    changeScreen(screen.id, changes)
-      .then(() => labelAssignment(of, changes, name))
-      .then(setSent, toast.error);
+    changeScreen(screen.id, changes).then(
+      () => setSent({ screens: { screen_ids: [screen.id] }, changes, name }),
+      toast.error,
+    );
   };
   return (
     <>
-      {sent && <DeliveryProgress of={of} label={sent} onDismiss={() => setSent(undefined)} />}
+      {sent && <AssignmentProgress {...sent} onDismiss={() => setSent(undefined)} />}
       <EditButton
         icon="playlist-play"
         label={t('screens.assign.title')}

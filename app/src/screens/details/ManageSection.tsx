@@ -133,7 +133,7 @@ export function ManageSection({ screen }: Props): ReactElement {
         <LocationPicker
           canCreate
           title={t('screens.manage.move')}
-          selectedId={screen.location_id}
+          selectedIds={[screen.location_id]}
           onClose={close}
           onPick={(location) => move(location).catch(toast.error)}
         />

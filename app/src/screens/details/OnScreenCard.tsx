@@ -1,79 +1,65 @@
-// What the player last said was on show, with its picture.
-import type { Playing, ScreenDetail } from '@signage/core/screens/screen';
-import { Image } from 'expo-image';
+// What the player last said was on show, with its picture. A tap opens the assigned content.
+import type { ScreenDetail } from '@signage/core/screens/screen';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { Hint } from '../../components/Hint';
 import { Icon } from '../../components/Icon';
+import { TintedCard } from '../../components/TintedCard';
+import { ContentPreview } from '../../content/ContentPreview';
+import { useNav } from '../../navigation/useNav';
+import { useOnline } from '../../services/connection';
 import { t } from '../../services/i18n';
-import { serverUrl } from '../../services/server';
-import { radius, space, useTheme } from '../../theme';
+import { useTextScale } from '../../services/useTextScale';
+import { space } from '../../theme';
+import { ScreenPicture } from '../ScreenPicture';
 import { describeAssigned } from '../status';
-
-const ICONS: Record<Playing['kind'], string> = {
-  image: 'image-outline',
-  video: 'movie-outline',
-  document: 'file-document-outline',
-  app: 'puzzle-outline',
-  layout: 'view-quilt-outline',
-};
 
 type Props = { screen: ScreenDetail };
 
 export function OnScreenCard({ screen }: Props): ReactElement {
-  const { stage, colors } = useTheme();
-  const { playing, status } = screen;
-  const portrait = screen.orientation === 'portrait';
+  const nav = useNav();
+  const online = useOnline();
+  const textScale = useTextScale();
+  const { playing, status, assigned_id: id } = screen;
+  const editor = screen.assigned_type === 'layout' ? 'LayoutDesigner' : 'PlaylistEditor';
   return (
-    <View style={styles.card}>
-      <View
-        aria-hidden
-        style={[
-          styles.frame,
-          portrait && styles.portrait,
-          { backgroundColor: stage.background, borderColor: colors.outline },
-        ]}>
-        {playing?.thumbnail_url ? (
-          <Image
-            source={serverUrl(playing.thumbnail_url)}
-            alt=""
-            contentFit="contain"
-            style={StyleSheet.absoluteFill}
-          />
-        ) : (
-          <Icon name={playing ? ICONS[playing.kind] : 'sleep'} color={stage.text} />
+    <TintedCard onPress={id ? () => nav.push(editor, { id }) : undefined} style={styles.card}>
+      <ScreenPicture screen={screen} playing={playing} size={128}>
+        {online && (playing?.kind === 'layout' || playing?.kind === 'app') && (
+          <View style={StyleSheet.absoluteFill}>
+            <ContentPreview
+              bare
+              source={{ saved: { type: playing.kind, id: playing.id } }}
+              orientation={screen.orientation ?? 'landscape'}
+              timeZone={screen.time_zone}
+            />
+          </View>
         )}
+      </ScreenPicture>
+      <View style={[styles.about, { flexBasis: 110 * textScale }]}>
+        <View style={styles.words}>
+          <Hint small>
+            {t(status === 'offline' ? 'screens.detail.lastPlaying' : 'screens.detail.playing')}
+          </Hint>
+          <Text variant="titleMedium" numberOfLines={2}>
+            {playing?.name ??
+              t(status === 'unpaired' ? 'screens.detail.notReported' : 'screens.detail.idle')}
+          </Text>
+          <Hint lines={2}>
+            {screen.assigned_name
+              ? t('screens.detail.assigned', { name: screen.assigned_name })
+              : describeAssigned(screen)}
+          </Hint>
+        </View>
+        {id && <Icon name="chevron-right" size={20} />}
       </View>
-      <View style={styles.words}>
-        <Hint small>
-          {t(status === 'offline' ? 'screens.detail.lastPlaying' : 'screens.detail.playing')}
-        </Hint>
-        <Text variant="titleMedium" numberOfLines={2}>
-          {playing?.name ??
-            t(status === 'unpaired' ? 'screens.detail.notReported' : 'screens.detail.idle')}
-        </Text>
-        <Hint lines={2}>
-          {screen.assigned_name
-            ? t('screens.detail.assigned', { name: screen.assigned_name })
-            : describeAssigned(screen)}
-        </Hint>
-      </View>
-    </View>
+    </TintedCard>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', gap: space.lg },
-  frame: {
-    width: 136,
-    height: 78,
-    borderRadius: radius.sm,
-    borderWidth: 1,
-    overflow: 'hidden',
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
-  portrait: { width: 68, height: 120 },
+  card: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.md },
+  about: { flexGrow: 1, flexShrink: 1, flexDirection: 'row', alignItems: 'center' },
   words: { flex: 1 },
 });

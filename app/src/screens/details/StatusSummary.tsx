@@ -12,6 +12,7 @@ import { TintedCard } from '../../components/TintedCard';
 import { useNav } from '../../navigation/useNav';
 import { formatMoment } from '../../services/format';
 import { t } from '../../services/i18n';
+import { useTextScale } from '../../services/useTextScale';
 import { space, useTheme } from '../../theme';
 import { describeDownload, downloadShare, useStatusLook } from '../status';
 
@@ -22,12 +23,13 @@ export function StatusSummary({ screen }: Props): ReactElement {
   const { tones } = useTheme();
   const { status, problem, connected, has_device: hasDevice } = screen;
   const { icon, tone, label } = useStatusLook(status);
+  const textScale = useTextScale();
   const share = status === 'offline' ? null : downloadShare(screen);
   return (
     <TintedCard tone={tone} style={styles.card}>
       <View style={styles.top}>
         <Icon name={icon} size={32} color={tones[tone].main} />
-        <View style={styles.words}>
+        <View style={[styles.words, { flexBasis: 90 * textScale }]}>
           <Text variant="titleMedium" style={{ color: tones[tone].main }}>
             {label}
           </Text>
@@ -49,10 +51,10 @@ export function StatusSummary({ screen }: Props): ReactElement {
       {hasDevice && (status === 'offline' || status === 'unpaired') && (
         <Hint>{t(`screens.detail.advice.${status}`)}</Hint>
       )}
-      {!hasDevice && (
+      {(!hasDevice || status === 'offline') && (
         <EditButton
           mode="outlined"
-          label={t('screens.manage.pairDevice')}
+          label={t(hasDevice ? 'screens.manage.replace' : 'screens.manage.pairDevice')}
           onPress={() => nav.navigate('ReplaceDevice', { id: screen.id })}
         />
       )}
@@ -75,5 +77,5 @@ const styles = StyleSheet.create({
     columnGap: space.md,
     rowGap: space.xs,
   },
-  words: { flexGrow: 1, flexShrink: 1, flexBasis: 90 },
+  words: { flexGrow: 1, flexShrink: 1 },
 });

@@ -39,7 +39,7 @@ export function ScreenFilters({
     <FilterBar>
       <FilterButton
         menu
-        label={t(status ? `screens.status.${status}` : 'screens.list.anyStatus')}
+        label={t(status ? `screens.status.${status}` : 'screens.list.all')}
         count={counts?.matching}
         total={counts?.matching === counts?.total ? undefined : counts?.total}
         active={Boolean(status)}

@@ -9,6 +9,7 @@ import type { ApiList } from '../../services/api/hooks';
 import { useEditGuard } from '../../services/useEditGuard';
 import { isChosen, type Selection } from '../bulk/useSelection';
 import { ScreenCard } from '../ScreenCard';
+import { batchesOf } from '../usePlaying';
 import { groupByLocation } from './groupByLocation';
 import { LocationHeading } from './LocationHeading';
 
@@ -25,6 +26,7 @@ export function ScreenGroups({ list, filter, counts, selection, empty }: Props):
   const { allowed } = useEditGuard();
   const { chosen, toggle, toggleLocation } = selection;
   const rows = useMemo(() => list.items && groupByLocation(list.items), [list.items]);
+  const batches = useMemo(() => batchesOf(list.items ?? []), [list.items]);
   const open = useCallback(({ id }: Screen) => nav.navigate('ScreenDetail', { id }), [nav]);
   return (
     <PagedList
@@ -38,6 +40,7 @@ export function ScreenGroups({ list, filter, counts, selection, empty }: Props):
           return (
             <ScreenCard
               screen={item}
+              batch={batches.get(item.id)}
               selected={chosen ? isChosen(chosen, item) : undefined}
               onPress={chosen ? toggle : open}
               onLongPress={allowed ? toggle : undefined}

@@ -1,5 +1,5 @@
 // Every screen, searched and filtered by the server, and changes to many at once.
-import { screenRoutes, type ScreenSelection } from '@signage/core/screens/api';
+import { screenRoutes } from '@signage/core/screens/api';
 import { useEffect, useMemo, useState, type ReactElement } from 'react';
 import { EditFab, EditIconAction } from '../../components/EditControls';
 import { IconAction } from '../../components/IconAction';
@@ -10,9 +10,9 @@ import type { ViewProps } from '../../navigation/views';
 import { useApiList, useApiQuery } from '../../services/api/hooks';
 import { t } from '../../services/i18n';
 import { useSearch } from '../../services/useSearch';
+import { AssignmentProgress, type Assignment } from '../AssignmentProgress';
 import { BulkBar } from '../bulk/BulkBar';
 import { toRequest, useSelection } from '../bulk/useSelection';
-import { DeliveryProgress } from '../DeliveryProgress';
 import { SCREEN_STATES } from '../LiveScreens';
 import { ScreenFilters } from './ScreenFilters';
 import { ScreenGroups } from './ScreenGroups';
@@ -42,7 +42,7 @@ export function ScreensView({ route }: ViewProps<'Screens'>): ReactElement {
   const selection = useSelection();
   const { chosen, forgetFilter } = selection;
   useEffect(forgetFilter, [forgetFilter, filter]);
-  const [sent, setSent] = useState<{ of: ScreenSelection; label: string }>();
+  const [sent, setSent] = useState<Assignment>();
 
   const matching = counts?.matching ?? 0;
   const chosenLocation = chosen?.filter?.location_id;
@@ -57,7 +57,8 @@ export function ScreensView({ route }: ViewProps<'Screens'>): ReactElement {
     onSearch('');
     nav.setParams(NO_FILTER);
   };
-  const empty = Object.values(filter).some(Boolean)
+  const filtered = Object.values(filter).some(Boolean);
+  const empty = filtered
     ? {
         icon: 'magnify',
         title: t('screens.list.noMatches'),
@@ -84,14 +85,14 @@ export function ScreensView({ route }: ViewProps<'Screens'>): ReactElement {
         </>
       }
       toolbar={
-        <>
+        (counts?.total !== 0 || filtered) && <>
           <SearchField value={search} onChange={onSearch} label={t('screens.list.search')} />
           <ScreenFilters
             filter={filter}
             counts={counts}
             onChange={(change) => nav.setParams(change)}
           />
-          {sent && <DeliveryProgress {...sent} onDismiss={() => setSent(undefined)} />}
+          {sent && <AssignmentProgress {...sent} onDismiss={() => setSent(undefined)} />}
         </>
       }
       fab={!chosen && <EditFab label={t('screens.pair.title')} onPress={pair} />}
@@ -108,7 +109,7 @@ export function ScreensView({ route }: ViewProps<'Screens'>): ReactElement {
                   }
                 : undefined
             }
-            onAssigned={(label) => setSent({ of: toRequest(chosen), label })}
+            onAssigned={setSent}
             onDone={selection.stop}
           />
         )

@@ -16,7 +16,10 @@ import { ScrollBody } from '../../components/ScrollBody';
 import { LocationPicker } from '../../locations/LocationPicker';
 import { NewLocationSheet } from '../../locations/NewLocationSheet';
 import { useLocation } from '../../locations/useLocation';
-import { save, useApiList } from '../../services/api/hooks';
+import { sayZone } from '../../schedules/words';
+import { useAccount } from '../../services/account';
+import { save, useApiList, useApiMutation } from '../../services/api/hooks';
+import { phoneZone } from '../../services/format';
 import { t } from '../../services/i18n';
 import { PairCodeField } from './PairCodeField';
 
@@ -47,7 +50,21 @@ export function PairForm({ code = '', locationId = '', onPaired }: Props): React
     setPicking(false);
   };
   const close = (): void => setPicking(false);
-  const pair = form.submit(async (body) => onPaired(await save(screenRoutes.create, { body })));
+  const submit = form.submit(async (body) => onPaired(await save(screenRoutes.create, { body })));
+
+  // An organisation's first location needs no typing: it has its name, and the phone's time zone.
+  const { organization } = useAccount();
+  const first = known?.length === 0 && !chosenId;
+  const addFirst = useApiMutation(locationRoutes.create, (location) => {
+    choose(location);
+    void submit();
+  });
+  const pair = async (): Promise<void> => {
+    if (!first) return submit();
+    if (await form.trigger(['pair_code', 'name'])) {
+      addFirst.mutate({ body: { name: organization.name, time_zone: phoneZone() } });
+    }
+  };
 
   return (
     <Page
@@ -55,7 +72,11 @@ export function PairForm({ code = '', locationId = '', onPaired }: Props): React
       footer={
         <>
           <FormError message={form.error} />
-          <EditButton label={t('screens.pair.submit')} onPress={pair} loading={form.saving} />
+          <EditButton
+            label={t('screens.pair.submit')}
+            onPress={pair}
+            loading={form.saving || addFirst.isPending}
+          />
         </>
       }>
       <ScrollBody>
@@ -73,17 +94,17 @@ export function PairForm({ code = '', locationId = '', onPaired }: Props): React
         />
         <ChoiceField
           label={t('locations.field')}
-          value={chosen?.name}
-          placeholder={known?.length === 0 ? t('screens.pair.firstLocation') : undefined}
+          value={first ? organization.name : chosen?.name}
+          hint={first ? t('screens.pair.firstLocation', { zone: sayZone(phoneZone()) }) : undefined}
           error={place.fieldState.error?.message}
           onPress={() => setPicking(true)}
         />
       </ScrollBody>
       {picking &&
-        (known?.length === 0 ? (
-          <NewLocationSheet onCreated={choose} onClose={close} />
+        (first ? (
+          <NewLocationSheet name={organization.name} onCreated={choose} onClose={close} />
         ) : (
-          <LocationPicker canCreate selectedId={chosenId} onPick={choose} onClose={close} />
+          <LocationPicker canCreate selectedIds={[chosenId]} onPick={choose} onClose={close} />
         ))}
     </Page>
   );

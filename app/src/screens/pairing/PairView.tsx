@@ -3,6 +3,7 @@ import type { Screen } from '@signage/core/screens/screen';
 import { useState, type ReactElement } from 'react';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
+import { Notice } from '../../components/Notice';
 import { Page } from '../../components/Page';
 import { ScrollBody } from '../../components/ScrollBody';
 import { useNav } from '../../navigation/useNav';
@@ -48,14 +49,16 @@ function Paired({ first, onAnother }: { first: Screen; onAnother: () => void }):
       title={t('screens.pair.title')}
       footer={<Button mode="text" label={t('common.action.done')} onPress={nav.goBack} />}>
       <ScrollBody>
-        <EmptyState
-          icon="check-decagram-outline"
-          title={t('screens.pair.done', { name: screen.name })}
-          hint={t('screens.pair.doneHint')}
+        <Notice
+          tone="good"
+          icon="check-decagram"
+          text={t('screens.pair.done', { name: screen.name })}
+          detail={t('screens.pair.doneHint')}
         />
         <ScreenCard
           withLocation
           screen={screen}
+          batch={[screen.id]}
           onPress={({ id }) => nav.replace('ScreenDetail', { id })}
         />
         <AssignButton screen={screen} />

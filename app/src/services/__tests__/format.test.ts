@@ -1,5 +1,5 @@
 import { Settings } from 'luxon';
-import { formatAgo, formatBytes, formatMoment } from '../format';
+import { formatAgo, formatBytes, formatMoment, formatTime } from '../format';
 import { t } from '../i18n';
 
 const NOW = Date.parse('2027-02-14T12:00:00Z');
@@ -30,6 +30,17 @@ test('plurals and thousands need no more of Intl than Hermes has', () => {
     '1 screen',
     '1,000 screens',
   ]);
+});
+
+test('every time is on the same kind of clock, the phone’s', () => {
+  const times = () =>
+    [formatTime('06:00'), formatTime('24:00'), formatMoment('2027-02-14T06:00:00Z')].map((time) =>
+      time.replace(/\s/g, ' '),
+    );
+  expect(times()).toEqual(['06:00', '24:00', '06:00']);
+  Settings.defaultLocale = 'en-US';
+  expect(times()).toEqual(['6:00 AM', '12:00 AM', '6:00 AM']);
+  Settings.defaultLocale = 'en-GB';
 });
 
 test('an age is never negative, whatever the phone’s clock says', () => {

@@ -21,6 +21,10 @@ it.each([1, 7, 40, 301, 1000])('plans exactly %i screens', (count) => {
   expect(planSites(count).flatMap((site) => site.screens)).toHaveLength(count);
 });
 
+it('spreads 1,000 screens over 60 sites', () => {
+  expect(planSites(1000)).toHaveLength(60);
+});
+
 it('shows every kind of problem from the start', async () => {
   const { counts, problems } = await owner.call(dashboardRoutes.get);
   expect(counts).toEqual({ online: 30, offline: 6, attention: 3, unpaired: 1 });

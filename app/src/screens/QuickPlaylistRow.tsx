@@ -1,0 +1,34 @@
+// The short way from pictures to a screen: they become a playlist named after it.
+import { playlistRoutes } from '@signage/core/playlists/api';
+import { MAX_ITEMS } from '@signage/core/playlists/items';
+import { useState, type ReactElement } from 'react';
+import { EditRow } from '../components/EditControls';
+import { ItemPicker, type PickedItem } from '../content/ItemPicker';
+import { useApiMutation } from '../services/api/hooks';
+import { t } from '../services/i18n';
+import { useTheme } from '../theme';
+
+type Props = { name: string; onCreated: (playlist: { id: string; name: string }) => void };
+
+export function QuickPlaylistRow({ name, onCreated }: Props): ReactElement {
+  const { colors } = useTheme();
+  const [picking, setPicking] = useState(false);
+  const create = useApiMutation(playlistRoutes.create, onCreated);
+  const add = (picked: PickedItem[]): void => {
+    const items = picked.map(({ type, id }) => ({ item_type: type, item_id: id }));
+    if (!create.isPending) create.mutate({ body: { name, items } });
+  };
+  return (
+    <>
+      <EditRow
+        chevron
+        icon="image-plus-outline"
+        iconColor={colors.primary}
+        title={t('screens.assign.quick')}
+        description={t('screens.assign.quickHint')}
+        onPress={() => setPicking(true)}
+      />
+      {picking && <ItemPicker room={MAX_ITEMS} onAdd={add} onClose={() => setPicking(false)} />}
+    </>
+  );
+}
