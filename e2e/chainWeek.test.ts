@@ -1,9 +1,10 @@
 // A week at the demo's café chain. CHAIN_SCREENS=1000 runs it at full size.
-import { addDays } from '@signage/core/schedules/calendar';
 import { dashboardRoutes } from '@signage/core/dashboard/api';
 import { locationRoutes } from '@signage/core/locations/api';
 import { playlistRoutes } from '@signage/core/playlists/api';
 import { ruleRoutes } from '@signage/core/schedules/api';
+import { addDays } from '@signage/core/schedules/calendar';
+import { localDate } from '@signage/core/schedules/wallClock';
 import { screenRoutes } from '@signage/core/screens/api';
 import { afterAll, expect, test } from 'vitest';
 import { changePlan } from '../server/src/accounts/plan';
@@ -23,7 +24,8 @@ afterAll(() => stop().then(() => server.close()));
 const open = (path = '', options = {}) => openApp(server.url, session, path, options);
 const choose = (app, name) => app.getByRole('radio', { name }).last().tap();
 const find = async (route, q) => (await owner.call(route, { query: { q } })).items;
-const screenNamed = async (q) => (await find(screenRoutes.list, q))[0];
+const onlineScreen = async (q) =>
+  (await owner.call(screenRoutes.list, { query: { q, status: 'online' } })).items[0]!;
 
 test('a menu change reaches every working food board, and says where it waits', async () => {
   const app = await open('playlists');
@@ -35,9 +37,10 @@ test('a menu change reaches every working food board, and says where it waits', 
   await tap(app, 'Save');
 
   const [{ id, screen_count }] = await find(playlistRoutes.list, 'lunch');
-  const dark = (await find(screenRoutes.list, 'sydney bondi food')).length;
+  const { by_status } = await owner.call(screenRoutes.counts, { query: { q: 'food' } });
+  const dark = by_status.offline + by_status.unpaired;
   await see(app, `On ${screen_count - dark} of ${screen_count} screens`);
-  await see(app, /^Waiting for .* at Sydney Bondi$/);
+  await see(app, dark === 1 ? 'Waiting for Food board at Sydney Bondi' : `Waiting for ${dark} screens at`);
   const held = players.flatMap(({ manifest, programmes }) => {
     const hash = manifest!.content[id]?.hash;
     return hash ? programmes.get(hash)!.slots.length : [];
@@ -65,11 +68,13 @@ test('a holiday is scheduled everywhere with the date and time pickers, on a 12-
   await app.getByRole('dialog').getByText('PM', { exact: true }).tap();
   await tap(app, 'OK');
 
-  const holiday = `${addDays(new Date().toISOString().slice(0, 10), 20).slice(0, 7)}-25`;
+  const [{ time_zone }] = await find(locationRoutes.list, '');
+  const nextMonth = addDays(`${localDate(Date.now(), time_zone).slice(0, 7)}-01`, 31);
+  const holiday = `${nextMonth.slice(0, 7)}-25`;
   const [year, month] = holiday.split('-').map(Number);
   await tap(app, /^Start date: /);
   const day = app.getByTestId(`react-native-paper-dates-day-${year}-${month! - 1}-25`);
-  if (month !== new Date().getUTCMonth() + 1) await tap(app, 'Next');
+  await tap(app, 'Next');
   await day.tap();
   await tap(app, 'That day only');
   await see(app, /25 \w+( \d+)?, 2:00\sPM to midnight, each screen’s local time$/);
@@ -107,7 +112,7 @@ test('a site that loses power is one problem, shows among the locations, and cle
     player.keepBeating();
     await player.beat();
   }
-  await see(app, `${ids.length} screens · Pinheiros`);
+  await button(app, /^São Paulo Pinheiros(?!.*offline)/).waitFor();
 });
 
 test('a site in the wrong time zone is corrected, after a look at what that changes', async () => {
@@ -144,7 +149,7 @@ test('a dead player is replaced from the dashboard, and the new one plays its co
 });
 
 test('a screen that shows a layout has it drawn by the real renderer', async () => {
-  const { id } = await screenNamed('tokyo shibuya till');
+  const { id } = await onlineScreen('till');
   const app = await open(`screens/${id}`);
   await tap(app, 'Assign content');
   await app.getByRole('checkbox', { name: 'Layouts' }).tap();
@@ -162,7 +167,7 @@ test('an hour with no signal keeps the lists, and the app then catches up by its
   await app.clock.install();
   await app.context().setOffline(true);
   await see(app, 'Offline. Edits are off until you reconnect.');
-  const { id } = await screenNamed(undefined);
+  const { id } = await onlineScreen('');
   await owner.call(screenRoutes.update, { params: { id }, body: { name: 'Bar menu' } });
   await app.clock.fastForward('01:00:00');
   await see(app, /^Last updated /);

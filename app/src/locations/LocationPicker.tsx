@@ -39,16 +39,13 @@ export function LocationPicker({
       create={
         canCreate ? { title: t('locations.new'), onPress: () => setCreating(true) } : undefined
       }
-      footer={
-        creating ? (
-          <NewLocationSheet
-            name={search.search}
-            onCreated={sheet.onPick}
-            onClose={() => setCreating(false)}
-          />
-        ) : (
-          sheet.footer
-        )
+      header={
+        <>
+          {sheet.header}
+          {creating && (
+            <NewLocationSheet name={search.search} onCreated={sheet.onPick} onClose={() => setCreating(false)} />
+          )}
+        </>
       }
     />
   );

@@ -19,7 +19,11 @@ type Props = {
 export function PlaceBar({ location_id, screen_id, firstId, onChange }: Props): ReactElement {
   const [picking, setPicking] = useState(false);
   const name = useLocation(location_id).data?.name;
-  const screens = useApiList(screenRoutes.list, { query: { location_id } }, { keepPrevious: false });
+  const screens = useApiList(
+    screenRoutes.list,
+    { query: { location_id } },
+    { keepPrevious: false },
+  );
   const choices = [...(screens.items ?? [])].sort(
     (a, b) => Number(b.id === firstId) - Number(a.id === firstId),
   );

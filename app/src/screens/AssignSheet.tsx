@@ -31,7 +31,7 @@ export function AssignSheet({ screen, onPick, onClose }: Props): ReactElement {
       header={
         screen && (
           <QuickPlaylistRow
-            name={screen.name}
+            screenName={screen.name}
             onCreated={({ id, name }) => pick({ assigned_type: 'playlist', assigned_id: id }, name)}
           />
         )

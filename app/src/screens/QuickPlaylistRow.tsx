@@ -1,4 +1,5 @@
 // The short way from pictures to a screen: they become a playlist named after it.
+import { name as playlistName } from '@signage/core/api/fields';
 import { playlistRoutes } from '@signage/core/playlists/api';
 import { MAX_ITEMS } from '@signage/core/playlists/items';
 import { useState, type ReactElement } from 'react';
@@ -8,14 +9,17 @@ import { useApiMutation } from '../services/api/hooks';
 import { t } from '../services/i18n';
 import { useTheme } from '../theme';
 
-type Props = { name: string; onCreated: (playlist: { id: string; name: string }) => void };
+type Props = { screenName: string; onCreated: (playlist: { id: string; name: string }) => void };
 
-export function QuickPlaylistRow({ name, onCreated }: Props): ReactElement {
+export function QuickPlaylistRow({ screenName, onCreated }: Props): ReactElement {
   const { colors } = useTheme();
   const [picking, setPicking] = useState(false);
   const create = useApiMutation(playlistRoutes.create, onCreated);
   const add = (picked: PickedItem[]): void => {
     const items = picked.map(({ type, id }) => ({ item_type: type, item_id: id }));
+    const named = playlistName.safeParse(t('screens.assign.quickName', { name: screenName }));
+    // A screen's name may already be as long as a name can be.
+    const name = named.data ?? screenName;
     if (!create.isPending) create.mutate({ body: { name, items } });
   };
   return (

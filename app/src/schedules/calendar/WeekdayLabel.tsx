@@ -9,7 +9,10 @@ type Props = { weekday: number };
 export function WeekdayLabel({ weekday }: Props): ReactElement {
   const { colors } = useTheme();
   return (
-    <CappedText variant="bodySmall" maxFontSizeMultiplier={1.2} style={{ color: colors.onSurfaceVariant }}>
+    <CappedText
+      variant="bodySmall"
+      maxFontSizeMultiplier={1.2}
+      style={{ color: colors.onSurfaceVariant }}>
       {weekdayName(weekday, 'short')}
     </CappedText>
   );

@@ -1,4 +1,4 @@
-// What the player last said was on show, with its picture. A tap opens the assigned content.
+// What the player last said was on show, with its picture. A tap opens the playlist or layout.
 import type { ScreenDetail } from '@signage/core/screens/screen';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -8,6 +8,7 @@ import { Icon } from '../../components/Icon';
 import { TintedCard } from '../../components/TintedCard';
 import { ContentPreview } from '../../content/ContentPreview';
 import { useNav } from '../../navigation/useNav';
+import { useExplanation } from '../../schedules/playing/useExplanation';
 import { useOnline } from '../../services/connection';
 import { t } from '../../services/i18n';
 import { useTextScale } from '../../services/useTextScale';
@@ -21,10 +22,15 @@ export function OnScreenCard({ screen }: Props): ReactElement {
   const nav = useNav();
   const online = useOnline();
   const textScale = useTextScale();
-  const { playing, status, assigned_id: id } = screen;
-  const editor = screen.assigned_type === 'layout' ? 'LayoutDesigner' : 'PlaylistEditor';
+  const { playing, status, assigned_name: assigned } = screen;
+  const content = useExplanation(screen.id).data?.current.content;
+  const editor = content?.type === 'layout' ? 'LayoutDesigner' : 'PlaylistEditor';
+  const source =
+    playing?.content_name && playing.content_name !== assigned && screen.up_to_date
+      ? t('screens.detail.within', { name: playing.content_name })
+      : assigned && t('screens.detail.assigned', { name: assigned });
   return (
-    <TintedCard onPress={id ? () => nav.push(editor, { id }) : undefined} style={styles.card}>
+    <TintedCard onPress={content ? () => nav.push(editor, { id: content.id }) : undefined} style={styles.card}>
       <ScreenPicture screen={screen} playing={playing} size={128}>
         {online && (playing?.kind === 'layout' || playing?.kind === 'app') && (
           <View style={StyleSheet.absoluteFill}>
@@ -47,12 +53,9 @@ export function OnScreenCard({ screen }: Props): ReactElement {
               t(status === 'unpaired' ? 'screens.detail.notReported' : 'screens.detail.idle')}
           </Text>
           <Hint lines={2}>
-            {screen.assigned_name
-              ? t('screens.detail.assigned', { name: screen.assigned_name })
-              : describeAssigned(screen)}
-          </Hint>
+{source ?? describeAssigned(screen)}          </Hint>
         </View>
-        {id && <Icon name="chevron-right" size={20} />}
+        {content && <Icon name="chevron-right" size={20} />}
       </View>
     </TintedCard>
   );

@@ -85,15 +85,17 @@ export function ScreensView({ route }: ViewProps<'Screens'>): ReactElement {
         </>
       }
       toolbar={
-        (counts?.total !== 0 || filtered) && <>
-          <SearchField value={search} onChange={onSearch} label={t('screens.list.search')} />
-          <ScreenFilters
-            filter={filter}
-            counts={counts}
-            onChange={(change) => nav.setParams(change)}
-          />
-          {sent && <AssignmentProgress {...sent} onDismiss={() => setSent(undefined)} />}
-        </>
+        (counts?.total !== 0 || filtered) && (
+          <>
+            <SearchField value={search} onChange={onSearch} label={t('screens.list.search')} />
+            <ScreenFilters
+              filter={filter}
+              counts={counts}
+              onChange={(change) => nav.setParams(change)}
+            />
+            {sent && <AssignmentProgress {...sent} onDismiss={() => setSent(undefined)} />}
+          </>
+        )
       }
       fab={!chosen && <EditFab label={t('screens.pair.title')} onPress={pair} />}
       footer={
