@@ -40,7 +40,10 @@ test('a menu change reaches every working food board, and says where it waits', 
   const { by_status } = await owner.call(screenRoutes.counts, { query: { q: 'food' } });
   const dark = by_status.offline + by_status.unpaired;
   await see(app, `On ${screen_count - dark} of ${screen_count} screens`);
-  await see(app, dark === 1 ? 'Waiting for Food board at Sydney Bondi' : `Waiting for ${dark} screens at`);
+  await see(
+    app,
+    dark === 1 ? 'Waiting for Food board at Sydney Bondi' : `Waiting for ${dark} screens at`,
+  );
   const held = players.flatMap(({ manifest, programmes }) => {
     const hash = manifest!.content[id]?.hash;
     return hash ? programmes.get(hash)!.slots.length : [];

@@ -2,7 +2,7 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
 import { useEffect, useState, type ReactElement } from 'react';
-import { Spinner } from '../components/Loaded';
+import { Spinner } from '../components/Spinner';
 import { useIncomingLink, watchLinks } from '../navigation/incomingLink';
 import { queryClient } from '../services/api/cache';
 import { storedCacheOptions } from '../services/api/storedCache';

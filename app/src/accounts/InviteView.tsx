@@ -1,7 +1,7 @@
 // Joins an organisation from an invitation's link.
 import { teamRoutes } from '@signage/core/team/api';
 import type { ReactElement } from 'react';
-import { NotLoaded } from '../components/Loaded';
+import { NotLoaded } from '../components/NotLoaded';
 import { call } from '../services/api/client';
 import { useApiQuery } from '../services/api/hooks';
 import { t } from '../services/i18n';

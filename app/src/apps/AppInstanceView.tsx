@@ -2,7 +2,7 @@
 import { findApp } from '@signage/content-apps/catalogue';
 import { appRoutes } from '@signage/core/apps/api';
 import type { ReactElement } from 'react';
-import { isGone, NotLoaded } from '../components/Loaded';
+import { isGone, NotLoaded } from '../components/NotLoaded';
 import { Page } from '../components/Page';
 import { ScrollBody } from '../components/ScrollBody';
 import { ContentPreview } from '../content/ContentPreview';

@@ -6,8 +6,8 @@ import { useConnection } from '../services/connection';
 import { formatMoment } from '../services/format';
 import { t } from '../services/i18n';
 import { space } from '../theme';
-import { isGone } from './Loaded';
 import { Notice } from './Notice';
+import { isGone } from './NotLoaded';
 
 type Props = { query?: Loadable };
 

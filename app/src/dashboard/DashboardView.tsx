@@ -3,7 +3,7 @@ import { dashboardRoutes, type Dashboard, type Problem } from '@signage/core/das
 import { useCallback, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { PlanNotice } from '../accounts/PlanNotice';
-import { FilterBar } from '../components/lists/FilterButton';
+import { FilterBar } from '../components/lists/FilterBar';
 import { PagedList } from '../components/lists/PagedList';
 import { Page } from '../components/Page';
 import { SectionTitle } from '../components/SectionTitle';

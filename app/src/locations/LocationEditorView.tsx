@@ -6,7 +6,7 @@ import { EditButton, EditIconAction } from '../components/EditControls';
 import { FormError } from '../components/forms/FormError';
 import { useDiscardGuard } from '../components/forms/useDiscardGuard';
 import { Row } from '../components/lists/Row';
-import { NotLoaded } from '../components/Loaded';
+import { NotLoaded } from '../components/NotLoaded';
 import { Page } from '../components/Page';
 import { ScrollBody } from '../components/ScrollBody';
 import { useNav } from '../navigation/useNav';

@@ -1,5 +1,5 @@
 // The filter button for one location.
-import { type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { PickerFilter, type FilterProps } from '../components/lists/PickerFilter';
 import { t } from '../services/i18n';
 import { LocationPicker } from './LocationPicker';

@@ -43,7 +43,11 @@ export function LocationPicker({
         <>
           {sheet.header}
           {creating && (
-            <NewLocationSheet name={search.search} onCreated={sheet.onPick} onClose={() => setCreating(false)} />
+            <NewLocationSheet
+              name={search.search}
+              onCreated={sheet.onPick}
+              onClose={() => setCreating(false)}
+            />
           )}
         </>
       }

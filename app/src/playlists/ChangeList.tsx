@@ -2,9 +2,9 @@
 import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
-import { Spinner } from '../components/Loaded';
 import { Hint } from '../components/Hint';
 import { Icon } from '../components/Icon';
+import { Spinner } from '../components/Spinner';
 import { t } from '../services/i18n';
 import { space } from '../theme';
 import { changesBetween, type Change } from './draft/changes';

@@ -1,7 +1,8 @@
 // Chooses whose calendar is on show: a location's, or with one more tap that of a screen there.
 import { screenRoutes } from '@signage/core/screens/api';
 import { useState, type ReactElement } from 'react';
-import { FilterBar, FilterButton } from '../components/lists/FilterButton';
+import { FilterBar } from '../components/lists/FilterBar';
+import { FilterButton } from '../components/lists/FilterButton';
 import { LocationPicker } from '../locations/LocationPicker';
 import { useLocation } from '../locations/useLocation';
 import { useApiList } from '../services/api/hooks';

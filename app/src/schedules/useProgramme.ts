@@ -1,6 +1,6 @@
 import { layoutRoutes } from '@signage/core/layouts/api';
 import { playlistRoutes } from '@signage/core/playlists/api';
-import { isGone } from '../components/Loaded';
+import { isGone } from '../components/NotLoaded';
 import type { PickedProgramme } from '../content/ProgrammePicker';
 import { useApiQuery, type Loadable } from '../services/api/hooks';
 

@@ -23,7 +23,8 @@ export function ScreenPicker({
       describe={({ name, status, location_name: location }) => ({
         title: name,
         description: `${location} · ${t(`screens.status.${status}`)}`,
-        icon: STATUS_LOOK[status].icon,
+        // The tick of "online" would read as a choice already made.
+        icon: status === 'online' ? 'television' : STATUS_LOOK[status].icon,
       })}
       empty={{ icon: 'television', title: t('screens.empty'), hint: t('screens.emptyHint') }}
     />

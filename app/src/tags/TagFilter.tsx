@@ -1,6 +1,6 @@
 // The filter button for one tag.
 import { tagRoutes } from '@signage/core/tags/api';
-import { type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { PickerFilter, type FilterProps } from '../components/lists/PickerFilter';
 import { useApiQuery } from '../services/api/hooks';
 import { t } from '../services/i18n';

@@ -1,6 +1,6 @@
-// Outlined filter buttons with counts, in a row that scrolls sideways.
-import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+// An outlined filter button, with a count.
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { Text, TouchableRipple } from 'react-native-paper';
 import { formatCount } from '../../services/format';
 import { useTextScale } from '../../services/useTextScale';
@@ -64,19 +64,6 @@ export function FilterButton({
   );
 }
 
-export function FilterBar({ children }: { children: ReactNode }): ReactElement {
-  return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      style={styles.bar}
-      contentContainerStyle={styles.buttons}>
-      {children}
-    </ScrollView>
-  );
-}
-
 const styles = StyleSheet.create({
   button: {
     minHeight: TOUCH,
@@ -87,7 +74,4 @@ const styles = StyleSheet.create({
     borderRadius: radius.md,
     borderWidth: 1,
   },
-  // It runs to the edges of a padded toolbar, so that a cut-off button shows there is more.
-  bar: { flexGrow: 0, flexShrink: 0, marginHorizontal: -space.lg },
-  buttons: { gap: space.sm, paddingHorizontal: space.lg },
 });

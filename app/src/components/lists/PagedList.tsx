@@ -8,7 +8,8 @@ import { t } from '../../services/i18n';
 import { space } from '../../theme';
 import { Button } from '../Button';
 import { EmptyState, type EmptyStateProps } from '../EmptyState';
-import { NotLoaded, Spinner } from '../Loaded';
+import { NotLoaded } from '../NotLoaded';
+import { Spinner } from '../Spinner';
 import { PullToRefresh } from './PullToRefresh';
 
 type Props<T> = Omit<FlashListProps<T>, 'data'> & {

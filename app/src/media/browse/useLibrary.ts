@@ -4,7 +4,7 @@ import type { Crumb, Folder } from '@signage/core/media/asset';
 import { ASSET_KINDS, COUNTED_MATCHES, type AssetKind } from '@signage/core/media/rules';
 import { useMemo, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
-import { isGone } from '../../components/Loaded';
+import { isGone } from '../../components/NotLoaded';
 import { useApiList, useApiQuery, type ApiList } from '../../services/api/hooks';
 import { useSearch } from '../../services/useSearch';
 import { COLUMN } from '../../theme';

@@ -2,8 +2,9 @@
 import { MAX_ITEMS } from '@signage/core/playlists/items';
 import { useRef, useState, type ReactElement } from 'react';
 import { EmptyState } from '../../components/EmptyState';
-import { NotLoaded, Spinner } from '../../components/Loaded';
+import { NotLoaded } from '../../components/NotLoaded';
 import { Page } from '../../components/Page';
+import { Spinner } from '../../components/Spinner';
 import { ItemPicker } from '../../content/ItemPicker';
 import { summarisePlaylist } from '../../content/words';
 import type { ViewProps } from '../../navigation/views';

@@ -3,7 +3,7 @@ import type { Orientation } from '@signage/core/api/fields';
 import { playlistRoutes, type PlaylistDetail } from '@signage/core/playlists/api';
 import { TOO_MANY_ITEMS } from '@signage/core/playlists/items';
 import { useCallback, useEffect, useMemo, useRef } from 'react';
-import { isGone } from '../../components/Loaded';
+import { isGone } from '../../components/NotLoaded';
 import { useApiQuery, type Loadable } from '../../services/api/hooks';
 import { toast } from '../../services/feedback/toast';
 import { accountKey } from '../../services/session';

@@ -2,7 +2,7 @@
 import { minuteOf } from '@signage/core/schedules/calendar';
 import type { WallTime } from '@signage/core/schedules/wallClock';
 import { useMemo, type ReactElement } from 'react';
-import { NotLoaded } from '../../components/Loaded';
+import { NotLoaded } from '../../components/NotLoaded';
 import { useTheme } from '../../theme';
 import { CalendarNotes } from './CalendarNotes';
 import { DateBar } from './DateBar';

@@ -5,7 +5,7 @@ import { wallTime } from '@signage/core/schedules/wallClock';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { EmptyState } from '../../components/EmptyState';
-import { NotLoaded } from '../../components/Loaded';
+import { NotLoaded } from '../../components/NotLoaded';
 import { Sheet } from '../../components/overlays/Sheet';
 import { phoneZone } from '../../services/format';
 import { t } from '../../services/i18n';

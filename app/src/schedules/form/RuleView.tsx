@@ -1,7 +1,7 @@
 // Loads what a rule's form starts from: the saved rule, one to copy, or a place and content.
 import { ruleRoutes } from '@signage/core/schedules/api';
 import { useState, type ReactElement } from 'react';
-import { isGone, NotLoaded } from '../../components/Loaded';
+import { isGone, NotLoaded } from '../../components/NotLoaded';
 import { Page } from '../../components/Page';
 import type { ViewProps } from '../../navigation/views';
 import { useApiQuery } from '../../services/api/hooks';

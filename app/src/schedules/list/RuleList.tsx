@@ -2,7 +2,8 @@
 import { ruleState } from '@signage/core/schedules/rule';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { FilterBar, FilterButton } from '../../components/lists/FilterButton';
+import { FilterBar } from '../../components/lists/FilterBar';
+import { FilterButton } from '../../components/lists/FilterButton';
 import { PagedList } from '../../components/lists/PagedList';
 import { SearchField } from '../../components/lists/SearchField';
 import { t } from '../../services/i18n';

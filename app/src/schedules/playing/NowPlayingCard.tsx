@@ -1,5 +1,5 @@
 // "Why is this playing?", for Screen detail.
-import { type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Loaded } from '../../components/Loaded';

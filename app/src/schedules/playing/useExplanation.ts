@@ -20,7 +20,10 @@ export function useExplanation(screen_id: string): UseQueryResult<Explanation> {
   useEffect(() => {
     if (!data?.next) return;
     const wait = Date.parse(data.next.at) - Date.parse(data.at) - (Date.now() - dataUpdatedAt);
-    const timer = setTimeout(() => void refetch({ cancelRefetch: false }), Math.min(wait, LONGEST_WAIT_MS) + 250);
+    const timer = setTimeout(
+      () => void refetch({ cancelRefetch: false }),
+      Math.min(wait, LONGEST_WAIT_MS) + 250,
+    );
     return () => clearTimeout(timer);
   }, [data, dataUpdatedAt, refetch]);
   return query;

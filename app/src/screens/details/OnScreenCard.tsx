@@ -30,7 +30,9 @@ export function OnScreenCard({ screen }: Props): ReactElement {
       ? t('screens.detail.within', { name: playing.content_name })
       : assigned && t('screens.detail.assigned', { name: assigned });
   return (
-    <TintedCard onPress={content ? () => nav.push(editor, { id: content.id }) : undefined} style={styles.card}>
+    <TintedCard
+      onPress={content ? () => nav.push(editor, { id: content.id }) : undefined}
+      style={styles.card}>
       <ScreenPicture screen={screen} playing={playing} size={128}>
         {online && (playing?.kind === 'layout' || playing?.kind === 'app') && (
           <View style={StyleSheet.absoluteFill}>
@@ -52,8 +54,7 @@ export function OnScreenCard({ screen }: Props): ReactElement {
             {playing?.name ??
               t(status === 'unpaired' ? 'screens.detail.notReported' : 'screens.detail.idle')}
           </Text>
-          <Hint lines={2}>
-{source ?? describeAssigned(screen)}          </Hint>
+          <Hint lines={2}>{source ?? describeAssigned(screen)} </Hint>
         </View>
         {content && <Icon name="chevron-right" size={20} />}
       </View>

@@ -1,7 +1,8 @@
 // The filter buttons of the Screens list: status, location and tag.
 import type { ScreenCounts, ScreenFilter } from '@signage/core/screens/api';
 import type { ReactElement } from 'react';
-import { FilterBar, FilterButton } from '../../components/lists/FilterButton';
+import { FilterBar } from '../../components/lists/FilterBar';
+import { FilterButton } from '../../components/lists/FilterButton';
 import { LocationFilter } from '../../locations/LocationFilter';
 import { showActions } from '../../services/feedback/dialogs';
 import { t } from '../../services/i18n';
