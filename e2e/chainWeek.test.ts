@@ -11,6 +11,7 @@ import { changePlan } from '../server/src/accounts/plan';
 import { silenceSince } from '../server/src/demo/sampleHistory';
 import { button, openApp, openSection, openTab, see, tap, text } from './support/app';
 import { audit } from './support/audit';
+import { screenshot } from './support/browser';
 import { addChain } from './support/chain';
 import { openPlayer, pairCodeOn } from './support/player';
 import { startServer } from './support/server';
@@ -66,7 +67,8 @@ test('a holiday is scheduled everywhere with the date and time pickers, on a 12-
   await choose(app, /^All$/);
 
   await tap(app, /^Start time: 12:00\sAM/);
-  await app.getByRole('button', { name: 'toggle keyboard' }).tap();
+  await screenshot(app, 'chain-time');
+  await tap(app, 'Type the time');
   await app.getByRole('dialog').getByRole('textbox').first().fill('2');
   await app.getByRole('dialog').getByText('PM', { exact: true }).tap();
   await tap(app, 'OK');

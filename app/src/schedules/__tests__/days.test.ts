@@ -1,6 +1,9 @@
+import { Settings } from 'luxon';
 import { layOut, windowAt } from '../calendar/days';
 import { hoursOf } from '../calendar/labels';
 import { datesOf, step } from '../calendar/spans';
+
+beforeAll(() => void (Settings.defaultLocale = 'en-GB'));
 
 const rule = (id, start_time, end_time) => ({
   id,

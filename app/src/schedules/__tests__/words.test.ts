@@ -1,4 +1,7 @@
+import { Settings } from 'luxon';
 import { sayMoment, sayRule } from '../words';
+
+beforeAll(() => void (Settings.defaultLocale = 'en-GB'));
 
 const NOW = Date.parse('2027-01-06T12:00:00Z');
 beforeAll(() => jest.useFakeTimers({ now: NOW }));

@@ -1,11 +1,9 @@
 // A form field that holds a time of day as HH:MM.
 import { DAY_MINUTES, minuteOf, timeOf } from '@signage/core/schedules/calendar';
 import { useState, type ComponentProps, type ReactElement } from 'react';
-import { TimePickerModal } from 'react-native-paper-dates';
 import { ChoiceField } from '../../components/forms/ChoiceField';
-import { formatTime, usesAmPm } from '../../services/format';
-import { t } from '../../services/i18n';
-import { PICKER_LOCALE } from './pickerLocale';
+import { formatTime } from '../../services/format';
+import { TimeSheet } from './TimeSheet';
 
 type Props = Omit<ComponentProps<typeof ChoiceField>, 'value' | 'onPress'> & {
   value: string;
@@ -16,7 +14,10 @@ type Props = Omit<ComponentProps<typeof ChoiceField>, 'value' | 'onPress'> & {
 
 export function TimeField({ value, onChange, ends, ...field }: Props): ReactElement {
   const [open, setOpen] = useState(false);
-  const shown = minuteOf(value) % DAY_MINUTES;
+  const pick = (minute: number): void => {
+    onChange(timeOf(ends && minute === 0 ? DAY_MINUTES : minute));
+    setOpen(false);
+  };
   return (
     <>
       <ChoiceField
@@ -26,21 +27,11 @@ export function TimeField({ value, onChange, ends, ...field }: Props): ReactElem
         onPress={() => setOpen(true)}
       />
       {open && (
-        <TimePickerModal
-          visible
-          use24HourClock={!usesAmPm()}
-          locale={PICKER_LOCALE}
+        <TimeSheet
           label={field.label}
-          cancelLabel={t('common.action.cancel')}
-          confirmLabel={t('common.action.ok')}
-          hours={Math.floor(shown / 60)}
-          minutes={shown % 60}
-          onDismiss={() => setOpen(false)}
-          onConfirm={({ hours, minutes }) => {
-            const minute = (hours * 60 + minutes) % DAY_MINUTES;
-            onChange(timeOf(ends && minute === 0 ? DAY_MINUTES : minute));
-            setOpen(false);
-          }}
+          minute={minuteOf(value) % DAY_MINUTES}
+          onPick={pick}
+          onClose={() => setOpen(false)}
         />
       )}
     </>
