@@ -105,6 +105,14 @@ test('an invited viewer joins, sees no edit controls, and loses access when remo
   await button(app, 'Sign in').waitFor();
 });
 
+test('a dead invitation says so, and offers no retry', async () => {
+  const app = await openApp(server.url, null, 'invite?token=used');
+  await expect
+    .poll(() => app.getByRole('alert').innerText())
+    .toMatch(/expired or was already used/);
+  expect(await button(app, 'Try again').count()).toBe(0);
+});
+
 test('an ended trial is read-only, and says so', async () => {
   const owner = await server.signUp({ plan: 'expired' });
   const app = await openApp(server.url, null);

@@ -1,10 +1,12 @@
 // Joins an organisation from an invitation's link.
 import { teamRoutes } from '@signage/core/team/api';
 import type { ReactElement } from 'react';
+import { FormError } from '../components/forms/FormError';
 import { NotLoaded } from '../components/NotLoaded';
 import { call } from '../services/api/client';
 import { useApiQuery } from '../services/api/hooks';
 import { t } from '../services/i18n';
+import { isDeadLink } from './accountLink';
 import { EntryFrame } from './EntryFrame';
 import { LeaveLinkButton } from './LeaveLinkButton';
 import { LinkPasswordForm } from './LinkPasswordForm';
@@ -17,7 +19,11 @@ export function InviteView({ token }: Props): ReactElement {
   if (!invitation) {
     return (
       <EntryFrame title={t('accounts.invite.heading')}>
-        <NotLoaded query={query} />
+        {isDeadLink(query.error) ? (
+          <FormError message={query.error?.message} />
+        ) : (
+          <NotLoaded query={query} />
+        )}
         <LeaveLinkButton />
       </EntryFrame>
     );

@@ -4,11 +4,10 @@ import { useMutation } from '@tanstack/react-query';
 import { useEffect, type ReactElement } from 'react';
 import { Button } from '../components/Button';
 import { FormError } from '../components/forms/FormError';
-import { ApiError } from '../services/api/ApiError';
 import { call } from '../services/api/client';
 import { t } from '../services/i18n';
 import { useSession } from '../services/session';
-import { enterByLink } from './accountLink';
+import { enterByLink, isDeadLink } from './accountLink';
 import { EntryFrame } from './EntryFrame';
 import { LeaveLinkButton } from './LeaveLinkButton';
 
@@ -23,7 +22,7 @@ export function MagicLinkView({ token }: Props): ReactElement {
   useEffect(() => {
     if (!signedIn) mutate();
   }, [signedIn, mutate]);
-  const dead = error instanceof ApiError && error.code === 'link_invalid';
+  const dead = isDeadLink(error);
   return (
     <EntryFrame
       title={t('accounts.link.title')}

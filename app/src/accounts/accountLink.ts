@@ -1,6 +1,7 @@
 // The mailed links that sign someone in, and so are handled before the tabs.
 import type { Session } from '@signage/core/accounts/api';
 import { forgetLink, pathOfLink } from '../navigation/incomingLink';
+import { ApiError } from '../services/api/ApiError';
 import { setSession } from '../services/session';
 
 const KINDS = ['magic', 'reset', 'invite'] as const;
@@ -17,3 +18,7 @@ export function enterByLink(session: Session): void {
   setSession(session);
   forgetLink();
 }
+
+/** The link has expired or was used, so trying again cannot help. */
+export const isDeadLink = (error: unknown): boolean =>
+  error instanceof ApiError && error.code === 'link_invalid';
