@@ -36,6 +36,16 @@ export async function quartersOf(picture: Buffer): Promise<string[]> {
 }
 export const CARD = ['red', 'blue', 'blue', 'blue'];
 
+/** Adds EXIF data as a camera writes it: a rotation tag, and a preview of 160 pixels, stored alike. */
+export async function fromCamera(jpeg: Buffer, orientation = 1): Promise<Buffer> {
+  const preview = await sharp(jpeg).resize(160).jpeg().toBuffer();
+  const hex = (value: number, bytes: number) => value.toString(16).padStart(2 * bytes, '0');
+  const main = `0001 0112000300000001${hex(orientation, 2)}0000 0000001a`;
+  const small = `0002 020100040000000100000038 0202000400000001${hex(preview.length, 4)} 00000000`;
+  const header = `ffd8 ffe1${hex(64 + preview.length, 2)} 457869660000 4d4d002a00000008 ${main} ${small}`;
+  return Buffer.concat([Buffer.from(header.replaceAll(' ', ''), 'hex'), preview, jpeg.subarray(2)]);
+}
+
 /** Runs ffmpeg on some bytes. `args` end just before the output's name. */
 export function ffmpeg(input: Buffer, args: string, output = 'out.mp4'): Buffer {
   const cwd = mkdtempSync(join(tmpdir(), 'signage-sample-'));

@@ -14,8 +14,13 @@ export const KIND_ICONS: Record<AssetKind, string> = {
 };
 
 type Props = {
-  asset: { kind?: AssetKind; thumbnail_url?: string | null; colour?: string | null };
-  /** A picture on this device, for while the server has no thumbnail. */
+  asset: {
+    kind?: AssetKind;
+    state?: string;
+    thumbnail_url?: string | null;
+    colour?: string | null;
+  };
+  /** A picture on this device. It is drawn until all of the file has arrived and has a thumbnail. */
   localUri?: string;
   fit?: 'cover' | 'contain';
   /** Gives it its size. */
@@ -25,14 +30,15 @@ type Props = {
 };
 
 export function AssetThumbnail({
-  asset: { kind, thumbnail_url, colour },
+  asset: { kind, state, thumbnail_url, colour },
   localUri,
   fit = 'cover',
   style,
   children,
 }: Props): ReactElement {
   const { colors } = useTheme();
-  const uri = thumbnail_url ? serverUrl(thumbnail_url) : localUri;
+  const uri =
+    thumbnail_url && !(localUri && state === 'uploading') ? serverUrl(thumbnail_url) : localUri;
   const [broken, setBroken] = useState<string>();
   const drawn = uri !== undefined && uri !== broken;
   const backgroundColor = (drawn && fit === 'cover' && colour) || colors.surfaceVariant;

@@ -3,6 +3,7 @@ import { once } from 'node:events';
 import { createServer, request } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { assetRoutes, type MediaMessage } from '@signage/core/media/api';
+import sharp from 'sharp';
 import { afterEach, expect, test, vi } from 'vitest';
 import { createClient } from '../../../testing/client';
 import {
@@ -15,7 +16,7 @@ import {
   settled,
   uploadAsset,
 } from '../../../testing/media';
-import { fixture, paddingHeader, pdf } from '../../../testing/mediaSamples';
+import { card, fixture, fromCamera, paddingHeader, pdf } from '../../../testing/mediaSamples';
 import { ON_POSTGRES } from '../../../testing/storage';
 import { startTestServer } from '../../../testing/server';
 import { storedFor, useMediaServer } from './mediaServer';
@@ -189,6 +190,24 @@ test('each step reaches open apps, the thumbnail before the asset is ready', asy
   await owner.call(assetRoutes.remove, { params });
   await socket.next<MediaMessage>('assets', (message) => message.deleted_ids.includes(id));
   socket.socket.close();
+});
+
+test('a camera’s preview shows from the first bytes, and gives way to the result', async () => {
+  const whole = await fromCamera(
+    await card(4000, 3000).jpeg({ quality: 100, optimiseCoding: false }).toBuffer(),
+  );
+  const widthOf = async (url: string | null) =>
+    (await sharp(await download(owner, url)).metadata()).width;
+
+  for (const data of [whole, whole.subarray(0, 160_000)]) {
+    const { url, id, read } = await begin(data.length);
+    await sendPiece(owner, url, 0, data.subarray(0, 140_000));
+    expect(await widthOf((await read()).thumbnail_url)).toBe(160);
+    await sendBytes(owner, url, data, 140_000);
+    const { state, thumbnail_url } = await settled(owner, id);
+    if (data === whole) expect([state, await widthOf(thumbnail_url)]).toEqual(['ready', 440]);
+    else expect([state, thumbnail_url]).toEqual(['failed', null]);
+  }
 });
 
 test('a full disk is refused at every step, harms nothing, and can be retried', async () => {

@@ -3,6 +3,7 @@ import { MAX_MEGAPIXELS, STILL_DURATION_S } from '@signage/core/media/rules';
 import { fileTypeFromBuffer } from 'file-type';
 import sharp from 'sharp';
 import type { Metadata, Sharp, SharpOptions } from 'sharp';
+import { isJpeg } from './cameraPreview';
 import { thumbnailOf } from './pictures';
 import type { Picture, Processed, Work } from './work';
 import { Refusal, damaged, scaleTo4k, scaled } from './work';
@@ -67,7 +68,7 @@ function decodeThumbnail(file: string | Buffer, source: Metadata): Promise<Pictu
 
 /** Only of a baseline JPEG, as cameras save: it decodes in little memory whatever its size. */
 export async function thumbnailOfPhoto(file: Buffer): Promise<Picture | undefined> {
-  if ((await fileTypeFromBuffer(file))?.mime !== 'image/jpeg') return undefined;
+  if (!(await isJpeg(file))) return undefined;
   const source = await inspect(file);
   return source.isProgressive ? undefined : decodeThumbnail(file, source);
 }

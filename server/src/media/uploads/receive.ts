@@ -8,6 +8,7 @@ import { originalKey } from '../storedFiles';
 import { uploads, type UploadRow } from '../tables';
 import { removeIfDiscarded } from './cleanUp';
 import { beginThumbnail } from './earlyThumbnail';
+import { withCameraPreview } from './showThumbnail';
 import { DISK_FULL, carryOn, fail, isPending, requireRoom, whilePending } from './states';
 
 /** On a slow link a piece is cut short this often, to show progress and to keep the upload alive. */
@@ -93,9 +94,11 @@ export async function receive(
     );
   }
 
+  const bytes =
+    start === 0 && upload.kind === 'image' ? withCameraPreview(services, upload, body) : body;
   let offset = start;
   try {
-    for await (const piece of piecesOf(body, Math.min(UPLOAD_CHUNK_BYTES, upload.bytes - start))) {
+    for await (const piece of piecesOf(bytes, Math.min(UPLOAD_CHUNK_BYTES, upload.bytes - start))) {
       if (!(await storePiece(services, upload, offset, piece))) {
         throw conflict('upload_moved_on', 'This upload was continued or cancelled elsewhere');
       }

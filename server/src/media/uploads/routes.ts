@@ -15,7 +15,15 @@ import { assets, uploads, type AssetRow } from '../tables';
 import { uploadUrl } from '../urls';
 import { discardUploads } from './cleanUp';
 import type { Pending } from './states';
-import { INTERRUPTED, beginUpload, carryOn, fail, isPending, requireRoom } from './states';
+import {
+  INTERRUPTED,
+  addUpload,
+  beginUpload,
+  carryOn,
+  fail,
+  isPending,
+  requireRoom,
+} from './states';
 
 type Accepted = { kind: AssetKind; mime: string; bytes: number };
 
@@ -67,8 +75,13 @@ export function mountUploads({ services, mount }: Feature): void {
         .insert(assets)
         .values({ ...named, ...file, state: 'uploading', created_at: clock.iso() })
         .returning({ id: assets.id });
-      await beginUpload(services, tx, { org_id, asset_id: only(rows).id, ...file });
-      return only(rows).id;
+      const { asset_id } = await addUpload(services, tx, {
+        org_id,
+        asset_id: only(rows).id,
+        ...file,
+      });
+      announceAssets(services, tx, org_id, [asset_id]);
+      return asset_id;
     });
     return targetOf(org_id, id);
   });

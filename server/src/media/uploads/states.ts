@@ -57,7 +57,8 @@ async function mirrorOnAsset(
 ): Promise<void> {
   await tx
     .update(assets)
-    .set({ state, thumbnail_hash: null })
+    // A camera's preview stays until the job has a thumbnail to put in its place.
+    .set({ state, thumbnail_hash: state === 'processing' ? undefined : null })
     .where(and(eq(assets.id, asset_id), isNull(assets.playable)));
   announceAssets(services, tx, org_id, [asset_id]);
 }
@@ -89,18 +90,30 @@ export function fail(services: Services, tx: Tx, upload: Pending, reason: string
   return moveTo(services, tx, upload, { state: 'failed', failure_reason: reason, received_bytes });
 }
 
+type NewUpload = Pick<Pending, 'org_id' | 'asset_id' | 'kind' | 'bytes'>;
+type Failure = Pick<UploadRow, 'failure_reason' | 'retryable'>;
+
+export async function addUpload(
+  { clock }: Services,
+  tx: Tx,
+  { org_id, asset_id, kind, bytes }: NewUpload,
+  failure?: Failure,
+): Promise<Pending> {
+  const state = failure ? 'failed' : 'uploading';
+  const [upload] = await tx
+    .insert(uploads)
+    .values({ org_id, asset_id, kind, bytes, state, ...failure, active_at: clock.iso() })
+    .returning();
+  return upload as Pending;
+}
+
 /** Gives an asset a new, empty upload, discarding any that it was waiting for. */
 export async function beginUpload(
   services: Services,
   tx: Tx,
-  { org_id, asset_id, kind, bytes }: Pick<Pending, 'org_id' | 'asset_id' | 'kind' | 'bytes'>,
-  failure?: Pick<UploadRow, 'failure_reason' | 'retryable'>,
+  upload: NewUpload,
+  failure?: Failure,
 ): Promise<void> {
-  await discardUploads(services, tx, and(eq(uploads.asset_id, asset_id), isPending));
-  const state = failure ? 'failed' : 'uploading';
-  const [upload] = await tx
-    .insert(uploads)
-    .values({ org_id, asset_id, kind, bytes, state, ...failure, active_at: services.clock.iso() })
-    .returning();
-  await mirrorOnAsset(services, tx, upload as Pending);
+  await discardUploads(services, tx, and(eq(uploads.asset_id, upload.asset_id), isPending));
+  await mirrorOnAsset(services, tx, await addUpload(services, tx, upload, failure));
 }

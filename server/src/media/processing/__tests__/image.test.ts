@@ -2,7 +2,8 @@ import { crc32 } from 'node:zlib';
 import sharp from 'sharp';
 import type { Sharp } from 'sharp';
 import { expect, test, vi } from 'vitest';
-import { CARD, card, fixture, quartersOf } from '../../../../testing/mediaSamples';
+import { CARD, card, fixture, fromCamera, quartersOf } from '../../../../testing/mediaSamples';
+import { cameraPreviewIn } from '../cameraPreview';
 import { lookOf } from '../pictures';
 import { run } from './run';
 
@@ -37,6 +38,10 @@ test.each([
   expect(result).toMatchObject({ width: 640, height: 480 });
   expect(await quartersOf(result.copy)).toEqual(CARD);
   expect(await quartersOf(result.thumbnail.data)).toEqual(CARD);
+
+  expect(await cameraPreviewIn(stored)).toBeUndefined();
+  const photo = await fromCamera(await sharp(turned).flop(mirrored).jpeg().toBuffer(), orientation);
+  expect(await quartersOf((await cameraPreviewIn(photo))!.data)).toEqual(CARD);
 });
 
 test.each([
