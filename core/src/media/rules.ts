@@ -59,6 +59,10 @@ const ADVICE: [RegExp, string][] = [
     'Office documents are not accepted. Export it as a PDF and upload that.',
   ],
   [/\bgif\b/, 'GIFs are not accepted. Export it as an MP4 video, or as a WebP or PNG image.'],
+  [
+    /^video\/|^(webm|mkv|avi|wmv|mts)$/,
+    'This format of video is not accepted. Export it as an H.264 MP4: renaming it is not enough.',
+  ],
   [/^audio\//, 'This file is sound with no picture. Screens need an MP4 video.'],
 ];
 

@@ -32,6 +32,7 @@ describe('checkFile', () => {
     ['a.HEIC', '', /HEIC.*JPEG/],
     ['a.jpg', 'image/heif', /HEIC.*JPEG/],
     ['a.mov', 'video/quicktime', /MOV.*MP4/],
+    ['a.mp4', 'video/webm', /MP4: renaming/],
     ['a.pptx', '', /PDF/],
     ['a.svg', 'image/svg+xml', /JPEG, PNG or WebP/],
     ['pdf', '', /JPEG, PNG or WebP/],

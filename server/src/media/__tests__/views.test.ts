@@ -76,8 +76,8 @@ test('after any changes, every view lists and counts exactly what it matches', a
 
     const { kind, sort, ...filter } = query;
     const order = {
-      newest: 'created_at desc',
-      oldest: 'created_at',
+      newest: 'created_at desc, id desc',
+      oldest: 'created_at, id',
       name: 'folded_name, id',
       largest: 'bytes desc',
     }[sort];
