@@ -16,7 +16,7 @@ import type { VideoFacts } from './videoPlan';
 import { Refusal, damaged } from './work';
 import { answerCalls } from './workerCalls';
 
-/** One index for the whole file takes about 3 MB a minute to build. Fragments take none. */
+/** One index for the whole file takes about 3 MB a minute to build. Fragments take little. */
 const FRAGMENTED_PAST_S = 600;
 const FRAGMENT_S = 4;
 

@@ -30,8 +30,9 @@ export async function withWorker<C extends Calls, T>(
   timeoutMs: number,
   use: (call: Call<C>) => Promise<T>,
 ): Promise<T> {
-  // Frequent collections free each frame's buffer soon after it is read.
-  const resourceLimits = { maxYoungGenerationSizeMb: 2 };
+  // Frequent collections free each frame's buffer soon after it is read. With a cap on its heap, V8
+  // also lets it grow in smaller steps.
+  const resourceLimits = { maxYoungGenerationSizeMb: 2, maxOldGenerationSizeMb: 512 };
   const worker = startWorker(`media/processing/${name}`, { resourceLimits });
   const ended = new AbortController();
   const end = (reason: unknown): void => ended.abort(reason);
