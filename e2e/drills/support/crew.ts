@@ -10,7 +10,7 @@ export type Moment = 'saved' | 'uploaded' | 'saving' | 'sending' | 'processing';
 export type Crew = ReturnType<typeof createCrew>;
 
 /** A 409 follows a request whose answer was lost, and which may still have gone through. */
-const OUTAGE_STATUSES = [409, 502, 503, 507];
+const OUTAGE_STATUSES = [409, 502, 503, 504, 507];
 const RETRY_MS = 300;
 
 function statusOf(error: unknown): number {

@@ -33,8 +33,9 @@ export async function pairFleet(shop: Shop, crew: Crew) {
   const dark = await pair('Dark', DARK);
   const all = [...steady, ...flapping, ...dark];
   const earned = Object.fromEntries(all.map(({ id }) => [id, ['online']]));
-  const beat = ({ player }: Paired) =>
-    crew.persist(() => player.beat().catch((error) => isRace(error) || Promise.reject(error)));
+  const persist = (work: () => Promise<void>) =>
+    crew.persist(() => work().catch((error) => isRace(error) || Promise.reject(error)));
+  const beat = ({ player }: Paired) => persist(() => player.beat());
 
   const dice = diceFor('fleet');
   for (const screen of steady) {
@@ -64,6 +65,8 @@ export async function pairFleet(shop: Shop, crew: Crew) {
       screen.player.fault = failing ? { storage_free_mb: 100 } : {};
       await beat(screen);
       history.push(failing ? 'attention' : 'online');
+      // Ten minutes on replaced content would be a reason for attention too, and end the flapping.
+      await persist(() => screen.player.sync());
       await sleep(own.between(200, 1500));
     });
   }
