@@ -196,5 +196,5 @@ test('when the trial ends, screens keep their content, and an edit leads to supp
   await openTab(app, 'Screens');
   await tap(app, 'Pair screen');
   await tap(app, 'Contact support');
-  await app.getByRole('heading', { name: 'Support', exact: true }).waitFor();
+  await app.getByRole('heading', { name: 'Contact support', exact: true }).waitFor();
 });
