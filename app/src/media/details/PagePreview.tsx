@@ -24,6 +24,7 @@ export function PagePreview({ urls, width, style }: Props): ReactElement {
       <View style={style}>
         <FlatList
           ref={pages}
+          tabIndex={0}
           horizontal
           pagingEnabled
           showsHorizontalScrollIndicator={false}
