@@ -19,7 +19,8 @@ export async function everyPage<T>(get: (query: { cursor?: string }) => Promise<
 
 /** The organisation must have a screen, and be at rest. */
 export async function expectCountsToMatchLists(api: Client): Promise<void> {
-  const screensWith = (filter: ScreenFilter) => everyPage((page) => api.call(screenRoutes.list, { query: { ...filter, ...page } }));
+  const screensWith = (filter: ScreenFilter) =>
+    everyPage((page) => api.call(screenRoutes.list, { query: { ...filter, ...page } }));
   const screens = await screensWith({});
   const having = (test: (screen: (typeof screens)[number]) => boolean) =>
     screens.filter(test).length;

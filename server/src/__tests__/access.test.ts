@@ -59,7 +59,7 @@ const OPEN_TO_VIEWERS = [
   /^(POST \/alerts\/read|PATCH \/notification-settings|PUT \/locations\/:id\/mute)$/,
   /^(POST|DELETE) \/push-tokens/,
   // Reads that take a body.
-  /^POST \/(previews|content\/cards|screens\/delivery)$/,
+  /^POST \/(previews|content\/cards|screens\/(delivery|playing))$/,
   /^POST \/schedule-rules\/(preview|conflicts|effects\/.+)$/,
 ];
 
