@@ -22,7 +22,6 @@ export function FewScreens({ allWell, onOpen }: Props): ReactElement | null {
   const screens = useApiList(screenRoutes.list, { query: {} }).items;
   if (!screens) return null;
   const working = screens.filter(({ status }) => status === 'online');
-  const batch = working.map(({ id }) => id);
   const hasProblems = working.length < screens.length;
   return (
     <View style={[styles.stack, hasProblems && styles.below]}>
@@ -31,7 +30,7 @@ export function FewScreens({ allWell, onOpen }: Props): ReactElement | null {
         <SectionTitle title={hasProblems ? t('dashboard.working') : allWell} />
       )}
       {working.map((screen) => (
-        <ScreenCard key={screen.id} withLocation screen={screen} batch={batch} onPress={onOpen} />
+        <ScreenCard key={screen.id} withLocation screen={screen} batch={working} onPress={onOpen} />
       ))}
     </View>
   );

@@ -2,7 +2,7 @@
 import type { Page } from '@signage/core/api/page';
 import { screenRoutes } from '@signage/core/screens/api';
 import type { Screen, ScreenDetail } from '@signage/core/screens/screen';
-import type { InfiniteData, QueryKey } from '@tanstack/react-query';
+import { replaceEqualDeep, type InfiniteData, type QueryKey } from '@tanstack/react-query';
 import { keyOf, queryClient } from '../services/api/cache';
 import { useMessage, type MessageOf } from '../services/realtime/messages';
 import { refreshSoon } from '../services/realtime/refreshSoon';
@@ -13,7 +13,8 @@ export const SCREEN_STATES = 'screen-states';
 /** Unlike `setQueryData`, this leaves a stale query stale. */
 function patch<T>(queryKey: QueryKey, change: (data: T) => T): void {
   for (const query of queryClient.getQueryCache().findAll({ queryKey })) {
-    if (query.state.data) query.setState({ data: change(query.state.data as T) });
+    const data = query.state.data as T | undefined;
+    if (data) query.setState({ data: replaceEqualDeep(data, change(data)) });
   }
 }
 

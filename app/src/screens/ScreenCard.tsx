@@ -12,8 +12,8 @@ const PICTURE = 64;
 type Props = {
   screen: Screen;
   withLocation?: boolean;
-  /** Shows what it plays. The cards that are given the same ids share one request. */
-  batch?: string[];
+  /** Shows what it plays. The cards that are given the same screens share one request. */
+  batch?: Screen[];
   selected?: boolean;
   onPress?: (screen: Screen) => void;
   onLongPress?: (screen: Screen) => void;

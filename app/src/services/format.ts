@@ -72,8 +72,10 @@ export function formatMoment(at: Instant, zone = phoneZone()): string {
   });
 }
 
+const COUNT_FORMAT = new Intl.NumberFormat();
+
 export function formatCount(count: number): string {
-  return count.toLocaleString();
+  return COUNT_FORMAT.format(count);
 }
 
 /** In units of 1,024, as the upload limits are. */

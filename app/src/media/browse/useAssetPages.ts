@@ -28,7 +28,6 @@ export function useAssetPages(query: AssetQuery): AssetPages {
     { query },
     {
       alsoOn: ['folders'],
-      storedPages: 4,
       refetchPages: (held) =>
         refetchInView(
           held,

@@ -1,5 +1,5 @@
 // A location above its screens, with a way to select them all.
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { EditButton } from '../../components/EditControls';
@@ -8,9 +8,21 @@ import { formatCount } from '../../services/format';
 import { t } from '../../services/i18n';
 import { space, TOUCH } from '../../theme';
 
-type Props = { name: string; count: number; selected: boolean; onToggle: () => void };
+type Props = {
+  id: string;
+  name: string;
+  count: number;
+  selected: boolean;
+  onSelect: (id: string, select: boolean) => void;
+};
 
-export function LocationHeading({ name, count, selected, onToggle }: Props): ReactElement {
+export const LocationHeading = memo(function LocationHeading({
+  id,
+  name,
+  count,
+  selected,
+  onSelect,
+}: Props): ReactElement {
   const action = selected ? 'deselect' : 'select';
   return (
     <View style={styles.heading}>
@@ -29,12 +41,12 @@ export function LocationHeading({ name, count, selected, onToggle }: Props): Rea
         mode="text"
         label={t(`screens.list.${action}`)}
         accessibilityLabel={t(`screens.list.${action}At`, { name })}
-        onPress={onToggle}
+        onPress={() => onSelect(id, !selected)}
         style={styles.button}
       />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   heading: { minHeight: TOUCH, flexDirection: 'row', alignItems: 'center' },

@@ -1,6 +1,6 @@
 // The filter buttons of the Screens list: status, location and tag.
 import type { ScreenCounts, ScreenFilter } from '@signage/core/screens/api';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { FilterBar } from '../../components/lists/FilterBar';
 import { FilterButton } from '../../components/lists/FilterButton';
 import { LocationFilter } from '../../locations/LocationFilter';
@@ -15,7 +15,7 @@ type Props = {
   onChange: (change: ScreenFilter) => void;
 };
 
-export function ScreenFilters({
+export const ScreenFilters = memo(function ScreenFilters({
   filter: { status, location_id, tag_id },
   counts,
   onChange,
@@ -50,4 +50,4 @@ export function ScreenFilters({
       <TagFilter id={tag_id} onChange={(id) => onChange({ tag_id: id })} />
     </FilterBar>
   );
-}
+});

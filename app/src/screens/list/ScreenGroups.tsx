@@ -1,4 +1,5 @@
 // The rows of the Screens list, under their locations.
+import type { Page } from '@signage/core/api/page';
 import type { ScreenCounts, ScreenFilter } from '@signage/core/screens/api';
 import type { Screen } from '@signage/core/screens/screen';
 import { useCallback, useMemo, type ReactElement } from 'react';
@@ -9,12 +10,11 @@ import type { ApiList } from '../../services/api/hooks';
 import { useEditGuard } from '../../services/useEditGuard';
 import { isChosen, type Selection } from '../bulk/useSelection';
 import { ScreenCard } from '../ScreenCard';
-import { batchesOf } from '../usePlaying';
 import { groupByLocation } from './groupByLocation';
 import { LocationHeading } from './LocationHeading';
 
 type Props = {
-  list: ApiList<Screen>;
+  list: ApiList<Screen> & { pages: Page<Screen>[] | undefined };
   filter: ScreenFilter;
   counts: ScreenCounts | undefined;
   selection: Selection;
@@ -26,8 +26,16 @@ export function ScreenGroups({ list, filter, counts, selection, empty }: Props):
   const { allowed } = useEditGuard();
   const { chosen, toggle, toggleLocation } = selection;
   const rows = useMemo(() => list.items && groupByLocation(list.items), [list.items]);
-  const batches = useMemo(() => batchesOf(list.items ?? []), [list.items]);
+  // Only the pages in sight are asked what they play, and a new page redraws no earlier card.
+  const pageOf = useMemo(
+    () => new Map(list.pages?.flatMap(({ items }) => items.map(({ id }) => [id, items]))),
+    [list.pages],
+  );
   const open = useCallback(({ id }: Screen) => nav.navigate('ScreenDetail', { id }), [nav]);
+  const selectAt = useCallback(
+    (location_id: string, select: boolean) => toggleLocation({ ...filter, location_id }, select),
+    [filter, toggleLocation],
+  );
   return (
     <PagedList
       cards
@@ -40,7 +48,7 @@ export function ScreenGroups({ list, filter, counts, selection, empty }: Props):
           return (
             <ScreenCard
               screen={item}
-              batch={batches.get(item.id)}
+              batch={pageOf.get(item.id)}
               selected={chosen ? isChosen(chosen, item) : undefined}
               onPress={chosen ? toggle : open}
               onLongPress={allowed ? toggle : undefined}
@@ -51,10 +59,11 @@ export function ScreenGroups({ list, filter, counts, selection, empty }: Props):
           chosen !== null && item.screens.every((screen) => isChosen(chosen, screen));
         return (
           <LocationHeading
+            id={item.id}
             name={item.name}
             count={counts?.by_location[item.id] ?? item.screens.length}
             selected={selected}
-            onToggle={() => toggleLocation({ ...filter, location_id: item.id }, !selected)}
+            onSelect={selectAt}
           />
         );
       }}

@@ -88,11 +88,7 @@ export function ScreensView({ route }: ViewProps<'Screens'>): ReactElement {
         (counts?.total !== 0 || filtered) && (
           <>
             <SearchField value={search} onChange={onSearch} label={t('screens.list.search')} />
-            <ScreenFilters
-              filter={filter}
-              counts={counts}
-              onChange={(change) => nav.setParams(change)}
-            />
+            <ScreenFilters filter={filter} counts={counts} onChange={nav.setParams} />
             {sent && <AssignmentProgress {...sent} onDismiss={() => setSent(undefined)} />}
           </>
         )

@@ -18,10 +18,10 @@ test('counts bytes, of which a Japanese letter has three', () => {
   expect(stored(japanese)).toEqual([]);
 });
 
-test('keeps only the first pages of a list that asks for that', () => {
-  const data = { pages: ['a', 'b', 'c'], pageParams: [null, 1, 2] };
-  const [kept] = stored({ meta: { storedPages: 2 }, state: { data, dataUpdatedAt: 1 } });
-  expect(kept.state.data).toEqual({ pages: ['a', 'b'], pageParams: [null, 1] });
+test('keeps only the first pages of a long list', () => {
+  const data = { pages: [...'abcde'], pageParams: [null, 1, 2, 3, 4] };
+  const [kept] = stored({ queryKey: ['screens', 'pages'], state: { data, dataUpdatedAt: 1 } });
+  expect(kept.state.data).toEqual({ pages: [...'abcd'], pageParams: [null, 1, 2, 3] });
 });
 
 test('keeps a list whose last refresh failed', () => {

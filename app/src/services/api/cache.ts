@@ -6,7 +6,7 @@ import type { Parts } from './send';
 
 declare module '@tanstack/react-query' {
   interface Register {
-    queryMeta: { alsoOn?: string[]; storedPages?: number };
+    queryMeta: { alsoOn?: string[] };
   }
 }
 

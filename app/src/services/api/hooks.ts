@@ -26,8 +26,6 @@ type ReadOptions = {
   /** Shows the last answer while one for new input loads. Lists do by default. */
   keepPrevious?: boolean;
   pollMs?: number | false;
-  /** How much of a list is kept for opening offline, where all of it would be slow to store. */
-  storedPages?: number;
   /** Never shown from the cache, for an answer that would mislead once old. */
   live?: boolean;
 };
@@ -49,11 +47,11 @@ export type ApiList<T> = Loadable & {
 
 type ItemOf<R extends Route> = RouteResponse<R> extends Page<infer T> ? T : never;
 
-function useReadOptions({ enabled, alsoOn, pollMs, live, storedPages }: ReadOptions) {
+function useReadOptions({ enabled, alsoOn, pollMs, live }: ReadOptions) {
   // A view that is covered, or in another tab, catches up when it returns.
   return {
     enabled,
-    meta: { alsoOn, storedPages },
+    meta: { alsoOn },
     refetchInterval: pollMs,
     subscribed: useInView(),
     ...(live && { gcTime: 0 }),

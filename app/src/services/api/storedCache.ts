@@ -11,15 +11,16 @@ import Constants from 'expo-constants';
 const PREFIX = 'cache:';
 /** In bytes. Android cannot read back a stored value of more than 2 MB. */
 const BUDGET = 1_500_000;
+/** Writing all of a long list stutters its scrolling, and the next start would refetch each page. */
+const STORED_PAGES = 4;
 
-function storedPart({ state, meta }: PersistedClient['clientState']['queries'][number]): unknown {
-  const count = meta?.storedPages;
-  if (typeof count !== 'number') return state.data;
+function storedPart({
+  state,
+  queryKey,
+}: PersistedClient['clientState']['queries'][number]): unknown {
+  if (queryKey.at(-1) !== 'pages') return state.data;
   const { pages, pageParams } = state.data as InfiniteData<unknown>;
-  return {
-    pages: pages.slice(0, count),
-    pageParams: pageParams.slice(0, count),
-  };
+  return { pages: pages.slice(0, STORED_PAGES), pageParams: pageParams.slice(0, STORED_PAGES) };
 }
 
 /** Keeps the newest queries that fit, each as it last loaded well. */
@@ -45,7 +46,7 @@ export function serializeCache({ clientState, timestamp, buster }: PersistedClie
       room -= bytes;
       return true;
     });
-  // Joined as text, since stringifying a thousand screens twice makes scrolling stutter.
+  // Joined as text, so that nothing is stringified twice.
   const state = `{"mutations":[],"queries":[${queries.join(',')}]}`;
   return `{"timestamp":${timestamp},"buster":${JSON.stringify(buster)},"clientState":${state}}`;
 }
@@ -57,7 +58,11 @@ export function storedCacheOptions(
   return {
     persister: createAsyncStoragePersister({
       key: PREFIX + accountKey,
-      serialize: serializeCache,
+      // In a task of its own, so that it does not lengthen the frame that shows the new data.
+      async serialize(client) {
+        await new Promise((resolve) => setTimeout(resolve));
+        return serializeCache(client);
+      },
       storage: {
         getItem: (key) => AsyncStorage.getItem(key),
         removeItem: (key) => AsyncStorage.removeItem(key),
