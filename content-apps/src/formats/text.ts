@@ -6,12 +6,24 @@ import { SourceError, type FetchedBody } from '../contract';
 /** The bound refuses a time in milliseconds. */
 export const unixSeconds = z.number().min(0).max(1e10);
 
+/** Data copied from a chat or a Markdown page often keeps the code fence around it. */
+function withoutFence(text: string): string {
+  const opening = /^\s*(`{3,}|~{3,})[ \w+/-]*(\r\n?|\n)/.exec(text);
+  if (!opening) return text;
+  const [line, fence = ''] = opening;
+  const inside = text.slice(line.length);
+  const trimmed = inside.trimEnd();
+  return trimmed.endsWith(fence) ? trimmed.slice(0, -fence.length) : inside;
+}
+
 export function bodyText({ bytes, headers }: FetchedBody): string {
   const charset = /charset="?([\w-]+)/i.exec(headers.get('content-type') ?? '')?.[1];
-  const text = decodeBuffer(Buffer.from(bytes), {
-    transportLayerEncodingLabel: charset,
-    defaultEncoding: 'utf-8',
-  });
+  const text = withoutFence(
+    decodeBuffer(Buffer.from(bytes), {
+      transportLayerEncodingLabel: charset,
+      defaultEncoding: 'utf-8',
+    }),
+  );
   if (/^\s*<(!doctype html|html)\b/i.test(text)) {
     throw new SourceError('This address opens a web page. Use the link to the data itself');
   }

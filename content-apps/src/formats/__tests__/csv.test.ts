@@ -23,6 +23,10 @@ test.each([
     'a title and empty rows',
     'Sales, by shop;\n;\nShop;Sales\n\nCafé, North;1234,5\n;\nSouth;80\n;\n',
   ],
+  ['a code fence', `\`\`\`csv\n${CLEAN}\`\`\`\n`],
+  ['a bare fence, with Windows line ends', `\n\`\`\`\n${CLEAN}\`\`\`\n\n`.replaceAll('\n', '\r\n')],
+  ['a fence that closes on the last row', `~~~ CSV\n${CLEAN.trim()}~~~`],
+  ['a fence around a separator line', '```\nsep=;\nShop;Sales\nCafé, North;1234,5\nSouth;80\n```'],
   ['empty columns', ',Shop,Sales,,\n,"Café, North","$1,234.50",,\n,South,$80,,'],
 ])('%s', (_name, file) => {
   expect(read(file)).toEqual([
@@ -39,9 +43,14 @@ test.each([
   ['Shop,Sales\nA,1\nB,2,5', 'Row 3 has more cells than the header'],
   ['Shop,Sales\n"A,1\nB,2', 'Row 2 has a quotation mark'],
   [Buffer.from(CLEAN, 'latin1'), 'CSV UTF-8'],
+  ['```csv\n```', 'empty file'],
   ['PK\x03\x04', 'save it as CSV'],
   ['a,1\n'.repeat(20_002), 'at most 20000 rows'],
 ])('names the cause: %#', (file, message) => expect(() => read(file)).toThrow(message));
+
+test('backticks in a cell are kept', () => {
+  expect(read('Shop,Sales\n```,1\nB,2')[1]).toEqual(['```', 1]);
+});
 
 test('the setting decides what the file leaves open', () => {
   expect(read('Shop,Sales\nA,1.234', 'comma')[1]).toEqual(['A', 1234]);
