@@ -58,7 +58,7 @@ function Paired({ first, onAnother }: { first: Screen; onAnother: () => void }):
         <ScreenCard
           withLocation
           screen={screen}
-          batch={[screen.id]}
+          batch={[screen]}
           onPress={({ id }) => nav.replace('ScreenDetail', { id })}
         />
         <AssignButton screen={screen} />
