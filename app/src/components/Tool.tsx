@@ -16,7 +16,9 @@ type Props = {
 };
 
 export function Tool({ icon, label, name, disabled, onPress }: Props): ReactElement {
-  const { colors } = useTheme();
+  const { colors, dark } = useTheme();
+  // A dark sheet is itself at level 1.
+  const backgroundColor = dark ? colors.elevation.level3 : colors.elevation.level1;
   const color = disabled ? colors.onSurfaceDisabled : colors.primary;
   return (
     <TouchableRipple
@@ -25,7 +27,7 @@ export function Tool({ icon, label, name, disabled, onPress }: Props): ReactElem
       aria-label={name}
       disabled={disabled}
       onPress={() => void onPress()}
-      style={[styles.tool, { backgroundColor: colors.elevation.level1 }]}>
+      style={[styles.tool, { backgroundColor }]}>
       <>
         <Icon name={icon} size={20} color={color} />
         <CappedText

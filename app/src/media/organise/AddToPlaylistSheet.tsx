@@ -3,11 +3,12 @@ import { playlistRoutes, type Playlist } from '@signage/core/playlists/api';
 import type { ReactElement } from 'react';
 import { EditRow } from '../../components/EditControls';
 import { PickerSheet } from '../../components/overlays/PickerSheet';
+import { CardThumbnail } from '../../content/CardThumbnail';
+import { summarisePlaylist } from '../../content/words';
 import { useNav } from '../../navigation/useNav';
 import { save, useApiList, useApiMutation } from '../../services/api/hooks';
 import { promptName } from '../../services/feedback/dialogs';
 import { toast } from '../../services/feedback/toast';
-import { formatDuration } from '../../services/format';
 import { t } from '../../services/i18n';
 import { useSearch } from '../../services/useSearch';
 
@@ -50,12 +51,10 @@ export function AddToPlaylistSheet({ type, of, onAdded, onClose }: Props): React
       title={t('media.playlist.title', { count: items.length })}
       list={list}
       header={<EditRow icon="plus" title={t('media.playlist.new')} onPress={create} />}
-      describe={({ name, item_count: count, loop_s }) => ({
+      describe={({ name, item_count: count, loop_s, cover }) => ({
         title: name,
-        description: count
-          ? t('common.programme.items', { count, length: formatDuration(loop_s) })
-          : t('common.programme.noItems'),
-        icon: ICON,
+        description: summarisePlaylist(count, loop_s),
+        left: <CardThumbnail card={cover[0]} />,
         disabled: append.isPending,
       })}
       onPick={({ id }) => append.mutate({ params: { id }, body: { items } })}

@@ -1,7 +1,7 @@
 // Choosing the folder to move assets, or a folder, into.
 import { assetRoutes, folderRoutes } from '@signage/core/media/api';
-import type { Asset, Folder } from '@signage/core/media/asset';
-import { useMutation } from '@tanstack/react-query';
+import type { Asset, Folder, FolderDetail } from '@signage/core/media/asset';
+import { useMutation, type UseQueryResult } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { EditButton } from '../../components/EditControls';
@@ -23,25 +23,33 @@ function move(what: Props['what'], to: string | null): Promise<unknown> {
     : save(folderRoutes.update, { params: { id: what.id }, body: { parent_id: to } });
 }
 
+function useFolder(id: string | null): UseQueryResult<FolderDetail> {
+  return useApiQuery(folderRoutes.get, { params: { id: id ?? '' } }, { enabled: id !== null });
+}
+
+/** Where they are now, or one level up if there is no other folder there to go into. */
+function useStart(home: string | null, foldersMoved: number): string | null {
+  const { data } = useFolder(home);
+  return data?.folder_count === foldersMoved ? data.parent_id : home;
+}
+
 export function MoveSheet({ what, onMoved, onClose }: Props): ReactElement {
   const movedFolder = Array.isArray(what) ? undefined : what.id;
   const homes = Array.isArray(what) ? what.map((asset) => asset.folder_id) : [what.parent_id];
-  const [place, setPlace] = useState(homes[0] ?? null);
+  const start = useStart(homes[0] ?? null, movedFolder ? 1 : 0);
+  const [opened, setOpened] = useState<string | null>();
+  const place = opened === undefined ? start : opened;
   const { q, ...search } = useSearch();
   const list = useApiList(
     folderRoutes.list,
     { query: { q, parent_id: q ? undefined : (place ?? 'root') } },
     { keepPrevious: false },
   );
-  const folder = useApiQuery(
-    folderRoutes.get,
-    { params: { id: place ?? '' } },
-    { enabled: place !== null },
-  );
+  const folder = useFolder(place);
   const path = folder.data?.path ?? [];
   const open = (id: string | null): void => {
     search.onSearch('');
-    setPlace(id);
+    setOpened(id);
   };
   const moving = useMutation({
     mutationFn: () => move(what, place),

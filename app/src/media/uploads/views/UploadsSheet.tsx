@@ -19,6 +19,10 @@ type Props = { onOpenAsset: (id: string) => void; onClose: () => void };
 const unfinished = (uploads: Upload[]): Upload[] =>
   uploads.filter(({ state }) => state !== 'duplicate');
 
+// From the back, so that no waiting file is started in a place just freed.
+const removeAll = (): Promise<unknown> =>
+  Promise.all(unfinished(useUploads.getState().uploads).reverse().map(cancelUpload));
+
 async function cancelAll(): Promise<void> {
   const sure = await confirm({
     title: t('media.uploads.cancelAllTitle'),
@@ -27,15 +31,15 @@ async function cancelAll(): Promise<void> {
     cancelLabel: t('media.uploads.keepGoing'),
     destructive: true,
   });
-  // From the back, so that no waiting file is started in a place just freed.
-  if (sure)
-    await Promise.all(unfinished(useUploads.getState().uploads).reverse().map(cancelUpload));
+  if (sure) await removeAll();
 }
 
 export function UploadsSheet({ onOpenAsset, onClose }: Props): ReactElement {
   const uploads = useUploads((queue) => queue.uploads);
   const rows = [...uploads.filter((upload) => !isUnderWay(upload)), ...uploads.filter(isUnderWay)];
   const failed = uploads.filter(canRetry);
+  // With only refused files left, there is nothing to cancel and nothing to lose.
+  const resumable = failed.length > 0 || uploads.some(isUnderWay);
   useEffect(() => {
     if (uploads.length === 0) onClose();
   }, [uploads.length, onClose]);
@@ -49,10 +53,10 @@ export function UploadsSheet({ onOpenAsset, onClose }: Props): ReactElement {
         <View style={styles.footer}>
           {unfinished(uploads).length > 0 && (
             <Button
-              destructive
+              destructive={resumable}
               mode="text"
-              label={t('media.uploads.cancelAll')}
-              onPress={cancelAll}
+              label={t(resumable ? 'media.uploads.cancelAll' : 'media.uploads.clearFailed')}
+              onPress={resumable ? cancelAll : removeAll}
             />
           )}
           {failed.length > 0 && (
