@@ -8,14 +8,10 @@ import { assetRoutes } from '@signage/core/media/api';
 import { playlistRoutes } from '@signage/core/playlists/api';
 import { ruleRoutes } from '@signage/core/schedules/api';
 import { screenRoutes } from '@signage/core/screens/api';
-import type { Page } from 'playwright-core';
 import { afterAll, expect, test } from 'vitest';
-import { faultsOf } from './support/audit';
-import { brokenText } from './support/brokenText';
-import { openWindow } from './support/browser';
 import { addChain } from './support/chain';
-import { phoneOptions } from './support/chromium';
 import { startServer } from './support/server';
+import { fontSizeOf, LOOKS, startTour } from './support/tour';
 
 const server = await startServer();
 const { owner, session, stop } = await addChain(server, 20);
@@ -51,62 +47,20 @@ function addressOf(path: string) {
   });
 }
 
-/** As the browser's Forward does, which saves loading the app again. */
-async function visit(page: Page, path: string) {
-  const before = await page.getByRole('main').last().elementHandle();
-  await page.evaluate(
-    (address) => {
-      history.pushState(null, '', address);
-      dispatchEvent(new PopStateEvent('popstate'));
-    },
-    `/app/${addressOf(path)}`,
-  );
-  await page.waitForFunction((old) => !old!.isConnected || old!.closest('[inert]'), before);
-}
-
-async function check(page: Page, name: string, faults: (page: Page) => Promise<string[]>) {
-  // The spinner at the end of a long list stays until it is scrolled to.
-  await page.waitForFunction(() =>
-    [...document.querySelectorAll('[aria-label="Loading"]:not([inert] *)')].every(
-      (spinner) => spinner.getBoundingClientRect().top > innerHeight,
-    ),
-  );
-  // An entrance may still be under way, so only a fault that lasts counts.
-  const deadline = Date.now() + 10_000;
-  let found = await faults(page);
-  while (found.length > 0 && Date.now() < deadline) found = await faults(page);
-  await page.screenshot({ path: join(import.meta.dirname, 'screenshots/views', `${name}.png`) });
-  return found.map((fault) => `${name}: ${fault}`);
-}
-
-test.each([
-  { look: 'small', width: 320, height: 568, fontSize: 16, colorScheme: 'dark' },
-  { look: 'large-text', width: 390, height: 844, fontSize: 32, colorScheme: 'light' },
-] as const)(
+test.each(LOOKS)(
   'every view is whole and accessible: $look',
-  async ({ look, width, height, fontSize, colorScheme }) => {
-    const page = await openWindow({
-      ...phoneOptions(server.url, session),
-      viewport: { width, height },
-      locale: 'en-US',
-      colorScheme,
-    });
-    const browser = await page.context().newCDPSession(page);
-    await browser.send('Page.setFontSizes', { fontSizes: { standard: fontSize } });
+  async (look) => {
+    const { page, visit, check, found } = await startTour(server.url, session, look);
     await page.goto(`${server.url}/app/tags`);
-    const hint = page.getByText('Customer area');
-    expect(await hint.evaluate((row) => getComputedStyle(row).fontSize)).toBe(`${fontSize}px`);
+    expect(await fontSizeOf(page.getByText('Customer area'))).toBe(look.fontSize);
 
-    const faults = async () => [...(await faultsOf(page)), ...(await brokenText(page))];
-    const found: string[] = [];
     expect(PATHS.length).toBeGreaterThan(25);
     for (const path of PATHS) {
-      await visit(page, path);
-      const name = `${look}-${path.replace(/\W+/g, '-')}`;
-      found.push(...(await check(page, name, faults)));
+      await visit(addressOf(path));
+      await check(path);
       for (const tab of (await page.getByRole('main').last().getByRole('tab').all()).slice(1)) {
         await tab.tap();
-        found.push(...(await check(page, `${name}-${await tab.innerText()}`, faults)));
+        await check(`${path}-${await tab.innerText()}`);
       }
     }
     expect(found).toEqual([]);

@@ -37,7 +37,9 @@ export function brokenText(page: Page): Promise<string[]> {
       }
     }
 
-    for (const element of document.querySelectorAll('[role="main"] *, main *')) {
+    for (const element of document.querySelectorAll(
+      ':is(main, [role="main"], [role="dialog"]) *',
+    )) {
       const squeezed =
         element.clientHeight < 120 && element.scrollHeight > element.clientHeight + 8;
       if (squeezed && getComputedStyle(element).overflowY === 'auto' && shown(element))

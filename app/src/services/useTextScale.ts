@@ -5,3 +5,8 @@ import { BROWSER_TEXT_SCALE } from './browserTextScale';
 export function useTextScale(): number {
   return useWindowDimensions().fontScale * BROWSER_TEXT_SCALE;
 }
+
+/** Whether text is so large that what stood side by side should be stacked. */
+export function useLargeText(): boolean {
+  return useTextScale() > 1.15;
+}

@@ -3,7 +3,9 @@ import { useState, type ReactElement, type Ref } from 'react';
 import { StyleSheet, View, type TextInput as NativeInput } from 'react-native';
 import { TextInput, type TextInputProps } from 'react-native-paper';
 import { t } from '../../services/i18n';
+import { useLargeText } from '../../services/useTextScale';
 import { radius, space, useTheme } from '../../theme';
+import { Hint } from '../Hint';
 import { FieldNote } from './FieldNote';
 
 export type TextBoxProps = Omit<TextInputProps, 'label' | 'error' | 'ref' | 'mode'> & {
@@ -23,6 +25,8 @@ export function TextBox({
   ...input
 }: TextBoxProps): ReactElement {
   const { fontSize } = useTheme().fonts.bodyLarge;
+  // Paper's floating label is one line, and in a browser always 12 high.
+  const labelAbove = useLargeText();
   const [revealed, setRevealed] = useState(false);
   const reveal = secureTextEntry && (
     <TextInput.Icon
@@ -34,10 +38,15 @@ export function TextBox({
   );
   return (
     <View style={styles.field}>
+      {labelAbove && (
+        <View aria-hidden>
+          <Hint small>{label}</Hint>
+        </View>
+      )}
       <TextInput
         ref={inputRef}
         mode="outlined"
-        label={label}
+        label={labelAbove ? undefined : label}
         aria-label={label}
         aria-invalid={Boolean(error)}
         error={Boolean(error)}

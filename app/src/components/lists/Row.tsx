@@ -2,6 +2,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text, TouchableRipple } from 'react-native-paper';
+import { useLargeText } from '../../services/useTextScale';
 import { space, useTheme } from '../../theme';
 import { Hint } from '../Hint';
 import { Icon } from '../Icon';
@@ -43,6 +44,7 @@ export function Row(props: RowProps): ReactElement {
     onPress,
   } = props;
   const { colors } = useTheme();
+  const valueBelow = useLargeText();
   const ink = disabled ? colors.onSurfaceDisabled : props.destructive ? colors.error : undefined;
   const style = [styles.main, props.flush && styles.flush];
   const content = (
@@ -53,8 +55,9 @@ export function Row(props: RowProps): ReactElement {
           {title}
         </Text>
         {description ? <Hint>{description}</Hint> : null}
+        {value && valueBelow ? <Hint>{value}</Hint> : null}
       </View>
-      {value ? (
+      {value && !valueBelow ? (
         <Text variant="bodyMedium" style={[styles.value, { color: colors.onSurfaceVariant }]}>
           {value}
         </Text>

@@ -4,6 +4,7 @@ import { KeyboardAvoidingView, Platform, StyleSheet, View } from 'react-native';
 import Modal from 'react-native-modal';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDialogs } from '../../services/feedback/dialogs';
+import { useTextScale } from '../../services/useTextScale';
 import { radius, space, useTheme } from '../../theme';
 
 type Props = {
@@ -19,6 +20,7 @@ type Props = {
   above?: ReactNode;
 };
 
+const TALL = 640;
 const RISE = { from: { opacity: 0, translateY: 32 }, to: { opacity: 1, translateY: 0 } };
 
 export function Overlay({
@@ -32,6 +34,7 @@ export function Overlay({
 }: Props): ReactElement {
   const { colors, dark } = useTheme();
   const insets = useSafeAreaInsets();
+  const height = TALL * useTextScale();
   const isSheet = place === 'bottom';
   // Android sends Back to the sheet's own window, even while a question is drawn inside it.
   const goBack = (): void => {
@@ -62,7 +65,7 @@ export function Overlay({
             styles.panel,
             { backgroundColor: dark ? colors.elevation.level1 : colors.surface },
             isSheet ? [styles.sheet, { paddingBottom: insets.bottom + space.sm }] : styles.dialog,
-            tall && styles.tall,
+            tall && { height },
           ]}>
           {children}
         </View>
@@ -79,5 +82,4 @@ const styles = StyleSheet.create({
   panel: { width: '100%', flexShrink: 1, overflow: 'hidden' },
   sheet: { maxWidth: 560, borderTopLeftRadius: radius.lg, borderTopRightRadius: radius.lg },
   dialog: { maxWidth: 420, borderRadius: radius.lg, marginBottom: space.xl },
-  tall: { height: 640 },
 });

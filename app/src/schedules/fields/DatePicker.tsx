@@ -24,6 +24,8 @@ export function DatePicker({ label, value, onPick, onClose }: Props): ReactEleme
       mode="single"
       locale={PICKER_LOCALE}
       label={label}
+      // The library gives its field for typing a date no other name that a screen reader hears.
+      placeholder={label}
       startWeekOnMonday
       startYear={2000}
       endYear={2199}

@@ -12,24 +12,24 @@ const STYLE = new Html(`
     --text: #e1e8ee; --quiet: #b3c1cd; --outline: #84929e; --danger: #ffa59c; }
 }
 * { box-sizing: border-box; }
-body { margin: 0; background: var(--surface); color: var(--text); font: 16px/1.4 -apple-system, 'Segoe UI', Roboto, Helvetica, Arial, sans-serif; }
+body { margin: 0; background: var(--surface); color: var(--text); font: 1rem/1.4 -apple-system, 'Segoe UI', Roboto, Helvetica, Arial, sans-serif; }
 header { height: 184px; background: url("data:image/svg+xml,${encodeURIComponent(CURVES)}") 0 0 / 100% 100%; }
 header svg { display: block; height: 56%; margin: auto; position: relative; top: 15%; }
 @media (max-height: 639px) { header { height: 112px; } }
-h1 { margin: 0 0 4px; font-size: 24px; font-weight: 600; text-align: center; }
-.lead { margin: 0 0 20px; color: var(--quiet); font-size: 14px; text-align: center; text-wrap: balance; }
+h1 { margin: 0 0 4px; font-size: 1.5rem; font-weight: 600; text-align: center; }
+.lead { margin: 0 0 20px; color: var(--quiet); font-size: 0.875rem; text-align: center; text-wrap: balance; }
 main { max-width: 440px; margin: auto; padding: 16px 24px 32px; }
-label { display: block; margin-bottom: 4px; font-size: 14px; font-weight: 600; }
-input { width: 100%; height: 50px; padding: 0 14px; border: 1px solid var(--outline); border-radius: 12px;
+label { display: block; margin-bottom: 4px; font-size: 0.875rem; font-weight: 600; }
+input { width: 100%; min-height: 50px; padding: 8px 14px; border: 1px solid var(--outline); border-radius: 12px;
   background: none; color: inherit; font: inherit; }
 input::placeholder { color: var(--quiet); }
 input[aria-invalid='true'] { border: 2px solid var(--danger); }
 :focus-visible { outline: 2px solid var(--primary); outline-offset: 1px; }
 .secret { position: relative; }
-.secret input { padding-right: 72px; }
-.secret button { position: absolute; inset: 0 0 0 auto; width: 68px; border: 0; border-radius: 12px;
+.secret input { padding-right: 3.75rem; }
+.secret button { position: absolute; inset: 0 0 0 auto; width: 3.75rem; border: 0; border-radius: 12px;
   background: none; color: var(--primary); font: inherit; font-weight: 600; cursor: pointer; }
-.fault { min-height: 20px; margin: 2px 0 4px; color: var(--danger); font-size: 14px; }
+.fault { min-height: 20px; margin: 2px 0 4px; color: var(--danger); font-size: 0.875rem; }
 #failure:empty { min-height: 0; }
 .button { display: block; width: 100%; margin: 8px 0 12px; padding: 13px; border: 1px solid var(--primary);
   border-radius: 25px; background: var(--primary); color: var(--on-primary); font: inherit; font-weight: 600;
