@@ -1,6 +1,12 @@
 // The backdrop and panel that sheets and dialogs share.
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, Platform, StyleSheet, View } from 'react-native';
+import {
+  KeyboardAvoidingView,
+  Platform,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import Modal from 'react-native-modal';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDialogs } from '../../services/feedback/dialogs';
@@ -34,6 +40,8 @@ export function Overlay({
 }: Props): ReactElement {
   const { colors, dark } = useTheme();
   const insets = useSafeAreaInsets();
+  // In a browser, the library's backdrop would keep its size when the phone is turned.
+  const frame = useWindowDimensions();
   const height = TALL * useTextScale();
   const isSheet = place === 'bottom';
   // Android sends Back to the sheet's own window, even while a question is drawn inside it.
@@ -48,6 +56,8 @@ export function Overlay({
       aria-label={label}
       coverScreen={!inline || Platform.OS === 'web'}
       statusBarTranslucent
+      deviceWidth={frame.width}
+      deviceHeight={frame.height}
       animationIn={RISE}
       animationInTiming={160}
       backdropColor={colors.backdrop}
