@@ -2,6 +2,7 @@
 import { minuteOf } from '@signage/core/schedules/calendar';
 import type { WallTime } from '@signage/core/schedules/wallClock';
 import { useMemo, type ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { NotLoaded } from '../../components/NotLoaded';
 import { useTheme } from '../../theme';
 import { CalendarNotes } from './CalendarNotes';
@@ -29,15 +30,20 @@ type Props = CalendarTaps & {
 };
 
 const MORNING = 6 * 60;
-const HOURS_IN_VIEW = 10;
+const SHORT_WINDOW = 700;
 
 /** The working day from its start, unless that would leave the focus out of view. */
-const openingMinute = (focus: number): number =>
-  Math.max(0, Math.min(focus - 60, Math.max(MORNING, focus - (HOURS_IN_VIEW - 3) * 60)));
+function openingMinute(focus: number, windowHeight: number): number {
+  const lead = (windowHeight < SHORT_WINDOW ? 2 : 7) * 60;
+  const minute = Math.max(0, Math.min(focus - 60, Math.max(MORNING, focus - lead)));
+  // Blocks mostly start on the hour, so this does not cut through their names.
+  return minute - (minute % 60);
+}
 
 export function Calendar(props: Props): ReactElement {
   const { span, date, now, preview, focus = now.time, onDate, onOpenDay, ...taps } = props;
   const theme = useTheme();
+  const { height } = useWindowDimensions();
   const { data } = preview;
   const days = useMemo(() => (data ? layOut(data) : new Map<string, CalendarDay>()), [data]);
   const tintOf = useMemo(() => tintsFor(data ?? { rules: [] }, theme), [data, theme]);
@@ -63,7 +69,7 @@ export function Calendar(props: Props): ReactElement {
       {span === 'month' ? (
         <MonthGrid date={date} today={now.date} days={days} tintOf={tintOf} onOpenDay={onOpenDay} />
       ) : (
-        <HourGrid openAt={openingMinute(minuteOf(focus))}>
+        <HourGrid openAt={openingMinute(minuteOf(focus), height)}>
           {dates.map((each, index) => (
             <DayColumn
               key={each}

@@ -15,7 +15,7 @@ import { differsFromPhone, sayRule, sayTiming } from '../words';
 import { showRuleActions } from './ruleActions';
 
 const LOOKS = {
-  running: { tone: 'good', icon: 'play' },
+  running: { tone: 'good', icon: 'calendar-check' },
   upcoming: { tone: 'info', icon: 'clock-outline' },
   ended: { tone: 'neutral', icon: 'check' },
 } as const;
