@@ -1,8 +1,8 @@
 // Dropping, renaming and moving folders, through the app.
 import { dirname } from 'node:path';
-import { folderRoutes } from '@signage/core/media/api';
+import { assetRoutes, folderRoutes } from '@signage/core/media/api';
 import { afterAll, beforeAll, expect, test } from 'vitest';
-import { solidImage } from '../../server/testing/media';
+import { solidImage, uploadAsset } from '../../server/testing/media';
 import { button, fill, openApp, see, tap } from '../support/app';
 import { startServer, type Account, type TestServer } from '../support/server';
 import { assetsOf, drop, onDisk } from './library';
@@ -84,4 +84,19 @@ test('an open folder is renamed and moved, but not onto a taken name or into its
   await tap(page, 'All media');
   await button(page, 'Folder Archive, 1 folder').waitFor();
   expect(await button(page, /^Folder Old menus/).count()).toBe(0);
+});
+
+test('moving a file out of a folder with no subfolders starts among its neighbours', async () => {
+  const owner = await server.signUp();
+  const archive = await addFolder(owner, 'Archive');
+  const menus = await addFolder(owner, 'Menus');
+  const { id } = await uploadAsset(owner, await solidImage('teal', 'teal.png'));
+  await owner.call(assetRoutes.moveMany, { body: { asset_ids: [id], folder_id: menus.id } });
+  const page = await openApp(server.url, owner.session, `media/${id}`);
+  await tap(page, 'More actions');
+  await tap(page, 'Move');
+  await tap(page, /^Archive/);
+  await tap(page, 'Move here');
+  await see(page, 'Moved to Archive');
+  expect(await assetsOf(owner)).toMatchObject([{ folder_id: archive.id }]);
 });

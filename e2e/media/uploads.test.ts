@@ -167,6 +167,15 @@ test('a damaged file says why, and an identical one is offered the existing asse
   await expect.poll(async () => (await assetsOf(owner)).map(({ id }) => id)).toEqual([first.id]);
 });
 
+test('files that were all refused are cleared with one tap', async () => {
+  const { owner, page } = await openMedia();
+  await pick(page, ['empty.jpg', 'needs-password.pdf', 'iphone.heic'].map(sample));
+  await tap(page, '3 uploads need attention');
+  await tap(page, 'Clear failed files');
+  await see(page, 'No media yet');
+  expect(await assetsOf(owner)).toEqual([]);
+});
+
 test('the app supplies the poster where the server has no ffmpeg', async () => {
   const { owner, page } = await openMedia();
   vi.stubEnv('PATH', '');

@@ -80,6 +80,8 @@ test('an earlier version is restored without the item that has since been delete
   await audit(app, 'playlist-versions');
   await tap(app, /^Version 1/);
   await see(app, '1 item has since been deleted');
+  await see(app, 'Changed since this version');
+  await see(app, 'Removed C.png');
   await audit(app, 'playlist-version');
   await tap(app, 'Restore this version');
   await see(app, '2 items · 20 s · Version 3');

@@ -67,7 +67,7 @@ test('a playlist is built from media and a layout, previewed, saved and put on a
   });
 
   await tap(app, 'Put on screens');
-  await pick(app, /^Till/);
+  await pick(app, /^Till.*Nothing assigned/);
   await tap(app, 'Put on 1 screen');
   await see(app, 'On 0 of 1 screen');
   await see(app, '1 portrait item will have bars');
@@ -133,4 +133,13 @@ test('a video uploaded straight in is saved with its own length, once that is kn
   release();
   await see(app, '1 item · 3 s · Version 2');
   expect((await fetchPlaylist(owner, playlist)).items).toMatchObject([{ duration_s: 3 }]);
+});
+
+test('putting a playlist on screens leads to pairing when there are none', async () => {
+  const owner = await server.signUp();
+  const { id } = await addPlaylist(owner, 'Window', await addImages(owner, ['A']));
+  const app = await openApp(server.url, owner.session, `playlists/edit/${id}`);
+  await tap(app, 'Put on screens');
+  await tap(app, 'Pair screen');
+  await see(app, 'Pairing code');
 });

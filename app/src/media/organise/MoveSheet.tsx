@@ -81,7 +81,11 @@ export function MoveSheet({ what, onMoved, onClose }: Props): ReactElement {
       })}
       onPick={({ id }) => open(id)}
       onClose={onClose}
-      empty={{ icon: 'folder-open-outline', title: t('media.move.noFolders') }}
+      empty={{
+        icon: 'folder-open-outline',
+        title: t('media.move.noFolders'),
+        hint: pointless ? t('media.move.noFoldersHint') : undefined,
+      }}
       toolbar={<Breadcrumbs path={path} onOpen={open} />}
       footer={
         <View style={styles.footer}>

@@ -33,6 +33,11 @@ export function ScreensSheet({ content, renderWarning, onAssigned, onClose }: Pr
     );
   const shapes = Object.fromEntries(screens.map(({ orientation }) => [orientation, 1]));
   const set = { assigned_type: content.type, assigned_id: content.id };
+  const noteOf = ({ assigned_id, assigned_name: name, assigned_type }: Screen): string => {
+    if (assigned_id === content.id) return t('playlists.assign.already');
+    if (name) return t('screens.detail.assigned', { name });
+    return t(`screens.assign.${assigned_type === 'schedule' ? 'schedule' : 'nothingAssigned'}`);
+  };
 
   const footer = (
     <>
@@ -51,6 +56,7 @@ export function ScreensSheet({ content, renderWarning, onAssigned, onClose }: Pr
       multiple
       title={t('playlists.assign.title')}
       selectedIds={screen_ids}
+      noteOf={noteOf}
       footer={footer}
       onPick={toggle}
       onClose={onClose}

@@ -33,6 +33,11 @@ export function ItemSheet({ editor, id, onMoved, onClose }: Props): ReactElement
     onMoved(index);
   });
 
+  const videoHint = fallback
+    ? t('playlists.item.videoLengthHint', { length: writeDuration(fallback) })
+    : t('playlists.item.videoHint');
+  const hint = card?.kind === 'video' ? videoHint : t('playlists.item.durationHint');
+
   const footer = <Button label={t('common.action.done')} onPress={onClose} />;
   return (
     <Sheet title={card?.name ?? t('playlists.item.deleted')} onClose={onClose} footer={footer}>
@@ -64,9 +69,7 @@ export function ItemSheet({ editor, id, onMoved, onClose }: Props): ReactElement
           label={t(card?.page_count ? 'playlists.item.durationPerPage' : 'playlists.item.duration')}
           value={item.duration}
           placeholder={fallback ? writeDuration(fallback) : undefined}
-          hint={t(
-            card?.kind === 'video' ? 'playlists.item.videoHint' : 'playlists.item.durationHint',
-          )}
+          hint={hint}
           error={faultOf(item) === 'duration' ? t('playlists.item.durationHint') : undefined}
           autoCorrect={false}
           maxLength={20}

@@ -22,6 +22,7 @@ import { draftOf, setDraft } from '../draft/store';
 import { PLAYLIST_ICON } from '../playlistActions';
 import { CARD_INPUTS } from '../useCards';
 import { describeItem } from '../words';
+import { ChangesSince } from './ChangesSince';
 
 type Props = { id: string; version: number; current: PlaylistVersion; onClose: () => void };
 
@@ -64,7 +65,8 @@ export function VersionSheet({ id, version, current, onClose }: Props): ReactEle
     saving.mutate({ params: { id }, body });
   };
 
-  const footer = old && version !== current.version && (
+  const earlier = version === current.version ? undefined : old;
+  const footer = earlier && (
     <>
       {lost > 0 && (
         <Notice
@@ -78,7 +80,7 @@ export function VersionSheet({ id, version, current, onClose }: Props): ReactEle
         icon="restore"
         label={t('playlists.versions.restore')}
         loading={saving.isPending}
-        onPress={() => restore(old)}
+        onPress={() => restore(earlier)}
       />
     </>
   );
@@ -91,6 +93,9 @@ export function VersionSheet({ id, version, current, onClose }: Props): ReactEle
       <PagedList
         list={{ ...query, items, hasMore: false, loadMore: () => undefined }}
         empty={{ icon: PLAYLIST_ICON, title: t('playlists.noItems') }}
+        ListHeaderComponent={
+          earlier && <ChangesSince old={earlier} currentVersion={current.version} />
+        }
         renderItem={({ item }) => {
           const card = cards.get(item.item_id);
           return (
