@@ -4,7 +4,8 @@ import { once } from 'node:events';
 import { createServer, request, type IncomingMessage, type ServerResponse } from 'node:http';
 import { connect, type AddressInfo, type Socket } from 'node:net';
 import { buffer } from 'node:stream/consumers';
-import { Transform, pipeline } from 'node:stream';
+import { Transform } from 'node:stream';
+import { pipeline } from 'node:stream/promises';
 
 /** Answers a request itself by returning true. `pass` sends it on, through `filter` if given. */
 export type Meddler = (
@@ -43,7 +44,7 @@ export async function startNetwork(serverUrl: string) {
         network.fileRequests.push({ hash: path.slice(-64), range: headers.range });
       request({ host: '127.0.0.1', port, path, method, headers, agent: false }, (reply) => {
         answer.writeHead(reply.statusCode!, { ...reply.headers, connection: 'keep-alive' });
-        pipeline(filter ? [reply, filter, answer] : [reply, answer], () => {});
+        pipeline(filter ? [reply, filter, answer] : [reply, answer]).catch(() => reply.destroy());
       })
         .on('error', () => answer.destroy())
         .end(body);
@@ -57,7 +58,7 @@ export async function startNetwork(serverUrl: string) {
     const upstream = connect(port, '127.0.0.1');
     const lines = Object.entries(headers).map(([name, value]) => `${name}: ${value}\r\n`);
     upstream.write(`GET ${url} HTTP/1.1\r\n${lines.join('')}\r\n`);
-    pipeline(socket, upstream, socket, () => {});
+    pipeline(socket, upstream, socket).catch(() => upstream.destroy());
   });
   await once(proxy.listen(0, '127.0.0.1'), 'listening');
   network.port = (proxy.address() as AddressInfo).port;

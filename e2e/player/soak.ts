@@ -56,11 +56,14 @@ async function dataBytes(devtools: CDPSession): Promise<number> {
   return bytes;
 }
 
-async function heldBy(page: Page): Promise<Held> {
-  // A video is let go a few frames after it has left.
-  await page.evaluate(async () => {
+const tenFrames = (page: Page) =>
+  page.evaluate(async () => {
     for (let frame = 0; frame < 10; frame += 1) await new Promise(requestAnimationFrame);
   });
+
+async function heldBy(page: Page): Promise<Held> {
+  // A video is let go a few frames after it has left.
+  await tenFrames(page);
   const devtools = await page.context().newCDPSession(page);
   await devtools.send('HeapProfiler.collectGarbage');
   const { usedSize } = await devtools.send('Runtime.getHeapUsage');
@@ -99,6 +102,8 @@ export async function recordFrames(page: Page) {
     devtools.send('Page.screencastFrameAck', { sessionId }).catch(() => undefined);
     checked = checked.then(() => check(data));
   });
+  // A busy browser may still be drawing the idle image that came before the content.
+  await tenFrames(page);
   await devtools.send('Page.startScreencast', { format: 'jpeg', maxWidth: 64, maxHeight: 64 });
   return {
     tally,
