@@ -44,6 +44,12 @@ export function formatDate(date: string): string {
   return DateTime.fromISO(date).toLocaleString(DateTime.DATE_MED);
 }
 
+/** Whether the phone's language writes 22 November as 11/22. */
+export function writesMonthFirst(): boolean {
+  const date = DateTime.fromObject({ month: 11, day: 22 }, { numberingSystem: 'latn' });
+  return date.toLocaleString({ month: 'numeric', day: 'numeric' }).startsWith('11');
+}
+
 /** Whether the phone's language writes times with AM and PM. */
 export function usesAmPm(): boolean {
   return !DateTime.fromObject({ hour: 13 }, { numberingSystem: 'latn' })
