@@ -85,7 +85,7 @@ test('a confirmation link waits for sign-in', async () => {
 
 test('an invited viewer joins, sees no edit controls, and loses access when removed', async () => {
   const owner = await server.signUp();
-  const email = 'staff@example.com';
+  const email = `staff-${owner.email}`;
   await owner.call(teamRoutes.invite, { body: { email, role: 'viewer' } });
   const app = await openApp(server.url, null, `invite?token=${await lastToken(email)}`);
   await see(app, 'Join Corner Café');
@@ -93,7 +93,7 @@ test('an invited viewer joins, sees no edit controls, and loses access when remo
   await fill(app, 'New password', 'a long password');
   await tap(app, 'Join');
   await openTab(app, 'Screens');
-  await app.getByRole('searchbox').waitFor();
+  await see(app, 'No screens yet');
   expect(await button(app, 'Pair screen').count()).toBe(0);
 
   const { items } = await owner.call(teamRoutes.members);

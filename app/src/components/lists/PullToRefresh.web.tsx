@@ -18,12 +18,13 @@ export function PullToRefresh({ query, children }: PullProps): ReactElement {
     const atTop = scroller?.scrollTop === 0 && scroller.contains(target as Node);
     startY.current = atTop ? touches[0]?.clientY : undefined;
   };
-  const move = ({ touches }: TouchEvent): void => {
-    if (startY.current === undefined || !touches[0]) return;
-    setPulled(Math.max(0, Math.min((touches[0].clientY - startY.current) / 2, TRIGGER)));
-  };
-  const end = (): void => {
-    if (pulled === TRIGGER) void pullRefresh(query, setRefreshing);
+  const pullOf = ({ changedTouches: { 0: finger } }: TouchEvent): number =>
+    startY.current === undefined || !finger
+      ? 0
+      : Math.max(0, Math.min((finger.clientY - startY.current) / 2, TRIGGER));
+  const end = (event: TouchEvent): void => {
+    // Not `pulled`: a quick pull can end before its last move has been drawn.
+    if (pullOf(event) === TRIGGER) void pullRefresh(query, setRefreshing);
     setPulled(0);
   };
 
@@ -31,7 +32,7 @@ export function PullToRefresh({ query, children }: PullProps): ReactElement {
   return (
     <div
       onTouchStart={start}
-      onTouchMove={move}
+      onTouchMove={(event) => setPulled(pullOf(event))}
       onTouchEnd={end}
       onTouchCancel={() => setPulled(0)}
       style={FRAME}>
