@@ -6,6 +6,7 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { EditButton } from '../../components/EditControls';
 import { Hint } from '../../components/Hint';
 import { ScreenPicker } from '../../screens/ScreenPicker';
+import { describeAssigned } from '../../screens/status';
 import { useApiMutation } from '../../services/api/hooks';
 import { t } from '../../services/i18n';
 
@@ -33,10 +34,10 @@ export function ScreensSheet({ content, renderWarning, onAssigned, onClose }: Pr
     );
   const shapes = Object.fromEntries(screens.map(({ orientation }) => [orientation, 1]));
   const set = { assigned_type: content.type, assigned_id: content.id };
-  const noteOf = ({ assigned_id, assigned_name: name, assigned_type }: Screen): string => {
+  const noteOf = (screen: Screen): string => {
+    const { assigned_id, assigned_name: name } = screen;
     if (assigned_id === content.id) return t('playlists.assign.already');
-    if (name) return t('screens.detail.assigned', { name });
-    return t(`screens.assign.${assigned_type === 'schedule' ? 'schedule' : 'nothingAssigned'}`);
+    return name ? t('screens.detail.assigned', { name }) : describeAssigned(screen);
   };
 
   const footer = (
