@@ -5,8 +5,6 @@ import { isMainThread } from 'node:worker_threads';
 
 if (isMainThread) {
   const trueNow = Date.now;
-  const read = () => Number(readFileSync(process.env.CLOCK_FILE, 'utf8'));
-  let ahead = read();
-  setInterval(() => (ahead = read()), 100).unref();
-  Date.now = () => trueNow() + ahead;
+  // Read each time: a server that lagged a jump would date its heartbeats minutes too early.
+  Date.now = () => trueNow() + Number(readFileSync(process.env.CLOCK_FILE, 'utf8'));
 }
