@@ -55,8 +55,11 @@ test('Acceptance 6: C is dragged to the top by touch, and is still there after r
   await expect.poll(() => lettersOn(app)).toBe('ABC');
   await drag(app, await finger(app), 3, 1);
   await expect.poll(() => lettersOn(app)).toBe('CAB');
+  const sent = app.waitForRequest((request) => request.method() === 'PUT');
   await tap(app, 'Save');
+  expect((await sent).postDataJSON()).toEqual({ version: 1, positions: [3, 1, 2] });
   await see(app, 'Saved as version 2');
+  expect(await lettersOn(app)).toBe('CAB');
 
   await app.reload();
   await see(app, '3 items · 30 s · Version 2');

@@ -13,6 +13,14 @@ export const KEPT_VERSIONS = 50;
 const version = z.int32().min(1);
 const items = z.array(itemInput).max(MAX_ITEMS, TOO_MANY_ITEMS);
 
+const positions = z
+  .array(z.int())
+  .max(MAX_ITEMS, TOO_MANY_ITEMS)
+  .refine(
+    (all) => new Set(all).size === all.length && all.every((at) => at >= 1 && at <= all.length),
+    'List each position once, counting from 1',
+  );
+
 const playlistInput = z.strictObject({
   name,
   transition: transition.default('cut'),
@@ -26,6 +34,7 @@ const heading = z.object({
   version: z.int(),
   updated_at: instant,
 });
+export type PlaylistHeading = z.infer<typeof heading>;
 
 export const playlist = heading.extend({ transition, items: z.array(playlistItem) });
 export type Playlist = z.infer<typeof playlist>;
@@ -90,6 +99,16 @@ export const playlistRoutes = defineRoutes({
     params: idParams,
     body: z.strictObject({ name, transition: transition.optional(), items, version }),
     response: playlist,
+  },
+  reorder: {
+    method: 'PUT',
+    path: '/playlists/:id/order',
+    summary:
+      'Save the items of `version` in a new order, as the next version: [3, 1, 2] puts the third first',
+    access: 'editor',
+    params: idParams,
+    body: z.strictObject({ version, positions }),
+    response: heading,
   },
   rename: {
     method: 'PATCH',

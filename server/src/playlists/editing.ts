@@ -8,8 +8,9 @@ import type { Tx } from '../platform/database/db';
 import { found, invalid } from '../platform/errors';
 import type { Feature } from '../platform/feature';
 import type { Member } from '../platform/http/access';
+import { createPlaylist, saveOrder, saveVersion } from './saving';
 import { playlists } from './tables';
-import { createPlaylist, currentVersions, saveVersion } from './versions';
+import { currentVersions } from './versions';
 
 export function mountEditing({ services, mount }: Feature): void {
   const { db } = services;
@@ -31,6 +32,12 @@ export function mountEditing({ services, mount }: Feature): void {
   mount(routes.save, ({ caller, params, body }) =>
     withContentLock(db, caller.orgId, (tx) =>
       saveVersion(services, tx, caller, { ...body, ...params }),
+    ),
+  );
+
+  mount(routes.reorder, ({ caller, params, body }) =>
+    withContentLock(db, caller.orgId, (tx) =>
+      saveOrder(services, tx, caller, { ...body, ...params }),
     ),
   );
 

@@ -1,4 +1,4 @@
-import { playlistRoutes as routes } from '@signage/core/playlists/api';
+import { KEPT_VERSIONS, playlistRoutes as routes } from '@signage/core/playlists/api';
 import type { Playlist, PlaylistDetail } from '@signage/core/playlists/api';
 import { and, count, desc, eq, sql } from 'drizzle-orm';
 import { users } from '../accounts/tables';
@@ -42,13 +42,14 @@ export function mountReading({ services, mount }: Feature): void {
 
   mount(routes.versions, async ({ caller, params }) => {
     const { version, name, saved_at } = versions;
-    const item_count = sql<number>`json_array_length(${versions.items})`;
+    const item_count = sql<number>`coalesce(cardinality(${versions.positions}), json_array_length(${versions.items}))`;
     const items = await db
       .select({ version, name, saved_at, item_count, saved_by: users.email })
       .from(versions)
       .innerJoin(playlists, versionsOf(caller.orgId, params.id))
       .leftJoin(users, eq(users.id, versions.saved_by))
-      .orderBy(desc(version));
+      .orderBy(desc(version))
+      .limit(KEPT_VERSIONS);
     if (items.length === 0) throw notFound('Playlist');
     return { items, next_cursor: null };
   });

@@ -1,5 +1,14 @@
 import type { PlaylistItem } from '@signage/core/playlists/items';
-import { index, integer, json, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import {
+  index,
+  integer,
+  json,
+  pgTable,
+  primaryKey,
+  smallint,
+  text,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import { owned, users } from '../accounts/tables';
 import { folded, instant } from '../platform/database/columns';
 
@@ -35,7 +44,11 @@ export const playlistVersions = pgTable(
     version: integer().notNull(),
     name: text().notNull(),
     transition: text({ enum: ['cut', 'fade'] }).notNull(),
-    items: json().$type<StoredItem[]>().notNull(),
+    /** Null when this version only reorders those of `items_version`. */
+    items: json().$type<StoredItem[]>(),
+    items_version: integer(),
+    /** Where each of this version's items stands in `items_version`, from 1. */
+    positions: smallint().array(),
     saved_by: uuid().references(() => users.id, { onDelete: 'set null' }),
     saved_at: instant().notNull(),
   },

@@ -87,6 +87,7 @@ export const COMPLETE: Record<string, (body: Body, world: World) => Body> = {
   'PATCH /locations/:id': (body) => ({ name: 'Renamed', ...body }),
   'PATCH /screens/:id': (body) => ({ name: 'Renamed', ...body }),
   'PATCH /schedule-rules/:id': (body) => ({ priority: 2, ...body }),
+  'PUT /playlists/:id/order': (body) => ({ ...body, positions: [2, 1] }),
   'POST /screens/bulk': (body) => someScreens(body.set ? body : { ...body, command: 'refresh' }),
   'POST /schedule-rules/effects/assignment': someScreens,
   'POST /schedule-rules/effects/move': someScreens,

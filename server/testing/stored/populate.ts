@@ -87,6 +87,10 @@ async function addContent(owner: Account, feed: string) {
     { item_type: 'layout' as const, item_id: layout.id },
   ];
   const playlist = await owner.call(playlistRoutes.create, { body: { name, items } });
+  await owner.call(playlistRoutes.reorder, {
+    params: { id: playlist.id },
+    body: { version: playlist.version, positions: [1, 3, 2, 5, 4] },
+  });
   return { media, app, layout, playlist };
 }
 

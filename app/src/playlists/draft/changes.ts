@@ -48,6 +48,13 @@ export function changesBetween(before: Design, after: Design): Change[] {
   return changes;
 }
 
+/** Where each item stood before, from 1, if nothing but their order differs. */
+export function formerPositions(before: Design, after: Design): number[] | undefined {
+  if (changesBetween(before, after).some(({ kind }) => kind !== 'order')) return undefined;
+  const positions = new Map(before.items.map(({ id }, index) => [id, index + 1]));
+  return after.items.flatMap(({ id }) => positions.get(id) ?? []);
+}
+
 export function differ(before: Design, after: Design): boolean {
   const displaced = after.items.some(({ id }, index) => id !== before.items[index]?.id);
   return displaced || changesBetween(before, after).length > 0;

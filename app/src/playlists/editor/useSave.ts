@@ -4,15 +4,15 @@ import { useEffect, useRef, useState } from 'react';
 import { useNav } from '../../navigation/useNav';
 import { ApiError, messageOf } from '../../services/api/ApiError';
 import { keyOf, queryClient, refreshResources } from '../../services/api/cache';
-import { save } from '../../services/api/hooks';
 import { promptName } from '../../services/feedback/dialogs';
 import { toast } from '../../services/feedback/toast';
 import { t } from '../../services/i18n';
 import { combine } from '../draft/changes';
-import { designOf, faultOf, inputOf, secondsOf, type Design } from '../draft/design';
+import { designOf, faultOf, secondsOf, type Design } from '../draft/design';
 import { rebase } from '../draft/draft';
 import { shapesIn } from '../draft/orientation';
 import { draftOf, setDraft } from '../draft/store';
+import { createFrom, saveDesign } from './requests';
 import type { Editor } from './useEditor';
 
 type Events = {
@@ -40,7 +40,7 @@ export function useSave(editor: Editor, { onSaved, onStale, onFault }: Events): 
 
   const items = design.items.filter((item) => !settled || cards.has(item.item_id));
   const untimed = items.find((item) => secondsOf(item, cards.get(item.item_id)) === undefined);
-  const body = () => ({ transition: design.transition, items: items.map(inputOf) });
+  const sent = { ...design, items };
 
   function adopt(playlist: Playlist): void {
     const screens = saved?.screens ?? { landscape: 0, portrait: 0 };
@@ -71,16 +71,13 @@ export function useSave(editor: Editor, { onSaved, onStale, onFault }: Events): 
       await promptName({
         title: t('playlists.save.name'),
         initial: design.name,
-        onSubmit: async (name) =>
-          adopt(await save(playlistRoutes.create, { body: { ...body(), name } })),
+        onSubmit: async (name) => adopt(await createFrom({ ...sent, name })),
       });
       return;
     }
     setBusy(true);
     try {
-      const version = draft?.base.version ?? saved.version;
-      const input = { params: { id: saved.id }, body: { ...body(), name: design.name, version } };
-      adopt(await save(playlistRoutes.save, input));
+      adopt(await saveDesign(saved, draft?.base.version ?? saved.version, sent));
     } catch (error) {
       if (error instanceof ApiError && error.code === 'stale_version') {
         await refreshResources('playlists');

@@ -1,6 +1,6 @@
 import { itemInput, MAX_ITEMS } from '@signage/core/playlists/items';
 import fc from 'fast-check';
-import { changesBetween, combine } from '../changes';
+import { changesBetween, combine, formerPositions } from '../changes';
 import { BLANK, cardsById, faultOf, inputOf, loopSeconds, secondsOf } from '../design';
 import { advance, startDraft, undoEdit } from '../draft';
 import { parseDuration, writeDuration } from '../duration';
@@ -106,6 +106,22 @@ test('a draft exists only while it differs, and undoing every step ends it', () 
       }
       for (let left = edits.length; draft && left > 0; left--) draft = undoEdit(draft);
       expect(draft).toBeUndefined();
+    }),
+  ));
+
+test('former positions are given exactly when they rebuild the edited design', () =>
+  check(
+    fc.property(steps, fc.nat(4), (edits, to) => {
+      const base = designWith(5);
+      const moved = moveItems([base.items[2].id], to)(base);
+      const sorted = ({ items }) =>
+        JSON.stringify([...items].sort((a, b) => (a.id < b.id ? -1 : 1)));
+      for (const design of [moved, after(moved, edits)]) {
+        const rebuilt = formerPositions(base, design)?.map((former) => base.items[former - 1]);
+        expect(rebuilt).toEqual(sorted(design) === sorted(base) ? design.items : undefined);
+      }
+      expect(formerPositions(base, { ...moved, name: 'Other' })).toBeUndefined();
+      expect(formerPositions(base, { ...moved, transition: 'fade' })).toBeUndefined();
     }),
   ));
 
