@@ -110,6 +110,28 @@ test('deleting something in use lists the uses, asks, and removes them', async (
   });
 });
 
+test('from a file’s page one question lists its uses, and a use added meanwhile is asked about', async () => {
+  const owner = await stocked('teal', 'gold');
+  const [first, second] = await assetsOf(owner);
+  for (const { id } of [first!, second!]) {
+    await playlistOf(owner, id);
+    const page = await openApp(server.url, owner.session, `media/${id}`);
+    await tap(page, 'More actions');
+    await tap(page, 'Delete');
+    await see(page, 'Playlist: Lunch');
+    if (id === second!.id) {
+      await playlistOf(owner, id);
+      await tap(page, 'Delete anyway');
+      await see(page, 'these 2 places');
+      await audit(page, 'media-delete-used');
+      expect(await assetsOf(owner)).toHaveLength(1);
+    }
+    await tap(page, 'Delete anyway');
+    await see(page, /^Deleted “/);
+  }
+  expect(await assetsOf(owner)).toEqual([]);
+});
+
 test('a file is renamed and replaced in place, and a bad replacement changes nothing', async () => {
   const owner = await server.signUp();
   const { id, sha256: original } = await uploadAsset(owner);

@@ -143,3 +143,24 @@ test('putting a playlist on screens leads to pairing when there are none', async
   await tap(app, 'Pair screen');
   await see(app, 'Pairing code');
 });
+
+test('with no layouts or apps, adding leads to making one, and the draft waits', async () => {
+  const owner = await server.signUp();
+  const { id } = await addPlaylist(owner, 'Window', await addImages(owner, ['A']));
+  const app = await openApp(server.url, owner.session, `playlists/edit/${id}`);
+  await fill(app, 'Duration of A.png', '25');
+  for (const [tab, action, path] of [
+    ['Apps', 'Set up an app', /apps\/new/],
+    ['Layouts', 'Design a layout', /layouts\//],
+  ]) {
+    await tap(app, 'Add');
+    await pick(app, tab);
+    await button(app, action).waitFor();
+    await audit(app, `playlist-no-${tab}`);
+    await tap(app, action);
+    await app.waitForURL(path);
+    await tap(app, 'Back');
+  }
+  await tap(app, 'Save');
+  await see(app, '1 item · 25 s · Version 2');
+});

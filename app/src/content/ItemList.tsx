@@ -33,14 +33,20 @@ type Props = {
   icon: string;
   selectedIds: readonly string[];
   onPick: (id: string) => void;
+  onCreate: (() => void) | undefined;
 };
 
-export function ItemList({ type, icon, selectedIds, onPick }: Props): ReactElement {
+export function ItemList({ type, icon, selectedIds, onPick, onCreate }: Props): ReactElement {
   const { q, search, onSearch } = useSearch();
   const layouts = useApiList(layoutRoutes.list, { query: { q } }, { enabled: type === 'layout' });
   const apps = useApiList(appRoutes.list, { query: { q } }, { enabled: type === 'app' });
   const list: ApiList<Entry> = type === 'layout' ? layouts : apps;
-  const empty = { icon, title: t(`content.empty.${type}`), hint: t(`content.emptyHint.${type}`) };
+  const empty = {
+    icon,
+    title: t(`content.empty.${type}`),
+    hint: t(`content.emptyHint.${type}`),
+    action: onCreate && { label: t(`content.create.${type}`), onPress: onCreate, edits: true },
+  };
   return (
     <>
       <View style={styles.search}>

@@ -8,6 +8,7 @@ import { FilterBar } from '../components/lists/FilterBar';
 import { FilterButton } from '../components/lists/FilterButton';
 import { Sheet } from '../components/overlays/Sheet';
 import { AssetBrowser } from '../media/browse/AssetBrowser';
+import { useNav } from '../navigation/useNav';
 import { t } from '../services/i18n';
 import { space } from '../theme';
 import { ItemList } from './ItemList';
@@ -25,9 +26,12 @@ type Props = {
   room: number;
   onAdd: (items: PickedItem[]) => void;
   onClose: () => void;
+  /** Closes the sheet that this one is in as well, before another view opens. */
+  onLeave?: () => void;
 };
 
-export function ItemPicker({ room, onAdd, onClose }: Props): ReactElement {
+export function ItemPicker({ room, onAdd, onClose, onLeave = onClose }: Props): ReactElement {
+  const nav = useNav();
   const [type, setType] = useState<ItemType>('asset');
   const [picked, setPicked] = useState<PickedItem[]>([]);
   const selectedIds = picked.map(({ id }) => id);
@@ -38,6 +42,10 @@ export function ItemPicker({ room, onAdd, onClose }: Props): ReactElement {
         ? all.filter(({ id }) => id !== item.id)
         : [...all, item],
     );
+  const create = (): void => {
+    onLeave();
+    nav.push(type === 'layout' ? 'LayoutDesigner' : 'AppCatalogue');
+  };
 
   const footer = (
     <>
@@ -80,6 +88,8 @@ export function ItemPicker({ room, onAdd, onClose }: Props): ReactElement {
           icon={ICONS[type]}
           selectedIds={selectedIds}
           onPick={(id) => toggle({ type, id })}
+          // Leaving would drop what is ticked.
+          onCreate={count === 0 ? create : undefined}
         />
       )}
     </Sheet>

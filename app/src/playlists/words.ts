@@ -52,8 +52,9 @@ export function describeChange(change: Change, after: Design, cards: Cards): str
   }
   const { item } = change;
   const card = cards.get(item.item_id);
+  if (change.kind !== 'setting')
+    return t(`playlists.change.${change.kind}`, { name: card?.name ?? t('playlists.change.gone') });
   const name = card?.name ?? t('playlists.item.deleted');
-  if (change.kind !== 'setting') return t(`playlists.change.${change.kind}`, { name });
   const { setting } = change;
   if (setting === 'fit') return t(`playlists.change.${item.fit}`, { name });
   if (setting === 'sound') return t(`playlists.change.${item.sound ? 'sound' : 'muted'}`, { name });

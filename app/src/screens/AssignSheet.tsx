@@ -33,6 +33,7 @@ export function AssignSheet({ screen, onPick, onClose }: Props): ReactElement {
           <QuickPlaylistRow
             screenName={screen.name}
             onCreated={({ id, name }) => pick({ assigned_type: 'playlist', assigned_id: id }, name)}
+            onLeave={onClose}
           />
         )
       }

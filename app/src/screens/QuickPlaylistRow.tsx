@@ -9,9 +9,13 @@ import { useApiMutation } from '../services/api/hooks';
 import { t } from '../services/i18n';
 import { useTheme } from '../theme';
 
-type Props = { screenName: string; onCreated: (playlist: { id: string; name: string }) => void };
+type Props = {
+  screenName: string;
+  onCreated: (playlist: { id: string; name: string }) => void;
+  onLeave: () => void;
+};
 
-export function QuickPlaylistRow({ screenName, onCreated }: Props): ReactElement {
+export function QuickPlaylistRow({ screenName, onCreated, onLeave }: Props): ReactElement {
   const { colors } = useTheme();
   const [picking, setPicking] = useState(false);
   const create = useApiMutation(playlistRoutes.create, onCreated);
@@ -32,7 +36,14 @@ export function QuickPlaylistRow({ screenName, onCreated }: Props): ReactElement
         description={t('screens.assign.quickHint')}
         onPress={() => setPicking(true)}
       />
-      {picking && <ItemPicker room={MAX_ITEMS} onAdd={add} onClose={() => setPicking(false)} />}
+      {picking && (
+        <ItemPicker
+          room={MAX_ITEMS}
+          onAdd={add}
+          onClose={() => setPicking(false)}
+          onLeave={onLeave}
+        />
+      )}
     </>
   );
 }

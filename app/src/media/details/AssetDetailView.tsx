@@ -57,7 +57,7 @@ export function AssetDetailView({ route }: ViewProps<'AssetDetail'>): ReactEleme
         label: t('common.action.delete'),
         icon: 'delete-outline',
         destructive: true,
-        onPress: async () => (await removeAssets([shown])) && nav.goBack(),
+        onPress: async () => (await removeAssets([shown], shown.used_by)) && nav.goBack(),
       },
     ]);
 
