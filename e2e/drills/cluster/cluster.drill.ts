@@ -113,7 +113,7 @@ test('each mail is sent by one process', async () => {
     await api.call(accountRoutes.requestMagicLink, { body: { email } });
   }
   await expect
-    .poll(() => cluster.sql(`select from pgboss.job where name = 'send-mail'`))
+    .poll(() => cluster.sql(`select from pgboss.job where name in ('offer-link', 'send-mail')`))
     .toEqual([]);
   const letters = cluster.dataDirs
     .map((dataDir) => join(dataDir, 'mail'))

@@ -90,8 +90,11 @@ export async function pairFleet(shop: Shop, crew: Crew) {
         crew.persist(() =>
           player.client.call(deviceRoutes.heartbeat, { body: player.heartbeat()! }),
         );
+      // A flapping one keeps its own pace, and its next answer may be to a heartbeat sent earlier.
+      const flapTwice = ({ id }: Paired) =>
+        expect.poll(() => earned[id]!.length).toBeGreaterThan(earned[id]!.length + 1);
       for (let part = 0; part < 3; part++) {
-        await eachOf(steady, report);
+        await Promise.all([eachOf(steady, report), ...flapping.map(flapTwice)]);
         advanceClock(OFFLINE_AFTER_MS / 3);
       }
       await eachOf(steady, report);
