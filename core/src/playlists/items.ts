@@ -59,6 +59,11 @@ export const playlistItem = z.object({
 });
 export type PlaylistItem = z.infer<typeof playlistItem>;
 
+/** Positions count from 1: [3, 1, 2] puts the third item first. */
+export function inOrder<T>(items: T[], positions: number[]): T[] {
+  return positions.flatMap((at) => items[at - 1] ?? []);
+}
+
 /** How long an item stays on screen: a document's duration is per page. */
 export function slotSeconds(duration_s: number, pageCount: number | null | undefined): number {
   return duration_s * (pageCount ?? 1);

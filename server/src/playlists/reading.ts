@@ -9,7 +9,7 @@ import type { Feature } from '../platform/feature';
 import { screens } from '../screens/tables';
 import { listPlaylists } from './summaries';
 import { playlistVersions as versions, playlists } from './tables';
-import { currentVersions, earlierVersion } from './versions';
+import { currentVersions, earlierVersion, ITEM_COUNT } from './versions';
 
 export function mountReading({ services, mount }: Feature): void {
   const { db, clock } = services;
@@ -42,7 +42,7 @@ export function mountReading({ services, mount }: Feature): void {
 
   mount(routes.versions, async ({ caller, params }) => {
     const { version, name, saved_at } = versions;
-    const item_count = sql<number>`coalesce(cardinality(${versions.positions}), json_array_length(${versions.items}))`;
+    const item_count = sql<number>`${sql.raw(ITEM_COUNT)}`;
     const items = await db
       .select({ version, name, saved_at, item_count, saved_by: users.email })
       .from(versions)

@@ -12,7 +12,7 @@ import { conflict, found, invalid } from '../platform/errors';
 import type { Services } from '../platform/services';
 import { fromStored, toStored } from './items';
 import { playlists } from './tables';
-import { currentVersions } from './versions';
+import { currentVersions, ITEM_COUNT } from './versions';
 
 /** `userId` is null when a deletion elsewhere makes the version. */
 export type Author = { orgId: string; userId: string | null };
@@ -47,8 +47,7 @@ const WITH_ITEMS = `${RAISE_VERSION}
   returning version, name, transition`;
 
 const WITH_ORDER = `${RAISE_VERSION}, base as (
-    select coalesce(items_version, version) as items_version, positions,
-      coalesce(cardinality(positions), json_array_length(items)) as item_count
+    select coalesce(items_version, version) as items_version, positions, ${ITEM_COUNT} as item_count
     from playlist_versions where playlist_id = $2 and version = $3
   )
   insert into playlist_versions (${HEADING}, items_version, positions)

@@ -1,5 +1,6 @@
 // Reads the versions of playlists.
 import type { Playlist } from '@signage/core/playlists/api';
+import { inOrder } from '@signage/core/playlists/items';
 import { and, eq, sql, type SQL } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import { amongFew } from '../platform/database/among';
@@ -7,6 +8,9 @@ import { statement, type Db } from '../platform/database/db';
 import { found } from '../platform/errors';
 import { fromStored } from './items';
 import { playlistVersions as versions, playlists, type StoredItem } from './tables';
+
+/** SQL for a row of `playlist_versions`, whether it holds items or only their order. */
+export const ITEM_COUNT = 'coalesce(cardinality(positions), json_array_length(items))';
 
 /** The version whose row holds the items. */
 const source = alias(versions, 'source');
@@ -52,7 +56,7 @@ type Row = Omit<Playlist, 'items'> & { items: StoredItem[]; positions: number[] 
 
 const whole = ({ items, positions, ...row }: Row): Playlist => ({
   ...row,
-  items: fromStored(row.id, positions?.flatMap((at) => items[at - 1] ?? []) ?? items),
+  items: fromStored(row.id, positions ? inOrder(items, positions) : items),
 });
 
 export async function currentVersions(db: Db, orgId: string, ids: string[]): Promise<Playlist[]> {

@@ -1,5 +1,6 @@
 // The requests that save a design.
 import { playlistRoutes, type Playlist } from '@signage/core/playlists/api';
+import { inOrder } from '@signage/core/playlists/items';
 import { save } from '../../services/api/hooks';
 import { formerPositions } from '../draft/changes';
 import { designOf, inputOf, type Design } from '../draft/design';
@@ -22,8 +23,9 @@ export async function saveDesign(
     return save(playlistRoutes.save, { params, body: { ...bodyOf(design), version } });
 
   const heading = await save(playlistRoutes.reorder, { params, body: { version, positions } });
-  const items = positions
-    .flatMap((former) => saved.items[former - 1] ?? [])
-    .map((item, index) => ({ ...item, position: index + 1 }));
+  const items = inOrder(saved.items, positions).map((item, index) => ({
+    ...item,
+    position: index + 1,
+  }));
   return { ...saved, ...heading, items };
 }
