@@ -133,12 +133,15 @@ test('Acceptance 6: a row held at the edge scrolls the list, and lands where it 
   await row.moveTo(listTop + height - 10);
   await expect.poll(top).toBeGreaterThan(2500);
   await row.moveTo(listTop + height / 2);
-  await screenshot(app, 'playlist-dragging');
   await expect.poll(async () => (await top()) - (await frame(app).then(top))).toBe(0);
   // Lines the row up with a gap, wherever the list has stopped.
   const offset = async () => (await gripAt(app, 2).boundingBox()).y - listTop + (await top());
   const shown = Math.round((await offset()) / 60) + 1;
   await row.moveTo(listTop + height / 2 + (shown - 1) * 60 - (await offset()));
+  // The rows around it are drawn while the finger is still down, and so are those that come next.
+  for (const near of [shown - 4, shown + 4, shown + 12])
+    await expect.poll(() => gripAt(app, near).count()).toBe(1);
+  await screenshot(app, 'playlist-dragging');
   await row.drop();
 
   // Let go while the list is still moving, it stays among the rows that are in view.
