@@ -10,7 +10,7 @@ const NAMES = ['chromium', 'chromium-browser', 'google-chrome', 'google-chrome-s
 export const LAN_HOST = 'signage.test';
 
 /** Undefined leaves it to Playwright's own download. */
-function chromiumPath() {
+export function chromiumPath() {
   const folders = (process.env.PATH ?? '').split(delimiter);
   return (
     process.env.CHROMIUM_PATH ||
